@@ -1,0 +1,64 @@
+import {userInfo} from 'node:os';
+import {drizzle} from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const DEADLOCK_DETECTED = '40P01';
+
+// libpq's default for a URL without a user; pg reads only the USER variable.
+pg.defaults.user ??= userInfo().username;
+
+function createDrizzle(client) {
+  return drizzle({client, casing: 'snake_case'});
+}
+
+export function connectDatabase(databaseUrl, logger) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // A connection keeps one Drizzle instance, so that its prepared queries are
+  // reused by later transactions.
+  const dbByClient = new WeakMap();
+
+  function logConnectionError(error) {
+    logger.warn({error}, 'database connection closed');
+  }
+
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => {
+    client.on('error', logConnectionError);
+    dbByClient.set(client, createDrizzle(client));
+  });
+
+  async function attemptTransaction(callback) {
+    const client = await pool.connect();
+    try {
+      await client.query('begin');
+      const result = await callback(dbByClient.get(client));
+      await client.query('commit');
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch(logConnectionError);
+      throw error;
+    } finally {
+      client.release();
+    }
+  }
+
+  // Stock commands lock in a fixed order. A rare pair of other commands, such as
+  // renaming a customer while its order ships, can still deadlock.
+  async function runTransaction(callback) {
+    try {
+      return await attemptTransaction(callback);
+    } catch (error) {
+      if (error.cause?.code !== DEADLOCK_DETECTED) {
+        throw error;
+      }
+      logger.warn({error}, 'retrying a transaction after a deadlock');
+      return attemptTransaction(callback);
+    }
+  }
+
+  return {pool, db: createDrizzle(pool), runTransaction};
+}

@@ -1,0 +1,15 @@
+export const commonErrors = {
+  malformed_request: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  not_found: 404,
+  duplicate_id: 409,
+  op_id_reused: 409,
+  version_conflict: 409,
+  payload_too_large: 413,
+  unsupported_media_type: 415,
+  record_archived: 422,
+  validation_failed: 422,
+  too_many_requests: 429,
+  internal_error: 500,
+};

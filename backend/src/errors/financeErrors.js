@@ -1,0 +1,3 @@
+export const financeErrors = {
+  payment_exceeds_balance: 422,
+};

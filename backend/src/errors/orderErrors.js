@@ -1,0 +1,3 @@
+export const orderErrors = {
+  invalid_transition: 409,
+};

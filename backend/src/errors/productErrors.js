@@ -1,0 +1,4 @@
+export const productErrors = {
+  classification_locked: 403,
+  duplicate_sku: 409,
+};

@@ -1,0 +1,3 @@
+export const stockErrors = {
+  insufficient_stock: 409,
+};

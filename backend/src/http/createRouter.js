@@ -1,0 +1,64 @@
+import express from 'express';
+import multer from 'multer';
+import {authorizeRequest} from '../middleware/authorizeRequest.js';
+import {executeRoute} from './executeRoute.js';
+
+const MAX_JSON_SIZE = '1mb';
+
+/**
+ * @typedef {object} Route
+ * @property {'get' | 'post' | 'patch'} method
+ * @property {string} path Express path. `:id` is a UUID unless `params` is set.
+ * @property {string} summary
+ * @property {string | null} permission `null` makes the route public.
+ * @property {import('zod').ZodObject} [params]
+ * @property {import('zod').ZodObject} [query]
+ * @property {import('zod').ZodObject} [body]
+ * @property {number} [maxFileBytes] Makes the body multipart, with a `file` field.
+ * @property {number} [status] Defaults to 200.
+ * @property {import('zod').ZodType} [response] The JSON response.
+ * @property {string} [fileType] Media type of a file response. The handler
+ *   then returns `{content, fileName, contentType?}`.
+ * @property {(context: object) => Promise<unknown>} handler
+ */
+
+function createBodyParser(route) {
+  if (route.maxFileBytes) {
+    const limits = {fileSize: route.maxFileBytes, files: 1, fields: 10};
+    return multer({limits, defParamCharset: 'utf8'}).single('file');
+  }
+  return express.json({limit: MAX_JSON_SIZE});
+}
+
+function sendResult(response, route, result) {
+  response.status(route.status ?? 200).set('Cache-Control', 'no-store');
+  if (route.fileType) {
+    response
+      .attachment(result.fileName)
+      .type(result.contentType ?? route.fileType)
+      .send(result.content);
+  } else if (route.response) {
+    response.json(result);
+  } else {
+    response.end();
+  }
+}
+
+/** @param {Route[]} routes */
+export function createRouter(routes, dependencies) {
+  const router = express.Router();
+  for (const route of routes) {
+    const middleware = [];
+    if (route.permission !== null) {
+      middleware.push(authorizeRequest(route.permission, dependencies));
+    }
+    if (route.body) {
+      middleware.push(createBodyParser(route));
+    }
+    router[route.method](route.path, middleware, async (request, response) => {
+      const result = await executeRoute(route, request, dependencies);
+      sendResult(response, route, result);
+    });
+  }
+  return router;
+}

@@ -1,0 +1,44 @@
+import {sql} from 'drizzle-orm';
+import {
+  check,
+  date,
+  pgEnum,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {HOLD_STATUSES} from '../rules/enums.js';
+import {
+  defineRecordColumns,
+  defineRecordKeys,
+  defineReference,
+  stockQty,
+} from './columns.js';
+import {products} from './products.js';
+
+export const holdStatus = pgEnum('hold_status', HOLD_STATUSES);
+
+export const batches = pgTable(
+  'batches',
+  {
+    ...defineRecordColumns(),
+    productId: uuid().notNull(),
+    batchNo: text().notNull(),
+    serialNo: text(),
+    producedOn: date(),
+    expiresOn: date(),
+    qtyOnHand: stockQty(),
+    quarantinedQty: stockQty(),
+    holdStatus: holdStatus().notNull().default('none'),
+    searchKey: text().notNull(),
+  },
+  table => [
+    ...defineRecordKeys('batches', table),
+    defineReference('batches_product', table, table.productId, products),
+    unique('batches_identity_unique')
+      .on(table.companyId, table.productId, table.batchNo, table.serialNo)
+      .nullsNotDistinct(),
+    check('batches_qty_check', sql`quarantined_qty between 0 and qty_on_hand`),
+  ],
+);

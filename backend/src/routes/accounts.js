@@ -1,0 +1,49 @@
+import {
+  loginBody,
+  refreshTokenBody,
+  registerBody,
+  sessionResponse,
+} from '../schemas/accounts.js';
+import {authenticateUser} from '../services/accounts/authenticateUser.js';
+import {registerCompany} from '../services/accounts/registerCompany.js';
+import {refreshSession, revokeSession} from '../services/accounts/sessions.js';
+
+export const accountRoutes = [
+  {
+    method: 'post',
+    path: '/auth/register',
+    summary: 'Create a company and its manager',
+    permission: null,
+    body: registerBody,
+    status: 201,
+    response: sessionResponse,
+    handler: registerCompany,
+  },
+  {
+    method: 'post',
+    path: '/auth/login',
+    summary: 'Sign in',
+    permission: null,
+    body: loginBody,
+    response: sessionResponse,
+    handler: authenticateUser,
+  },
+  {
+    method: 'post',
+    path: '/auth/refresh',
+    summary: 'Exchange a refresh token for new tokens',
+    permission: null,
+    body: refreshTokenBody,
+    response: sessionResponse,
+    handler: refreshSession,
+  },
+  {
+    method: 'post',
+    path: '/auth/logout',
+    summary: 'Revoke a refresh token and its successors',
+    permission: null,
+    body: refreshTokenBody,
+    status: 204,
+    handler: revokeSession,
+  },
+];

@@ -1,0 +1,63 @@
+import {
+  certificateListQuery,
+  certificateResponse,
+  createCertificateBody,
+  updateCertificateBody,
+  verifyCertificateBody,
+} from '../schemas/certificates.js';
+import {createPageResponse} from '../schemas/common.js';
+import {
+  getCertificate,
+  listCertificates,
+} from '../services/certificates/certificateQueries.js';
+import {createCertificate} from '../services/certificates/createCertificate.js';
+import {updateCertificate} from '../services/certificates/updateCertificate.js';
+import {verifyCertificate} from '../services/certificates/verifyCertificate.js';
+
+export const certificateRoutes = [
+  {
+    method: 'get',
+    path: '/certificates',
+    summary: 'List certificates',
+    permission: 'certificates.read',
+    query: certificateListQuery,
+    response: createPageResponse(certificateResponse),
+    handler: listCertificates,
+  },
+  {
+    method: 'get',
+    path: '/certificates/:id',
+    summary: 'Get a certificate',
+    permission: 'certificates.read',
+    response: certificateResponse,
+    handler: getCertificate,
+  },
+  {
+    method: 'post',
+    path: '/certificates',
+    summary: 'Create a certificate',
+    permission: 'certificates.write',
+    body: createCertificateBody,
+    status: 201,
+    response: certificateResponse,
+    handler: createCertificate,
+  },
+  {
+    method: 'patch',
+    path: '/certificates/:id',
+    summary: 'Update a certificate',
+    permission: 'certificates.write',
+    body: updateCertificateBody,
+    response: certificateResponse,
+    handler: updateCertificate,
+  },
+  {
+    method: 'post',
+    path: '/certificates/:id/verify',
+    summary: 'Mark a certificate as verified',
+    permission: 'certificates.verify',
+    body: verifyCertificateBody,
+    response: certificateResponse,
+    handler: verifyCertificate,
+  },
+];

@@ -1,0 +1,51 @@
+import {createPageResponse} from '../schemas/common.js';
+import {
+  createProductBody,
+  productListQuery,
+  productResponse,
+  updateProductBody,
+} from '../schemas/products.js';
+import {
+  createProduct,
+  updateProduct,
+} from '../services/products/productCommands.js';
+import {getProduct, listProducts} from '../services/products/productQueries.js';
+
+export const productRoutes = [
+  {
+    method: 'get',
+    path: '/products',
+    summary: 'List products',
+    permission: 'products.read',
+    query: productListQuery,
+    response: createPageResponse(productResponse),
+    handler: listProducts,
+  },
+  {
+    method: 'get',
+    path: '/products/:id',
+    summary: 'Get a product',
+    permission: 'products.read',
+    response: productResponse,
+    handler: getProduct,
+  },
+  {
+    method: 'post',
+    path: '/products',
+    summary: 'Create a product',
+    permission: 'products.write',
+    body: createProductBody,
+    status: 201,
+    response: productResponse,
+    handler: createProduct,
+  },
+  {
+    method: 'patch',
+    path: '/products/:id',
+    summary: 'Update a product',
+    permission: 'products.write',
+    body: updateProductBody,
+    response: productResponse,
+    handler: updateProduct,
+  },
+];

@@ -1,0 +1,50 @@
+import {createPageResponse} from '../schemas/common.js';
+import {
+  batchListQuery,
+  batchResponse,
+  stockMoveListQuery,
+  stockMoveResponse,
+} from '../schemas/stock.js';
+import {
+  getBatch,
+  getStockMove,
+  listBatches,
+  listStockMoves,
+} from '../services/stock/stockQueries.js';
+
+export const stockRoutes = [
+  {
+    method: 'get',
+    path: '/batches',
+    summary: 'List batches',
+    permission: 'batches.read',
+    query: batchListQuery,
+    response: createPageResponse(batchResponse),
+    handler: listBatches,
+  },
+  {
+    method: 'get',
+    path: '/batches/:id',
+    summary: 'Get a batch',
+    permission: 'batches.read',
+    response: batchResponse,
+    handler: getBatch,
+  },
+  {
+    method: 'get',
+    path: '/stock-moves',
+    summary: 'List stock moves',
+    permission: 'stock.read',
+    query: stockMoveListQuery,
+    response: createPageResponse(stockMoveResponse),
+    handler: listStockMoves,
+  },
+  {
+    method: 'get',
+    path: '/stock-moves/:id',
+    summary: 'Get a stock move',
+    permission: 'stock.read',
+    response: stockMoveResponse,
+    handler: getStockMove,
+  },
+];

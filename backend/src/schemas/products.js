@@ -1,0 +1,75 @@
+import {z} from 'zod';
+import {DEVICE_CLASSES} from '../rules/enums.js';
+import {
+  archiveFields,
+  createBody,
+  recordResponse,
+  searchableListQuery,
+  updateBody,
+} from './common.js';
+import {
+  amountFen,
+  calendarDate,
+  id,
+  qtyOrZero,
+  queryBoolean,
+  requiredText,
+  text,
+  timestamp,
+} from './fields.js';
+
+const productFields = z.object({
+  sku: requiredText(64),
+  name: requiredText(200),
+  spec: text(200),
+  unit: text(20),
+  manufacturer: text(200),
+  registrant: text(200),
+  specialty: text(100),
+  deviceClass: z.enum(DEVICE_CLASSES).nullable(),
+  catalogCode: text(20),
+  certificateId: id.nullable(),
+  udiDi: text(64),
+  priceFen: amountFen,
+  minStock: qtyOrZero,
+  storageConditions: text(200),
+  isColdChain: z.boolean(),
+  isSerialized: z.boolean(),
+  hasExpiry: z.boolean(),
+});
+
+export const createProductBody = createBody
+  .extend(productFields.partial().shape)
+  .required({sku: true, name: true})
+  .meta({id: 'ProductCreate'});
+
+export const updateProductBody = updateBody
+  .extend({...productFields.partial().shape, ...archiveFields})
+  .meta({id: 'ProductUpdate'});
+
+export const productListQuery = searchableListQuery.extend({
+  sku: text(64).optional(),
+  specialty: text(100).optional(),
+  deviceClass: z.enum(DEVICE_CLASSES).optional(),
+  certificateId: id.optional(),
+  isLowStock: queryBoolean.optional(),
+});
+
+export const productResponse = recordResponse
+  .extend({
+    ...productFields.shape,
+    imageKeys: z.array(z.string()),
+    archivedAt: timestamp.nullable(),
+    searchKey: z.string(),
+    qtyOnHand: z.int(),
+    claimedQty: z
+      .int()
+      .meta({description: 'Unshipped units of approved sales orders.'}),
+    saleableByExpiry: z
+      .array(z.object({expiresOn: calendarDate.nullable(), qty: z.int()}))
+      .meta({
+        description:
+          'Units neither held nor quarantined; each entry is saleable through expiresOn.',
+      }),
+  })
+  .meta({id: 'Product'});

@@ -1,0 +1,56 @@
+import {z} from 'zod';
+import {HOLD_STATUSES, STOCK_MOVE_REASONS} from '../rules/enums.js';
+import {
+  activeSince,
+  listQuery,
+  recordResponse,
+  searchableListQuery,
+} from './common.js';
+import {calendarDate, id, timestamp} from './fields.js';
+
+const restrictedQty = z
+  .int()
+  .nullable()
+  .meta({description: 'null without the permission stock.read.'});
+
+export const batchListQuery = searchableListQuery.extend({
+  productId: id.optional(),
+  holdStatus: z.enum(HOLD_STATUSES).optional(),
+  activeSince,
+});
+
+export const batchResponse = recordResponse
+  .extend({
+    productId: id,
+    batchNo: z.string(),
+    serialNo: z.string().nullable(),
+    producedOn: calendarDate.nullable(),
+    expiresOn: calendarDate.nullable(),
+    qtyOnHand: restrictedQty,
+    quarantinedQty: restrictedQty,
+    holdStatus: z.enum(HOLD_STATUSES),
+    searchKey: z.string(),
+  })
+  .meta({id: 'Batch'});
+
+export const stockMoveListQuery = listQuery.extend({
+  productId: id.optional(),
+  batchId: id.optional(),
+  orderId: id.optional(),
+  reason: z.enum(STOCK_MOVE_REASONS).optional(),
+});
+
+export const stockMoveResponse = recordResponse
+  .extend({
+    documentId: id,
+    batchId: id,
+    productId: id,
+    orderId: id.nullable(),
+    orderLineId: id.nullable(),
+    delta: z.int(),
+    reason: z.enum(STOCK_MOVE_REASONS),
+    note: z.string(),
+    userId: id,
+    at: timestamp,
+  })
+  .meta({id: 'StockMove'});

@@ -1,0 +1,64 @@
+import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
+import {ApiError} from '../../errors/ApiError.js';
+import {hashSecret} from './hashSecret.js';
+
+const WINDOW_SECONDS = 15 * 60;
+const MAX_FAILURES_PER_SUBJECT = 10;
+const MAX_FAILURES_PER_ADDRESS = 100;
+
+function createLimiter(pool, keyPrefix, points) {
+  return new RateLimiterPostgres({
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    duration: WINDOW_SECONDS,
+    keyPrefix,
+    points,
+  });
+}
+
+async function consumePoint(limiter, key) {
+  try {
+    await limiter.consume(key);
+  } catch (rejection) {
+    if (!(rejection instanceof RateLimiterRes)) {
+      throw rejection;
+    }
+    const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
+    throw new ApiError(
+      'too_many_requests',
+      `more than ${limiter.points} failed attempts; retry after ${retryAfterSeconds} s`,
+      {retryAfterSeconds},
+    );
+  }
+}
+
+/** Limits failed attempts to guess a secret, per subject and per IP address. */
+export function createAttemptLimiter(pool) {
+  const subjectLimiter = createLimiter(
+    pool,
+    'subject',
+    MAX_FAILURES_PER_SUBJECT,
+  );
+  const addressLimiter = createLimiter(
+    pool,
+    'address',
+    MAX_FAILURES_PER_ADDRESS,
+  );
+
+  // An attempt counts before it runs, so that parallel guesses cannot exceed
+  // the limit. A successful attempt is then subtracted.
+  async function runAttempt({subject, ipAddress}, attempt) {
+    const subjectKey = hashSecret(`${ipAddress} ${subject}`);
+    const addressKey = hashSecret(ipAddress);
+    await consumePoint(subjectLimiter, subjectKey);
+    await consumePoint(addressLimiter, addressKey);
+    const result = await attempt();
+    await subjectLimiter.delete(subjectKey);
+    await addressLimiter.reward(addressKey);
+    return result;
+  }
+
+  return {runAttempt};
+}

@@ -1,0 +1,34 @@
+import {and, eq, getTableColumns} from 'drizzle-orm';
+import {ApiError} from '../../errors/ApiError.js';
+import {passwords} from '../../models/credentials.js';
+import {users} from '../../models/users.js';
+import {getActiveAccount} from './getActiveAccount.js';
+import {verifyPassword} from './passwords.js';
+import {issueSession} from './sessions.js';
+
+async function verifyCredentials(db, {email, password}) {
+  const [credentials] = await db
+    .select(getTableColumns(passwords))
+    .from(users)
+    .innerJoin(
+      passwords,
+      and(
+        eq(passwords.companyId, users.companyId),
+        eq(passwords.userId, users.id),
+      ),
+    )
+    .where(eq(users.email, email));
+  if (!(await verifyPassword(credentials?.passwordHash, password))) {
+    throw new ApiError('invalid_credentials', 'email or password is incorrect');
+  }
+  return getActiveAccount(db, credentials);
+}
+
+export async function authenticateUser(context) {
+  const {db, body, ipAddress, attemptLimiter} = context;
+  const account = await attemptLimiter.runAttempt(
+    {subject: body.email, ipAddress},
+    () => verifyCredentials(db, body),
+  );
+  return issueSession(context, account);
+}

@@ -1,0 +1,30 @@
+import {and, eq, sql} from 'drizzle-orm';
+import {prepareQuery} from '../../database/prepareQuery.js';
+import {ApiError} from '../../errors/ApiError.js';
+import {companies} from '../../models/companies.js';
+import {users} from '../../models/users.js';
+
+const selectAccount = prepareQuery('select_account', db =>
+  db
+    .select({user: users, company: companies})
+    .from(users)
+    .innerJoin(companies, eq(companies.id, users.companyId))
+    .where(
+      and(
+        eq(users.companyId, sql.placeholder('companyId')),
+        eq(users.id, sql.placeholder('userId')),
+      ),
+    ),
+);
+
+/** Returns `{user, company}`. */
+export async function getActiveAccount(db, {companyId, userId}) {
+  const [account] = await selectAccount(db, {companyId, userId});
+  if (!account) {
+    throw new ApiError('unauthenticated', `user ${userId} does not exist`);
+  }
+  if (!account.user.active) {
+    throw new ApiError('account_deactivated', `user ${userId} is deactivated`);
+  }
+  return account;
+}

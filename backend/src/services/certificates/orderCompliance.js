@@ -1,0 +1,102 @@
+import {and, inArray} from 'drizzle-orm';
+import {ApiError} from '../../errors/ApiError.js';
+import {certificates} from '../../models/certificates.js';
+import {products} from '../../models/products.js';
+import {checkCompliance} from '../../rules/compliance.js';
+import {getRecords, matchCompany} from '../common/records.js';
+import {loadCounterparty} from '../orders/counterparties.js';
+import {loadOrder} from '../orders/orderQueries.js';
+
+function selectCertificates(context, counterparty, productRows) {
+  const {db, company} = context;
+  const inCompany = matchCompany(context, certificates);
+  const ownerIds = [
+    company.id,
+    counterparty.id,
+    ...productRows.map(product => product.id),
+  ];
+  const linkedIds = productRows
+    .map(product => product.certificateId)
+    .filter(Boolean);
+  const linkedChainIds = db
+    .select({chainId: certificates.chainId})
+    .from(certificates)
+    .where(and(inCompany, inArray(certificates.id, linkedIds)));
+  return db
+    .select()
+    .from(certificates)
+    .where(and(inCompany, inArray(certificates.ownerId, ownerIds)))
+    .union(
+      db
+        .select()
+        .from(certificates)
+        .where(and(inCompany, inArray(certificates.chainId, linkedChainIds))),
+    );
+}
+
+/**
+ * Loads the parties, products and certificates of a trade in `lines`. Commands
+ * that move stock pass `lockProducts`.
+ */
+export async function loadTrade(
+  context,
+  {kind, counterpartyId, lines},
+  {lockProducts} = {},
+) {
+  const productIds = lines.map(line => line.productId);
+  const productById = await getRecords(context, products, productIds, {
+    lock: lockProducts,
+  });
+  const productRows = [...productById.values()];
+  const counterparty = await loadCounterparty(context, kind, counterpartyId);
+  return {
+    kind,
+    company: context.company,
+    counterparty,
+    products: productRows,
+    certificates: await selectCertificates(context, counterparty, productRows),
+    today: context.today,
+  };
+}
+
+function describeProblem({
+  requirement,
+  status,
+  certificateType,
+  certificateNumber,
+  ownerType,
+  ownerName,
+}) {
+  const certificateName = [certificateType, certificateNumber]
+    .filter(Boolean)
+    .join(' ');
+  const subject =
+    requirement === 'classification' ? 'deviceClass' : certificateName;
+  return `${subject} of ${ownerType} ${ownerName}: ${status}`;
+}
+
+/** Returns the checks, or throws `certificate_invalid` with every blocking one. */
+export function assertCompliance(trade, {requiresVerification}) {
+  const checks = checkCompliance({...trade, requiresVerification});
+  const problems = checks.filter(check => check.isBlocking);
+  if (problems.length > 0) {
+    throw new ApiError(
+      'certificate_invalid',
+      problems.map(describeProblem).join('; '),
+      {problems},
+    );
+  }
+  return checks;
+}
+
+/** The checklist for the order's next step. */
+export async function getOrderCompliance(context) {
+  const order = await loadOrder(context, context.params.id);
+  const trade = await loadTrade(context, order);
+  return {
+    checks: checkCompliance({
+      ...trade,
+      requiresVerification: order.status !== 'draft',
+    }),
+  };
+}

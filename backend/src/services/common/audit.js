@@ -1,0 +1,39 @@
+import {isDeepStrictEqual} from 'node:util';
+import {getTableName} from 'drizzle-orm';
+import {insertRows} from '../../database/insertRows.js';
+import {auditEntries} from '../../models/auditEntries.js';
+
+const UNAUDITED_FIELDS = new Set(['id', 'searchKey']);
+
+function getFieldChanges(previousValues, values) {
+  const changes = {};
+  for (const [name, value] of Object.entries(values)) {
+    const previousValue = previousValues[name] ?? null;
+    const isChanged =
+      value !== undefined && !isDeepStrictEqual(previousValue, value);
+    if (isChanged && !UNAUDITED_FIELDS.has(name)) {
+      changes[name] = {from: previousValue, to: value};
+    }
+  }
+  return changes;
+}
+
+/** Adds an entry that is saved with the command's transaction. */
+export function addAuditEntry(
+  context,
+  {table, recordId, action, previousValues = {}, values = {}},
+) {
+  context.auditEntries.push({
+    companyId: context.company.id,
+    userId: context.user.id,
+    createdAt: context.now,
+    tableName: getTableName(table),
+    recordId,
+    action,
+    changes: getFieldChanges(previousValues, values),
+  });
+}
+
+export function saveAuditEntries(context) {
+  return insertRows(context.db, auditEntries, context.auditEntries);
+}

@@ -1,0 +1,126 @@
+import {and, eq, getTableName, inArray, sql} from 'drizzle-orm';
+import {ApiError} from '../../errors/ApiError.js';
+import {indexById} from '../../rules/collections.js';
+import {addAuditEntry} from './audit.js';
+
+export function matchCompany(context, table) {
+  return eq(table.companyId, context.company.id);
+}
+
+export function matchRecord(context, table, id) {
+  return and(matchCompany(context, table), eq(table.id, id));
+}
+
+/**
+ * Returns a Map by id. Throws `not_found` for an id outside the company or the
+ * `scope` condition. `lock` locks in id order, which prevents deadlocks.
+ */
+export async function getRecords(
+  context,
+  table,
+  ids,
+  {scope, lock = false} = {},
+) {
+  const query = context.db
+    .select()
+    .from(table)
+    .where(and(matchCompany(context, table), inArray(table.id, ids), scope))
+    .orderBy(table.id);
+  const recordById = indexById(
+    await (lock ? query.for('no key update') : query),
+  );
+
+  const missingId = ids.find(id => !recordById.has(id));
+  if (missingId) {
+    const tableName = getTableName(table);
+    throw new ApiError(
+      'not_found',
+      `id ${missingId} was not found in ${tableName}`,
+      {
+        tableName,
+        id: missingId,
+      },
+    );
+  }
+  return recordById;
+}
+
+export async function getRecord(context, table, id, options) {
+  const recordById = await getRecords(context, table, [id], options);
+  return recordById.get(id);
+}
+
+/** A key of `values` that is not a column of `table` is only audited. */
+export async function insertRecord(context, table, values) {
+  const [record] = await context.db
+    .insert(table)
+    .values({...values, companyId: context.company.id, createdAt: context.now})
+    .returning();
+  addAuditEntry(context, {
+    table,
+    recordId: record.id,
+    action: 'create',
+    values,
+  });
+  return record;
+}
+
+/** Applies a user's change: increments `version` and adds an audit entry. */
+export function updateRecord(
+  context,
+  table,
+  record,
+  values,
+  action = 'update',
+) {
+  addAuditEntry(context, {
+    table,
+    recordId: record.id,
+    action,
+    previousValues: record,
+    values,
+  });
+  return updateDerivedValues(context, table, record.id, {
+    ...values,
+    version: sql`${table.version} + 1`,
+  });
+}
+
+/**
+ * Applies the side effect of another record's change. Devices pull it, but
+ * `version` stays, so it cannot conflict with a user's edit.
+ */
+export async function updateDerivedValues(context, table, id, values) {
+  const [record] = await context.db
+    .update(table)
+    .set(values)
+    .where(matchRecord(context, table, id))
+    .returning();
+  return record;
+}
+
+/** `current` is the record in its API form. An undefined version is not checked. */
+export function assertVersion(current, expectedVersion) {
+  if (expectedVersion !== undefined && expectedVersion !== current.version) {
+    throw new ApiError(
+      'version_conflict',
+      `version ${expectedVersion} does not match the current version ${current.version}`,
+      {current},
+    );
+  }
+}
+
+export function assertNotArchived({id, name, archivedAt}) {
+  if (archivedAt) {
+    throw new ApiError(
+      'record_archived',
+      `record ${id} (${name}) is archived`,
+      {id, name},
+    );
+  }
+}
+
+/** Replaces a requested `archivedAt` with the server's time. */
+export function resolveArchivedAt(context, record, requestedValue) {
+  return requestedValue ? (record.archivedAt ?? context.now) : requestedValue;
+}

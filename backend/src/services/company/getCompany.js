@@ -1,0 +1,3 @@
+export function getCompany(context) {
+  return context.company;
+}

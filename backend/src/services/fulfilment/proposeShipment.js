@@ -1,0 +1,45 @@
+import {and, gt, inArray} from 'drizzle-orm';
+import {batches} from '../../models/batches.js';
+import {groupBy} from '../../rules/collections.js';
+import {assertOrderAction} from '../../rules/orderActions.js';
+import {getOpenQty} from '../../rules/orderTotals.js';
+import {
+  allocateBatches,
+  subtractAllocations,
+} from '../../rules/saleableStock.js';
+import {matchCompany} from '../common/records.js';
+import {loadOrder} from '../orders/orderQueries.js';
+
+export async function proposeShipment(context) {
+  const {db, user, today, params} = context;
+  const order = await loadOrder(context, params.id);
+  assertOrderAction(order, user, 'ship');
+  const productIds = order.lines.map(line => line.productId);
+  const stockedBatches = await db
+    .select()
+    .from(batches)
+    .where(
+      and(
+        matchCompany(context, batches),
+        inArray(batches.productId, productIds),
+        gt(batches.qtyOnHand, 0),
+      ),
+    );
+
+  const batchesByProductId = groupBy(stockedBatches, batch => batch.productId);
+  const lines = [];
+  for (const line of order.lines) {
+    const productBatches = batchesByProductId.get(line.productId) ?? [];
+    const proposal = allocateBatches(productBatches, {
+      qty: getOpenQty(line),
+      today,
+    });
+    // A later line of the same product gets only what is left.
+    batchesByProductId.set(
+      line.productId,
+      subtractAllocations(productBatches, proposal.allocations),
+    );
+    lines.push({orderLineId: line.id, ...proposal});
+  }
+  return {lines};
+}

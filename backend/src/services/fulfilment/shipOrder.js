@@ -1,0 +1,40 @@
+import {createFieldError} from '../../errors/ApiError.js';
+import {getFulfilmentChanges} from '../../rules/fulfilment.js';
+import {assertShippable} from '../../rules/saleableStock.js';
+import {saveOrder} from '../orders/saveOrder.js';
+import {postStockDocument} from '../stock/postStockDocument.js';
+import {lockBatches} from '../stock/stockLocks.js';
+import {prepareFulfilment} from './prepareFulfilment.js';
+
+async function attachLockedBatches(context, entries) {
+  const batchById = await lockBatches(
+    context,
+    entries.map(entry => entry.batchId),
+  );
+  return entries.map((entry, index) => {
+    const batch = batchById.get(entry.batchId);
+    if (batch.productId !== entry.productId) {
+      throw createFieldError(
+        `lines.${index}.batchId`,
+        'invalid',
+        `batch ${batch.batchNo} is not a batch of sku ${entry.product.sku}`,
+      );
+    }
+    return {...entry, batch};
+  });
+}
+
+export async function shipOrder(context) {
+  const {order, entries, checks} = await prepareFulfilment(context, 'ship');
+  const batchEntries = await attachLockedBatches(context, entries);
+  assertShippable(batchEntries, context.today);
+
+  const moves = batchEntries.map(entry => ({...entry, delta: -entry.qty}));
+  await postStockDocument(context, {reason: 'ship', moves, order, checks});
+  return saveOrder(
+    context,
+    order,
+    getFulfilmentChanges(order, entries, context.today),
+    'ship',
+  );
+}

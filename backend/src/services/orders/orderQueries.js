@@ -1,0 +1,107 @@
+import {and, gte, inArray, isNull, ne, or} from 'drizzle-orm';
+import {orderLines, orders} from '../../models/orders.js';
+import {groupBy} from '../../rules/collections.js';
+import {
+  assertOrderAction,
+  getAllowedActions,
+} from '../../rules/orderActions.js';
+import {listRecords, matchFields} from '../common/lists.js';
+import {assertVersion, getRecords, matchCompany} from '../common/records.js';
+import {getCustomerChildScope} from '../customers/customerScope.js';
+
+/** A sales user reaches no purchase order, because its `customerId` is null. */
+export function getOrderScope(context) {
+  return getCustomerChildScope(context, orders.customerId);
+}
+
+/** The same condition for a table that refers to orders by `orderIdColumn`. */
+export function getOrderChildScope(context, orderIdColumn) {
+  const scope = getOrderScope(context);
+  if (!scope) {
+    return undefined;
+  }
+  const orderIds = context.db
+    .select({id: orders.id})
+    .from(orders)
+    .where(and(matchCompany(context, orders), scope));
+  return inArray(orderIdColumn, orderIds);
+}
+
+export function formatOrder({customerId, partnerId, ...order}, reader) {
+  return {...order, allowedActions: getAllowedActions(order, reader)};
+}
+
+export function formatOrderLine({companyId, lineIndex, ...line}) {
+  return line;
+}
+
+async function attachLines(context, rows) {
+  const orderIds = rows.map(row => row.id);
+  const lines = await context.db
+    .select()
+    .from(orderLines)
+    .where(
+      and(
+        matchCompany(context, orderLines),
+        inArray(orderLines.orderId, orderIds),
+      ),
+    )
+    .orderBy(orderLines.lineIndex);
+  const linesByOrderId = groupBy(
+    lines.map(formatOrderLine),
+    line => line.orderId,
+  );
+  return rows.map(row => ({...row, lines: linesByOrderId.get(row.id) ?? []}));
+}
+
+export async function loadOrders(context, ids, {lock} = {}) {
+  const rowById = await getRecords(context, orders, ids, {
+    scope: getOrderScope(context),
+    lock,
+  });
+  return attachLines(context, [...rowById.values()]);
+}
+
+export async function loadOrder(context, id, options) {
+  const [order] = await loadOrders(context, [id], options);
+  return order;
+}
+
+/** Locks the order in `params.id`, and checks `body.version` and `action`. */
+export async function lockOrderForAction(context, action) {
+  const {user, params, body} = context;
+  const order = await loadOrder(context, params.id, {lock: true});
+  assertVersion(formatOrder(order, user), body.version);
+  assertOrderAction(order, user, action);
+  return order;
+}
+
+function matchActiveOrders(activeSince) {
+  return or(
+    and(
+      inArray(orders.status, ['draft', 'submitted', 'approved']),
+      isNull(orders.closedAt),
+    ),
+    ne(orders.balanceFen, 0),
+    gte(orders.updatedAt, activeSince),
+  );
+}
+
+export function listOrders(context) {
+  const {kind, status, counterpartyId, customerId, activeSince} = context.query;
+  return listRecords(context, orders, {
+    conditions: [
+      getOrderScope(context),
+      matchFields(orders, {kind, status, counterpartyId, customerId}),
+      activeSince && matchActiveOrders(activeSince),
+    ],
+    formatRows: async rows => {
+      const ordersWithLines = await attachLines(context, rows);
+      return ordersWithLines.map(order => formatOrder(order, context.user));
+    },
+  });
+}
+
+export async function getOrder(context) {
+  return formatOrder(await loadOrder(context, context.params.id), context.user);
+}

@@ -1,0 +1,122 @@
+import {randomUUID} from 'node:crypto';
+import {and, gt, inArray, or} from 'drizzle-orm';
+import {insertRows} from '../../database/insertRows.js';
+import {ApiError} from '../../errors/ApiError.js';
+import {batches} from '../../models/batches.js';
+import {getUniqueValues} from '../../rules/collections.js';
+import {normalizeSearchText} from '../../rules/searchKey.js';
+import {addAuditEntry} from '../common/audit.js';
+import {matchCompany} from '../common/records.js';
+
+function getBatchKey({productId, batchNo, serialNo}) {
+  return JSON.stringify([productId, batchNo, serialNo]);
+}
+
+function getSerialKey({productId, serialNo}) {
+  return JSON.stringify([productId, serialNo]);
+}
+
+function selectRelatedBatches(context, entries) {
+  const getValues = name =>
+    getUniqueValues(entries.map(entry => entry[name])).filter(Boolean);
+  return context.db
+    .select()
+    .from(batches)
+    .where(
+      and(
+        matchCompany(context, batches),
+        inArray(batches.productId, getValues('productId')),
+        or(
+          inArray(batches.batchNo, getValues('batchNo')),
+          and(
+            inArray(batches.serialNo, getValues('serialNo')),
+            gt(batches.qtyOnHand, 0),
+          ),
+        ),
+      ),
+    );
+}
+
+function assertUniqueSerials(entries, existingBatches) {
+  const serialKeys = new Set(
+    existingBatches.filter(batch => batch.qtyOnHand > 0).map(getSerialKey),
+  );
+  for (const [index, entry] of entries.entries()) {
+    if (entry.serialNo && serialKeys.has(getSerialKey(entry))) {
+      throw new ApiError(
+        'duplicate_serial_no',
+        `serialNo ${entry.serialNo} is already in stock`,
+        {
+          serialNo: entry.serialNo,
+          fields: {[`lines.${index}.serialNo`]: 'duplicate_serial_no'},
+        },
+      );
+    }
+    serialKeys.add(getSerialKey(entry));
+  }
+}
+
+function assertSameDates({batchNo, producedOn, expiresOn}, entry, index) {
+  if (producedOn !== entry.producedOn || expiresOn !== entry.expiresOn) {
+    throw new ApiError(
+      'batch_dates_mismatch',
+      `batch ${batchNo} has producedOn ${producedOn} and expiresOn ${expiresOn}, not ${entry.producedOn} and ${entry.expiresOn}`,
+      {
+        batchNo,
+        producedOn,
+        expiresOn,
+        fields: {[`lines.${index}.batchNo`]: 'batch_dates_mismatch'},
+      },
+    );
+  }
+}
+
+function buildBatch(
+  context,
+  {productId, batchNo, serialNo, producedOn, expiresOn},
+) {
+  const id = randomUUID();
+  const values = {productId, batchNo, serialNo, producedOn, expiresOn};
+  addAuditEntry(context, {
+    table: batches,
+    recordId: id,
+    action: 'create',
+    values,
+  });
+  return {
+    ...values,
+    id,
+    companyId: context.company.id,
+    createdAt: context.now,
+    searchKey: normalizeSearchText(`${batchNo} ${serialNo ?? ''}`.trim()),
+  };
+}
+
+/**
+ * Adds `batch` to each entry of incoming goods, creating the new ones empty.
+ * The caller has locked the products.
+ */
+export async function attachBatches(context, entries) {
+  const existingBatches = await selectRelatedBatches(context, entries);
+  assertUniqueSerials(entries, existingBatches);
+
+  const batchByKey = new Map(
+    existingBatches.map(batch => [getBatchKey(batch), batch]),
+  );
+  const newBatches = [];
+  for (const [index, entry] of entries.entries()) {
+    const key = getBatchKey(entry);
+    if (batchByKey.has(key)) {
+      assertSameDates(batchByKey.get(key), entry, index);
+    } else {
+      const batch = buildBatch(context, entry);
+      batchByKey.set(key, batch);
+      newBatches.push(batch);
+    }
+  }
+  await insertRows(context.db, batches, newBatches);
+  return entries.map(entry => ({
+    ...entry,
+    batch: batchByKey.get(getBatchKey(entry)),
+  }));
+}

@@ -1,0 +1,124 @@
+import {randomUUID} from 'node:crypto';
+import {and, inArray, sql} from 'drizzle-orm';
+import {insertRows} from '../../database/insertRows.js';
+import {batches} from '../../models/batches.js';
+import {products} from '../../models/products.js';
+import {stockDocuments, stockMoves} from '../../models/stockMoves.js';
+import {getUniqueValues, groupBy, sumBy} from '../../rules/collections.js';
+import {addAuditEntry} from '../common/audit.js';
+import {allocateDocumentNo} from '../common/documentNumbers.js';
+import {matchCompany, matchRecord} from '../common/records.js';
+import {buildDocumentSnapshot} from './documentSnapshot.js';
+
+const NUMBER_PREFIX_BY_REASON = {
+  receive: 'GR',
+  ship: 'DN',
+  adjust: 'SC',
+  customer_return: 'CR',
+  supplier_return: 'SR',
+  dispose: 'DS',
+  opening_stock: 'OS',
+  correction: 'RC',
+};
+
+async function updateBatchQuantities(context, moves) {
+  const changes = [...groupBy(moves, move => move.batch.id)].map(
+    ([id, batchMoves]) => ({
+      id,
+      delta: sumBy(batchMoves, move => move.delta),
+      quarantineDelta: sumBy(batchMoves, move => move.quarantineDelta ?? 0),
+    }),
+  );
+  await context.db
+    .update(batches)
+    .set({
+      qtyOnHand: sql`${batches.qtyOnHand} + change.delta`,
+      quarantinedQty: sql`${batches.quarantinedQty} + change."quarantineDelta"`,
+    })
+    .from(
+      sql`json_to_recordset(${JSON.stringify(changes)})
+        as change(id uuid, delta bigint, "quarantineDelta" bigint)`,
+    )
+    .where(matchRecord(context, batches, sql`change.id`));
+}
+
+/** Recomputes the stock values of locked products from their batches. */
+export async function refreshProductStock(context, productIds) {
+  const fromStockedBatches = sql`from batches
+    where (company_id, product_id) = (products.company_id, products.id)
+      and qty_on_hand > 0`;
+  await context.db
+    .update(products)
+    .set({
+      qtyOnHand: sql`(select coalesce(sum(qty_on_hand), 0) ${fromStockedBatches})`,
+      saleableByExpiry: sql`(
+        select coalesce(jsonb_agg(entry), '[]')
+        from (
+          select expires_on as "expiresOn", sum(qty_on_hand - quarantined_qty) as qty
+          ${fromStockedBatches} and hold_status = 'none'
+          group by expires_on
+          order by expires_on
+        ) entry
+      )`,
+    })
+    .where(
+      and(matchCompany(context, products), inArray(products.id, productIds)),
+    );
+}
+
+/**
+ * The only way that stock changes: writes a numbered document and its moves,
+ * and updates the locked batches and products.
+ *
+ * A move is `{product, batch, delta, quarantineDelta?, orderLine?, note?}`.
+ * `checks` are the compliance checks that the goods passed.
+ */
+export async function postStockDocument(
+  context,
+  {reason, moves, order, checks},
+) {
+  const {db, company, user, now, today} = context;
+  const id = randomUUID();
+  const sharedValues = {
+    companyId: company.id,
+    createdAt: now,
+    userId: user.id,
+    orderId: order?.id,
+    reason,
+  };
+
+  await updateBatchQuantities(context, moves);
+  await refreshProductStock(
+    context,
+    getUniqueValues(moves.map(move => move.product.id)),
+  );
+
+  const documentNo = await allocateDocumentNo(
+    context,
+    NUMBER_PREFIX_BY_REASON[reason],
+  );
+  const snapshot = buildDocumentSnapshot(context, {moves, order, checks});
+  await db
+    .insert(stockDocuments)
+    .values({...sharedValues, id, documentNo, postedOn: today, snapshot});
+  await insertRows(
+    db,
+    stockMoves,
+    moves.map(move => ({
+      ...sharedValues,
+      documentId: id,
+      batchId: move.batch.id,
+      productId: move.product.id,
+      orderLineId: move.orderLine?.id,
+      delta: move.delta,
+      note: move.note,
+    })),
+  );
+  addAuditEntry(context, {
+    table: stockDocuments,
+    recordId: id,
+    action: 'create',
+    values: {documentNo, reason},
+  });
+  return {id, documentNo};
+}

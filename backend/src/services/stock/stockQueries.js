@@ -1,0 +1,58 @@
+import {gt, gte, ne, or} from 'drizzle-orm';
+import {batches} from '../../models/batches.js';
+import {stockMoves} from '../../models/stockMoves.js';
+import {hasPermission} from '../../rules/permissions.js';
+import {listRecords, matchFields} from '../common/lists.js';
+import {getRecord} from '../common/records.js';
+
+export function formatBatch(batch, reader) {
+  return hasPermission(reader, 'stock.read')
+    ? batch
+    : {...batch, qtyOnHand: null, quarantinedQty: null};
+}
+
+function formatStockMove(move) {
+  return {...move, at: move.createdAt};
+}
+
+function matchActiveBatches(activeSince) {
+  return or(
+    gt(batches.qtyOnHand, 0),
+    ne(batches.holdStatus, 'none'),
+    gte(batches.updatedAt, activeSince),
+  );
+}
+
+export function listBatches(context) {
+  const {productId, holdStatus, activeSince} = context.query;
+  return listRecords(context, batches, {
+    conditions: [
+      matchFields(batches, {productId, holdStatus}),
+      activeSince && matchActiveBatches(activeSince),
+    ],
+    formatRows: rows => rows.map(row => formatBatch(row, context.user)),
+  });
+}
+
+export async function getBatch(context) {
+  return formatBatch(
+    await getRecord(context, batches, context.params.id),
+    context.user,
+  );
+}
+
+export function listStockMoves(context) {
+  const {productId, batchId, orderId, reason} = context.query;
+  return listRecords(context, stockMoves, {
+    conditions: [
+      matchFields(stockMoves, {productId, batchId, orderId, reason}),
+    ],
+    formatRows: rows => rows.map(formatStockMove),
+  });
+}
+
+export async function getStockMove(context) {
+  return formatStockMove(
+    await getRecord(context, stockMoves, context.params.id),
+  );
+}

@@ -1,0 +1,23 @@
+import {users} from '../../models/users.js';
+import {hasPermission} from '../../rules/permissions.js';
+import {listRecords} from '../common/lists.js';
+import {getRecord} from '../common/records.js';
+
+export function formatUser({scopeVersion, ...user}, reader) {
+  const canReadEmail =
+    user.id === reader.id || hasPermission(reader, 'team.write');
+  return {...user, email: canReadEmail ? user.email : null};
+}
+
+export function listUsers(context) {
+  return listRecords(context, users, {
+    formatRows: rows => rows.map(row => formatUser(row, context.user)),
+  });
+}
+
+export async function getUser(context) {
+  return formatUser(
+    await getRecord(context, users, context.params.id),
+    context.user,
+  );
+}

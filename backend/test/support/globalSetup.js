@@ -1,0 +1,7 @@
+import {createMigratedDatabase} from './databases.js';
+
+export default async function setUpDatabase(project) {
+  const {databaseUrl, dropDatabase} = await createMigratedDatabase();
+  project.provide('databaseUrl', databaseUrl);
+  return dropDatabase;
+}
