@@ -1,0 +1,86 @@
+import {Pressable, View} from 'react-native';
+import {createStyleHook, sizes, spacing} from '../../theme';
+import {AppText} from '../AppText/AppText';
+import {Icon, IconTile} from '../Icon/Icon';
+import {Column} from '../Layout/Layout';
+
+/** The padding and press feedback of a row, for rows with their own content. */
+export function RowContainer({
+  onPress,
+  isSelected,
+  style,
+  children,
+  ...accessibilityProps
+}) {
+  const styles = useStyles();
+  if (!onPress) {
+    return <View style={[styles.row, style]}>{children}</View>;
+  }
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={({pressed, hovered}) => [
+        styles.row,
+        style,
+        (hovered || isSelected) && styles.highlighted,
+        pressed && styles.pressed,
+      ]}
+      {...accessibilityProps}>
+      {children}
+    </Pressable>
+  );
+}
+
+/**
+ * `children` appear under the subtitle. A pressable row without `trailing`
+ * shows a chevron; pass null to show nothing.
+ */
+export function ListRow({
+  icon,
+  tone,
+  leading,
+  title,
+  titleColor,
+  subtitle,
+  subtitleColor = 'secondary',
+  trailing,
+  children,
+  ...containerProps
+}) {
+  return (
+    <RowContainer {...containerProps}>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <Column fills>
+        <AppText variant="bodyStrong" color={titleColor} numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color={subtitleColor} numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        ) : null}
+        {children}
+      </Column>
+      {trailing === undefined && containerProps.onPress ? (
+        <Icon name="chevron-right" />
+      ) : (
+        trailing
+      )}
+    </RowContainer>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  row: {
+    minHeight: sizes.input,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    outlineOffset: -2,
+  },
+  highlighted: {backgroundColor: colors.highlight},
+  pressed: {backgroundColor: colors.field},
+}));

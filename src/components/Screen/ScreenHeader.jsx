@@ -1,0 +1,72 @@
+import {useNavigation} from '@react-navigation/native';
+import {createContext, useContext} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {sizes, spacing} from '../../theme';
+import {AppText} from '../AppText/AppText';
+import {IconButton} from '../Button/IconButton';
+import {Column, Row} from '../Layout/Layout';
+
+/** Where a screen is shown: on the `stack`, as a `tab`, or as a `pane` beside a list. */
+export const ScreenPlacementContext = createContext('stack');
+
+export function ScreenHeader({title, overline, actions}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const placement = useContext(ScreenPlacementContext);
+
+  if (placement !== 'stack') {
+    return (
+      <Row style={styles.topLevelHeader}>
+        <Column fills>
+          {overline ? (
+            <AppText variant="caption" color="secondary" numberOfLines={1}>
+              {overline}
+            </AppText>
+          ) : null}
+          <AppText
+            role="heading"
+            variant={placement === 'tab' ? 'title' : 'heading'}
+            numberOfLines={1}>
+            {title}
+          </AppText>
+        </Column>
+        {actions}
+      </Row>
+    );
+  }
+  return (
+    <Row style={styles.stackHeader}>
+      <Row style={styles.side}>
+        <IconButton
+          icon="chevron-left"
+          size={28}
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+      </Row>
+      <AppText
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        style={styles.title}>
+        {title}
+      </AppText>
+      <Row gap="xxs" justify="flex-end" style={styles.side}>
+        {actions}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  topLevelHeader: {
+    minHeight: 60,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  stackHeader: {minHeight: 56, paddingHorizontal: spacing.xs},
+  side: {flex: 1, minWidth: 2 * sizes.touchTarget},
+  title: {flexShrink: 1},
+});

@@ -1,0 +1,25 @@
+import {ScrollView, StyleSheet} from 'react-native';
+import {spacing} from '../../theme';
+import {useRefreshControl} from './useRefreshControl';
+
+/** The scrolling body of a Screen, with the standard padding and gaps. */
+export function ScrollContent({onRefresh, contentStyle, ...scrollProps}) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={useRefreshControl(onRefresh)}
+      contentContainerStyle={[styles.content, contentStyle]}
+      {...scrollProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
+});

@@ -1,0 +1,112 @@
+import {useDeferredValue, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {spacing} from '../../theme';
+import {searchRecords} from '../../utils/search';
+import {Button} from '../Button/Button';
+import {Divider} from '../Card/Card';
+import {SearchInput} from '../Input/SearchInput';
+import {EmptyState, NoMatchState} from '../States/EmptyState';
+import {Sheet} from './Sheet';
+
+function RowSeparator() {
+  return <Divider isInset />;
+}
+
+function PickerList({
+  records,
+  renderRow,
+  searchPlaceholder,
+  emptyState,
+  onSelect,
+}) {
+  const {t} = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const deferredText = useDeferredValue(searchText);
+  const matches = useMemo(
+    () => searchRecords(records, deferredText),
+    [records, deferredText],
+  );
+
+  if (records.length === 0) {
+    return (
+      <EmptyState
+        icon="tray-remove"
+        title={t('common.nothingToChoose')}
+        {...emptyState}
+      />
+    );
+  }
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchInput
+          value={searchText}
+          placeholder={searchPlaceholder ?? t('common.search')}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <FlatList
+        data={matches}
+        keyExtractor={record => record.id}
+        renderItem={({item}) => renderRow(item, () => onSelect(item))}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        ItemSeparatorComponent={RowSeparator}
+        ListEmptyComponent={
+          <NoMatchState
+            searchText={deferredText}
+            onClear={() => setSearchText('')}
+          />
+        }
+      />
+    </>
+  );
+}
+
+/**
+ * Chooses one of `records`, which have an `id` and a `searchKey`.
+ * `renderRow(record, onPress)` renders one; `createAction` is `{label, onPress}`.
+ */
+export function PickerSheet({
+  isOpen,
+  onClose,
+  title,
+  createAction,
+  onSelect,
+  ...listProps
+}) {
+  function selectRecord(record) {
+    onClose();
+    onSelect(record);
+  }
+
+  function createRecord() {
+    onClose();
+    createAction.onPress();
+  }
+
+  return (
+    <Sheet
+      isTall
+      isOpen={isOpen}
+      title={title}
+      footer={
+        createAction && (
+          <Button
+            variant="secondary"
+            icon="plus"
+            label={createAction.label}
+            onPress={createRecord}
+          />
+        )
+      }
+      onClose={onClose}>
+      <PickerList {...listProps} onSelect={selectRecord} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
+});

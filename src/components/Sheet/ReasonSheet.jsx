@@ -1,0 +1,24 @@
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../AppText/AppText';
+import {TextField} from '../Form/TextField';
+import {FormSheet} from './FormSheet';
+
+/** Confirms an action that needs a reason: calls `onSubmit({reason})`. */
+export function ReasonSheet({message, placeholder, ...formSheetProps}) {
+  const {t} = useTranslation();
+  const form = useForm({defaultValues: {reason: ''}});
+  return (
+    <FormSheet form={form} {...formSheetProps}>
+      {message ? <AppText color="secondary">{message}</AppText> : null}
+      <TextField
+        name="reason"
+        label={t('common.reason')}
+        placeholder={placeholder}
+        maxLength={500}
+        isRequired
+        multiline
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,78 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {TextInput, View} from 'react-native';
+import {createStyleHook, radius, sizes, typography} from '../../theme';
+import {MAX_QTY, parseWholeNumber} from '../../utils/numbers';
+import {IconButton} from '../Button/IconButton';
+
+const DIGIT_WIDTH = 13;
+
+/**
+ * A whole number that is typed or stepped. The buttons stop at `min` and `max`;
+ * a typed value is passed on as it is, for the caller to validate.
+ */
+export function Stepper({label, value, min = 0, max = MAX_QTY, onChange}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const [isCleared, setIsCleared] = useState(false);
+  const text = isCleared && value === 0 ? '' : String(value);
+
+  function handleChangeText(newText) {
+    const result = parseWholeNumber(newText || '0');
+    if (!result.errorCode) {
+      setIsCleared(newText === '');
+      onChange(result.value);
+    }
+  }
+
+  return (
+    <View
+      style={[styles.stepper, (value < min || value > max) && styles.invalid]}>
+      <IconButton
+        icon="minus"
+        size={18}
+        label={t('common.decrease', {label})}
+        isDisabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <TextInput
+        aria-label={label}
+        value={text}
+        inputMode="numeric"
+        maxLength={String(MAX_QTY).length}
+        maxFontSizeMultiplier={1.3}
+        selectTextOnFocus
+        onChangeText={handleChangeText}
+        onBlur={() => setIsCleared(false)}
+        style={[styles.input, {width: Math.max(text.length, 2) * DIGIT_WIDTH}]}
+      />
+      <IconButton
+        icon="plus"
+        size={18}
+        label={t('common.increase', {label})}
+        isDisabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: colors.field,
+    backgroundColor: colors.field,
+  },
+  invalid: {borderColor: colors.danger},
+  input: {
+    ...typography.bodyStrong,
+    lineHeight: undefined,
+    height: sizes.touchTarget,
+    padding: 0,
+    textAlign: 'center',
+    color: colors.text,
+  },
+}));

@@ -1,0 +1,13 @@
+import {useState} from 'react';
+
+/** The open state of a sheet. Spread `sheetProps` on the sheet. */
+export function useDisclosure() {
+  const [isOpen, setIsOpen] = useState(false);
+  const close = () => setIsOpen(false);
+  return {
+    isOpen,
+    open: () => setIsOpen(true),
+    close,
+    sheetProps: {isOpen, onClose: close},
+  };
+}

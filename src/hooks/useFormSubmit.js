@@ -1,0 +1,43 @@
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {describeError} from '../locales/describeError';
+
+/**
+ * Returns a submit function for a react-hook-form `form`. It validates, calls
+ * `saveValues(values)` once at a time, and shows a refusal at the fields that
+ * the server names, or else as the form's root error.
+ */
+export function useFormSubmit(form, saveValues) {
+  const {t} = useTranslation();
+  const isRunning = useRef(false);
+
+  function showError(error) {
+    const fieldErrors = Object.entries(error.details?.fields ?? {}).filter(
+      ([name]) => form.getValues(name) !== undefined,
+    );
+    for (const [name, code] of fieldErrors) {
+      const message =
+        code === error.code
+          ? describeError(error)
+          : t([`fieldErrors.${code}`, 'fieldErrors.invalid']);
+      form.setError(name, {message}, {shouldFocus: true});
+    }
+    if (fieldErrors.length === 0) {
+      form.setError('root.server', {message: describeError(error)});
+    }
+  }
+
+  return async function submitForm() {
+    if (isRunning.current) {
+      return;
+    }
+    isRunning.current = true;
+    try {
+      await form.handleSubmit(values => saveValues(values))();
+    } catch (error) {
+      showError(error);
+    } finally {
+      isRunning.current = false;
+    }
+  };
+}

@@ -1,0 +1,37 @@
+import {isThisYear} from 'date-fns/isThisYear';
+import {isToday} from 'date-fns/isToday';
+import {parseISO} from 'date-fns/parseISO';
+import {useTranslation} from 'react-i18next';
+import {formatDateValue} from '../utils/dates';
+import {formatCompactMoney} from '../utils/money';
+
+/** The formatters that depend on the language. */
+export function useFormat() {
+  const {t, i18n} = useTranslation();
+  const {language} = i18n;
+
+  /** Omits the current year. */
+  function formatShortDate(value) {
+    return formatDateValue(
+      value,
+      isThisYear(parseISO(value)) ? 'shortDate' : 'date',
+      language,
+    );
+  }
+
+  function formatDateTime(isoTime) {
+    const day = isToday(parseISO(isoTime))
+      ? t('common.today')
+      : formatShortDate(isoTime);
+    return `${day} ${formatDateValue(isoTime, 'time', language)}`;
+  }
+
+  return {
+    formatShortDate,
+    formatDateTime,
+    formatDate: value => formatDateValue(value, 'date', language),
+    formatMonth: value => formatDateValue(value, 'month', language),
+    formatShortMonth: value => formatDateValue(value, 'shortMonth', language),
+    formatCompactMoney: fen => formatCompactMoney(fen, language),
+  };
+}

@@ -1,0 +1,19 @@
+import {useEffect, useState} from 'react';
+
+/** Returns the cached record, and fetches one that is outside the cache. */
+export function useRecord(store, id) {
+  const [failure, setFailure] = useState(null);
+  const record = id ? store.getById(id) : undefined;
+  const error = failure?.id === id ? failure?.error : undefined;
+  const needsFetch = Boolean(id) && !record && !error && store.isRestored;
+
+  useEffect(() => {
+    if (needsFetch) {
+      store
+        .fetchById(id)
+        .catch(fetchError => setFailure({id, error: fetchError}));
+    }
+  }, [store, id, needsFetch]);
+
+  return {record, error, retry: () => setFailure(null)};
+}

@@ -1,0 +1,30 @@
+export const auth = {
+  tagline:
+    'Customers, stock and certificates for medical product distributors.',
+  email: 'E-mail',
+  password: 'Password',
+  signIn: 'Sign in',
+  createCompany: 'Create a company',
+  createCompanyHint: 'You become its manager',
+  createCompanySubmit: 'Create company',
+  companySection: 'Your company',
+  accountSection: 'Your account',
+  companyName: 'Company name',
+  licenceNo: 'Business licence number',
+  displayName: 'Your name',
+  invalidEmail: 'Enter an address such as name@company.com.',
+  passwordHint: 'Use at least {{minLength}} characters.',
+  server: {
+    title: 'Server address',
+    current: 'Server: {{address}}',
+    missing: 'Enter your company’s server address first.',
+    hint: 'Your manager or administrator can tell you this address.',
+    invalid: 'Enter an address such as lotwise.example.com.',
+    connect: 'Connect',
+  },
+  errors: {
+    invalid_credentials: 'The e-mail or password is wrong.',
+    account_deactivated: 'This account has been deactivated. Ask your manager.',
+    duplicate_email: 'This e-mail already has an account. Sign in instead.',
+  },
+};

@@ -1,0 +1,25 @@
+export const customers = {
+  customer: 'Customer',
+  create: 'New customer',
+  edit: 'Edit customer',
+  save: 'Save customer',
+  searchPlaceholder: 'Search by name or pinyin',
+  emptyTitle: 'No customers yet',
+  emptyMessage:
+    'Add the hospitals, clinics, pharmacies and distributors that you sell to.',
+  type: 'Type',
+  stage: 'Stage',
+  owner: 'Owner',
+  creditLimit: 'Credit limit',
+  noLimit: 'No limit',
+  balanceOwed: 'Balance owed',
+  profile: 'Profile',
+  contactSection: 'Contact',
+  termsSection: 'Trading terms',
+  stages: {
+    prospect: 'Prospect',
+    active: 'Active',
+    dormant: 'Dormant',
+    lost: 'Lost',
+  },
+};

@@ -1,0 +1,6 @@
+export const orders = {
+  errors: {
+    invalid_transition:
+      'This order has moved on, so that is no longer possible.',
+  },
+};

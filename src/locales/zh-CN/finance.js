@@ -1,0 +1,3 @@
+export const finance = {
+  errors: {payment_exceeds_balance: '超过了未结金额{{balanceFen}}。'},
+};

@@ -1,0 +1,80 @@
+// A tone is a foreground colour and the tint that it is readable on.
+
+const gradients = {
+  blue: ['#006EF0', '#0048BA'],
+  green: ['#12B56B', '#0B8F55'],
+  violet: ['#6F78F7', '#4F4BDD'],
+  orange: ['#F59A18', '#DE7300'],
+};
+
+const fixedColors = {
+  gradients,
+  onGradient: '#FFFFFF',
+  onGradientMuted: 'rgba(255, 255, 255, 0.36)',
+  gradientShade: 'rgba(0, 24, 72, 0.28)',
+  transparent: 'transparent',
+};
+
+export const lightColors = {
+  ...fixedColors,
+  background: '#F6F7FC',
+  surface: '#FFFFFF',
+  raised: '#FFFFFF',
+  field: '#EEF1F7',
+  border: '#E3E7F0',
+  highlight: '#F3F6FC',
+  text: '#1F2637',
+  secondary: '#626B80',
+  primary: '#0066E0',
+  onPrimary: '#FFFFFF',
+  info: '#0059C4',
+  success: '#0B7545',
+  warning: '#975500',
+  danger: '#C2261C',
+  accent: '#5646C9',
+  neutral: '#565F73',
+  tints: {
+    info: '#E5F0FF',
+    success: '#E1F6EB',
+    warning: '#FFF1D9',
+    danger: '#FFE9E7',
+    accent: '#EDEBFF',
+    neutral: '#EEF1F7',
+  },
+  backdrop: 'rgba(16, 20, 29, 0.5)',
+  cardShadow: '0 1px 2px rgba(31, 38, 55, 0.06)',
+  floatingShadow: '0 8px 20px rgba(0, 72, 186, 0.26)',
+  overlayShadow: '0 8px 28px rgba(31, 38, 55, 0.18)',
+};
+
+export const darkColors = {
+  ...fixedColors,
+  background: '#10141D',
+  surface: '#1B212E',
+  raised: '#3A455C',
+  field: '#262E3F',
+  border: '#2C3547',
+  highlight: '#212939',
+  text: '#EEF1F8',
+  secondary: '#9CA6BC',
+  primary: '#5AA7FF',
+  onPrimary: '#07182E',
+  info: '#86BEFF',
+  success: '#62D79D',
+  warning: '#FFC266',
+  danger: '#FF948C',
+  accent: '#B7AEFF',
+  neutral: '#AEB7CA',
+  tints: {
+    info: '#152C4B',
+    success: '#123326',
+    warning: '#3A2A0E',
+    danger: '#421B19',
+    accent: '#29244D',
+    neutral: '#262E3F',
+  },
+  backdrop: 'rgba(0, 0, 0, 0.62)',
+  cardShadow: '0 1px 2px rgba(0, 0, 0, 0.2)',
+  floatingShadow: '0 8px 20px rgba(0, 0, 0, 0.4)',
+  overlayShadow: '0 8px 28px rgba(0, 0, 0, 0.5)',
+};

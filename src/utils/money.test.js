@@ -1,0 +1,37 @@
+import {formatCompactMoney, formatMoney, parseMoney} from './money';
+
+test.each([
+  ['19.99', 1999],
+  ['1.15', 115],
+  ['0.1', 10],
+  ['.5', 50],
+  ['600', 60000],
+  ['¥1,234.50', 123450],
+  ['１２。５元', 1250],
+  ['0.030', 3],
+])('parses %s as %i fen', (text, expectedFen) => {
+  expect(parseMoney(text)).toEqual({value: expectedFen});
+});
+
+test('refuses a fraction of a fen instead of rounding it', () => {
+  expect(parseMoney('0.035')).toEqual({errorCode: 'fraction_of_fen'});
+});
+
+test.each(['abc', '.', '-5', '1,5', '1.2.3', '1e3'])('refuses %s', text => {
+  expect(parseMoney(text)).toEqual({errorCode: 'not_amount'});
+});
+
+test.each([
+  [5, '¥0.05'],
+  [3302000, '¥33,020.00'],
+  [-40000, '−¥400.00'],
+])('formats %i fen as %s', (fen, expectedText) => {
+  expect(formatMoney(fen)).toBe(expectedText);
+});
+
+test.each([
+  ['en', '¥618k'],
+  ['zh-CN', '¥61.8万'],
+])('abbreviates a large amount in %s as %s', (language, expectedText) => {
+  expect(formatCompactMoney(61_800_000, language)).toBe(expectedText);
+});
