@@ -1,0 +1,55 @@
+import {createProductsApi} from '../services/api/productsApi';
+import {sumBy} from '../utils/collections';
+import {isExpired} from '../utils/dates';
+import {MasterRecordStore} from './MasterRecordStore';
+
+export const EMPTY_PRODUCT = {
+  sku: '',
+  name: '',
+  spec: '',
+  unit: '',
+  manufacturer: '',
+  registrant: '',
+  specialty: '',
+  deviceClass: null,
+  catalogCode: '',
+  certificateId: null,
+  udiDi: '',
+  priceFen: 0,
+  minStock: 0,
+  storageConditions: '',
+  isColdChain: false,
+  isSerialized: false,
+  hasExpiry: true,
+};
+
+export class ProductStore extends MasterRecordStore {
+  constructor(workspace) {
+    super(
+      workspace,
+      {
+        name: 'products',
+        api: createProductsApi(workspace.client),
+        readPermission: 'products.read',
+      },
+      {
+        ...EMPTY_PRODUCT,
+        imageKeys: [],
+        qtyOnHand: 0,
+        claimedQty: 0,
+        saleableByExpiry: [],
+      },
+    );
+  }
+
+  getSaleableQty(product) {
+    const {today} = this.workspace;
+    return sumBy(product.saleableByExpiry, ({expiresOn, qty}) =>
+      isExpired(expiresOn, today) ? 0 : qty,
+    );
+  }
+
+  isLowStock(product) {
+    return !product.archivedAt && product.qtyOnHand < product.minStock;
+  }
+}

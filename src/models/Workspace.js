@@ -1,0 +1,96 @@
+import {action, computed, makeObservable, observableRef} from 'mobx';
+import {AppState} from 'react-native';
+import {QueryCache} from '../services/sync/QueryCache';
+import {SyncEngine} from '../services/sync/SyncEngine';
+import {getCalendarDate} from '../utils/dates';
+import {createAreaStores} from './createAreaStores';
+
+const SYNC_INTERVAL_MS = 60_000;
+
+/** One signed-in user's data: the sync engine and a store for each area. */
+export class Workspace {
+  now = new Date();
+
+  constructor(rootStore, account) {
+    this.account = account;
+    this.session = rootStore.session;
+    this.settings = rootStore.settings;
+    this.deviceServices = rootStore.deviceServices;
+    this.client = this.session.createClient(account.user.id);
+    this.storage = rootStore.storage.createScope(`users/${account.user.id}`);
+    makeObservable(this, {
+      account: observableRef,
+      now: observableRef,
+      today: computed,
+      refreshIfActive: action,
+    });
+
+    this.sync = new SyncEngine({
+      storage: this.storage,
+      hasPermission: this.hasPermission,
+      onScopeChange: () => this.handleScopeChange(),
+    });
+    this.queries = new QueryCache(
+      this.storage.createScope('cache/queries'),
+      this.sync,
+    );
+    Object.assign(this, createAreaStores(this));
+  }
+
+  get user() {
+    return this.account.user;
+  }
+
+  get company() {
+    return this.account.company;
+  }
+
+  /** The calendar date in the company's time zone, as on the server. */
+  get today() {
+    return getCalendarDate(this.now, this.company.timeZone);
+  }
+
+  hasPermission = permission => this.user.permissions.includes(permission);
+
+  async handleScopeChange() {
+    await this.session.refreshAccessToken();
+    await this.queries.clearResults();
+  }
+
+  refreshIfActive() {
+    if (AppState.currentState !== 'background') {
+      this.now = new Date();
+      this.sync.syncNow();
+    }
+  }
+
+  startSyncing() {
+    this.sync.restoreState();
+    const unsubscribeNetwork = this.deviceServices.network.subscribe(
+      this.settings.serverUrl,
+      isOnline => this.sync.setOnline(isOnline),
+    );
+    const appStateSubscription = AppState.addEventListener('change', () =>
+      this.refreshIfActive(),
+    );
+    const intervalId = setInterval(
+      () => this.refreshIfActive(),
+      SYNC_INTERVAL_MS,
+    );
+    this.removeListeners = () => {
+      unsubscribeNetwork();
+      appStateSubscription.remove();
+      clearInterval(intervalId);
+    };
+  }
+
+  stopSyncing() {
+    this.removeListeners();
+    this.sync.stopSyncing();
+  }
+
+  async removeStoredData() {
+    await this.sync.stopSyncing();
+    await this.storage.removeAllValues();
+  }
+}

@@ -1,0 +1,21 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+export function createAccountsApi(client) {
+  return {
+    /** @type {(body: Schemas['Registration']) => Promise<Schemas['Session']>} */
+    registerCompany: body => client.postAnonymously('/auth/register', body),
+
+    /** @type {(body: Schemas['Credentials']) => Promise<Schemas['Session']>} */
+    signIn: body => client.postAnonymously('/auth/login', body),
+
+    /** @type {(refreshToken: string) => Promise<Schemas['Session']>} */
+    refreshSession: refreshToken =>
+      client.postAnonymously('/auth/refresh', {refreshToken}),
+
+    revokeSession: refreshToken =>
+      client.postAnonymously('/auth/logout', {refreshToken}),
+
+    checkHealth: serverUrl =>
+      client.sendRequest({method: 'get', url: '/health', baseURL: serverUrl}),
+  };
+}

@@ -1,0 +1,64 @@
+import {observable, runInAction} from 'mobx';
+import {isRefusal} from '../api/ApiError';
+
+const EMPTY_STATE = {data: undefined, error: null};
+
+/** The last results of queries that the server computes, kept on the device. */
+export class QueryCache {
+  stateByKey = observable.map({}, {deep: false});
+  latestRequestByKey = new Map();
+
+  constructor(storage, sync) {
+    this.storage = storage;
+    this.sync = sync;
+  }
+
+  getState(key) {
+    return this.stateByKey.get(key) ?? EMPTY_STATE;
+  }
+
+  setState(key, state) {
+    runInAction(() => this.stateByKey.set(key, state));
+  }
+
+  async restoreResult(key) {
+    const data = await this.storage.readValue(key).catch(() => null);
+    if (!this.stateByKey.has(key)) {
+      this.setState(key, {data: data ?? undefined, error: null});
+    }
+  }
+
+  async fetchState({key, fetch}) {
+    try {
+      this.sync.assertOnline();
+      return {data: await fetch(), error: null};
+    } catch (error) {
+      return {
+        data: isRefusal(error) ? undefined : this.getState(key).data,
+        error,
+      };
+    }
+  }
+
+  /** Never rejects: a failure becomes the `error` of the query's state. */
+  async refresh(query) {
+    const {key} = query;
+    if (!this.stateByKey.has(key)) {
+      await this.restoreResult(key);
+    }
+    const request = this.fetchState(query);
+    this.latestRequestByKey.set(key, request);
+    const state = await request;
+    if (this.latestRequestByKey.get(key) === request) {
+      this.setState(key, state);
+      // A result that cannot be stored is only missing after a restart.
+      await this.storage.writeValue(key, state.data ?? null).catch(() => {});
+    }
+  }
+
+  clearResults() {
+    this.latestRequestByKey.clear();
+    runInAction(() => this.stateByKey.clear());
+    return this.storage.removeAllValues();
+  }
+}
