@@ -1,0 +1,68 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {observer} from 'mobx-react-lite';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDeviceServices} from '../hooks/useDeviceServices';
+import {useRootStore, useStores, WorkspaceContext} from '../hooks/useStores';
+import {useColors} from '../theme';
+import {createLinking} from './createLinking';
+import {HomeTabs} from './HomeTabs';
+import {ROUTES} from './routeNames';
+import {authScreens} from './screens/authScreens';
+import {STACK_SCREENS} from './stackScreens';
+
+const Stack = createNativeStackNavigator();
+
+function ScreenStack({screens}) {
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      {screens.map(({name, component}) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+const WorkspaceStack = observer(() => {
+  const {hasPermission} = useStores();
+  const permittedScreens = STACK_SCREENS.filter(screen =>
+    hasPermission(screen.permission),
+  );
+  return (
+    <ScreenStack
+      screens={[{name: ROUTES.home, component: HomeTabs}, ...permittedScreens]}
+    />
+  );
+});
+
+export const AppNavigation = observer(() => {
+  const {t} = useTranslation();
+  const {workspace} = useRootStore();
+  const {basePath} = useDeviceServices();
+  const {background} = useColors();
+  const isSignedIn = Boolean(workspace);
+  const theme = useMemo(
+    () => ({...DefaultTheme, colors: {...DefaultTheme.colors, background}}),
+    [background],
+  );
+  const linking = useMemo(
+    () => (basePath ? createLinking(basePath, isSignedIn) : undefined),
+    [basePath, isSignedIn],
+  );
+
+  return (
+    <WorkspaceContext key={workspace?.user.id} value={workspace}>
+      <NavigationContainer
+        theme={theme}
+        linking={linking}
+        documentTitle={{formatter: () => t('common.appName')}}>
+        {isSignedIn ? (
+          <WorkspaceStack />
+        ) : (
+          <ScreenStack screens={authScreens} />
+        )}
+      </NavigationContainer>
+    </WorkspaceContext>
+  );
+});

@@ -1,0 +1,40 @@
+import {ROUTES} from './routeNames';
+
+/** The lists without a tab: under More on a phone, in the sidebar on a desktop. */
+export const BUSINESS_MENU = [
+  {
+    routeName: ROUTES.opportunityBoard,
+    permission: 'pipeline.read',
+    labelKey: 'settings.menu.opportunities',
+    icon: 'target',
+    tone: 'info',
+  },
+  {
+    routeName: ROUTES.productList,
+    permission: 'products.read',
+    labelKey: 'settings.menu.products',
+    icon: 'tag-outline',
+    tone: 'info',
+  },
+  {
+    routeName: ROUTES.partnerList,
+    permission: 'partners.read',
+    labelKey: 'settings.menu.partners',
+    icon: 'handshake-outline',
+    tone: 'accent',
+  },
+  {
+    routeName: ROUTES.certificateList,
+    permission: 'certificates.read',
+    labelKey: 'settings.menu.certificates',
+    icon: 'certificate-outline',
+    tone: 'warning',
+  },
+  {
+    routeName: ROUTES.finance,
+    permission: 'payments.read',
+    labelKey: 'settings.menu.finance',
+    icon: 'cash-multiple',
+    tone: 'success',
+  },
+];

@@ -1,0 +1,3 @@
+export const orderTab = null;
+
+export const orderScreens = [];

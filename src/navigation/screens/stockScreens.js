@@ -1,0 +1,3 @@
+export const stockTab = null;
+
+export const stockScreens = [];

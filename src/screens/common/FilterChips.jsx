@@ -1,0 +1,25 @@
+import {useTranslation} from 'react-i18next';
+import {Chip} from '../../components';
+
+export function AllChip({filters, count}) {
+  const {t} = useTranslation();
+  return (
+    <Chip
+      label={t('common.allCount', {count})}
+      isSelected={!filters.hasFilters}
+      onPress={filters.clearFilters}
+    />
+  );
+}
+
+/** Sets the filter `name` to `value`, or clears it when pressed again. */
+export function ToggleChip({filters, name, value, label}) {
+  const isSelected = filters.values[name] === value;
+  return (
+    <Chip
+      label={label}
+      isSelected={isSelected}
+      onPress={() => filters.setFilter(name, isSelected ? undefined : value)}
+    />
+  );
+}

@@ -1,0 +1,164 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  Button,
+  CardList,
+  ChipRow,
+  Column,
+  FLOATING_BUTTON_INSET,
+  FloatingButton,
+  Screen,
+  ScreenPlacementContext,
+  SearchInput,
+  TableHeader,
+  TableRow,
+} from '../../components';
+import {useIsWideLayout} from '../../hooks/useIsWideLayout';
+import {useStores} from '../../hooks/useStores';
+import {sizes, spacing} from '../../theme';
+import {OfflineBanner} from '../sync/OfflineBanner';
+import {ListPlaceholder} from './ListPlaceholder';
+
+// Below this window width, a table has no room beside the detail pane.
+const TABLE_WITH_PANE_WIDTH = 1240;
+
+const RecordTableRow = observer(({item, columns, ...rowProps}) => (
+  <TableRow
+    columns={columns}
+    cells={columns.map(column => column.renderCell(item))}
+    {...rowProps}
+  />
+));
+
+/**
+ * A searchable list with all its states. In the wide layout it is a table of
+ * `columns` with the selected record beside it.
+ *
+ * - `filters`: the result of useListFilters
+ * - `renderRow(item, rowProps)`: a ListRow that spreads `rowProps`
+ * - `detail`: `{routeName, Component}` of the screen that takes the param `id`
+ * - `emptyState`: `{icon, title, message}`
+ * - `createAction`: `{label, onPress}`, or false if the user may not create
+ * - `toolbar` stays above the search input; `header` and `footer` scroll
+ */
+export const ListScreen = observer(
+  ({
+    title,
+    actions,
+    toolbar,
+    filters,
+    searchPlaceholder,
+    searchTrailing,
+    chips,
+    items,
+    hasLoaded,
+    renderRow,
+    columns,
+    detail,
+    header,
+    footer,
+    emptyState,
+    createAction,
+  }) => {
+    const {sync} = useStores();
+    const navigation = useNavigation();
+    const route = useRoute();
+    const isWide = useIsWideLayout();
+    const {width} = useWindowDimensions();
+    const selectedId = isWide ? route.params?.selectedId : undefined;
+    const isTable =
+      isWide &&
+      columns &&
+      items.length > 0 &&
+      (!selectedId || width >= TABLE_WITH_PANE_WIDTH);
+    const isBlank = hasLoaded && items.length === 0 && !filters.isNarrowed;
+    const hasFloatingButton = Boolean(createAction) && !isWide && !isBlank;
+
+    function renderItem(item) {
+      const rowProps = {
+        isSelected: item.id === selectedId,
+        onPress: () =>
+          isWide
+            ? navigation.setParams({selectedId: item.id})
+            : navigation.navigate(detail.routeName, {id: item.id}),
+      };
+      return isTable ? (
+        <RecordTableRow item={item} columns={columns} {...rowProps} />
+      ) : (
+        renderRow(item, rowProps)
+      );
+    }
+
+    const headerActions = (
+      <>
+        {actions}
+        {isWide && createAction && (
+          <Button isCompact icon="plus" {...createAction} />
+        )}
+      </>
+    );
+    const listHeader = (header || isTable) && (
+      <>
+        {header}
+        {isTable && <TableHeader columns={columns} />}
+      </>
+    );
+
+    return (
+      <View style={styles.split}>
+        <Screen isFullWidth title={title} actions={headerActions}>
+          <Column gap="md" style={styles.controls}>
+            <OfflineBanner />
+            {toolbar}
+            <SearchInput
+              value={filters.searchText}
+              placeholder={searchPlaceholder}
+              trailing={searchTrailing}
+              onChangeText={filters.setSearchText}
+            />
+            {chips && <ChipRow>{chips}</ChipRow>}
+          </Column>
+          <CardList
+            items={items}
+            renderRow={renderItem}
+            header={listHeader}
+            footer={footer}
+            empty={
+              <ListPlaceholder
+                hasLoaded={hasLoaded}
+                filters={filters}
+                emptyState={emptyState}
+                createAction={createAction}
+              />
+            }
+            bottomInset={hasFloatingButton ? FLOATING_BUTTON_INSET : undefined}
+            onRefresh={sync.syncNow}
+          />
+          {hasFloatingButton && <FloatingButton {...createAction} />}
+        </Screen>
+        {selectedId && (
+          <View style={styles.pane}>
+            <ScreenPlacementContext value="pane">
+              <detail.Component
+                key={selectedId}
+                route={{params: {id: selectedId}}}
+                navigation={navigation}
+              />
+            </ScreenPlacementContext>
+          </View>
+        )}
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  split: {flex: 1, flexDirection: 'row'},
+  controls: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  pane: {width: sizes.detailPaneWidth},
+});

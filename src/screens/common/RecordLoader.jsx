@@ -1,0 +1,30 @@
+import {observer} from 'mobx-react-lite';
+import {
+  ErrorState,
+  Screen,
+  ScrollContent,
+  SkeletonRows,
+} from '../../components';
+import {useRecord} from '../../hooks/useRecord';
+
+/**
+ * Renders `children(record)` once the record `id` is available, and a loading or
+ * failed screen until then. Without an `id` it renders `children(undefined)`.
+ */
+export const RecordLoader = observer(({store, id, title, children}) => {
+  const {record, error, retry} = useRecord(store, id);
+  if (record || !id) {
+    return children(record);
+  }
+  return (
+    <Screen title={title}>
+      <ScrollContent>
+        {error ? (
+          <ErrorState error={error} onRetry={retry} />
+        ) : (
+          <SkeletonRows />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+});

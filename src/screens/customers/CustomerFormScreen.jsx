@@ -1,0 +1,103 @@
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {
+  Card,
+  ChipField,
+  FieldRow,
+  MoneyField,
+  Section,
+  SegmentedField,
+  TextField,
+} from '../../components';
+import {CUSTOMER_STAGES, CUSTOMER_TYPES} from '../../constants/enums';
+import {useStores} from '../../hooks/useStores';
+import {EMPTY_CUSTOMER} from '../../models/CustomerStore';
+import {ROUTES} from '../../navigation/routeNames';
+import {pickFields} from '../../utils/collections';
+import {ContactFields, PaymentTermsField} from '../common/counterpartyProfile';
+import {CreditCodeField} from '../common/CreditCodeField';
+import {RecordFormScreen} from '../common/RecordFormScreen';
+import {RecordLoader} from '../common/RecordLoader';
+
+function CustomerForm({customer}) {
+  const {t} = useTranslation();
+  const {customers} = useStores();
+  const form = useForm({
+    defaultValues: pickFields(
+      customer ?? EMPTY_CUSTOMER,
+      Object.keys(EMPTY_CUSTOMER),
+    ),
+  });
+
+  return (
+    <RecordFormScreen
+      form={form}
+      store={customers}
+      record={customer}
+      title={t(customer ? 'customers.edit' : 'customers.create')}
+      submitLabel={t('customers.save')}
+      detailRouteName={ROUTES.customerDetail}>
+      <Card gap="lg">
+        <TextField
+          name="name"
+          label={t('common.counterpartyFields.name')}
+          maxLength={200}
+          isRequired
+        />
+        <ChipField
+          name="type"
+          label={t('customers.type')}
+          options={CUSTOMER_TYPES.map(value => ({
+            value,
+            label: t(`common.counterpartyTypes.${value}`),
+          }))}
+        />
+        {customer && (
+          <SegmentedField
+            name="stage"
+            label={t('customers.stage')}
+            options={CUSTOMER_STAGES.map(value => ({
+              value,
+              label: t(`customers.stages.${value}`),
+            }))}
+          />
+        )}
+        <CreditCodeField
+          name="socialCreditCode"
+          label={t('common.counterpartyFields.socialCreditCode')}
+        />
+      </Card>
+      <Section title={t('customers.contactSection')}>
+        <Card gap="lg">
+          <ContactFields />
+        </Card>
+      </Section>
+      <Section title={t('customers.termsSection')}>
+        <Card>
+          <FieldRow>
+            <PaymentTermsField />
+            <MoneyField
+              name="creditLimitFen"
+              label={t('customers.creditLimit')}
+              placeholder={t('customers.noLimit')}
+              submitsForm
+            />
+          </FieldRow>
+        </Card>
+      </Section>
+    </RecordFormScreen>
+  );
+}
+
+export function CustomerFormScreen({route}) {
+  const {t} = useTranslation();
+  const {customers} = useStores();
+  return (
+    <RecordLoader
+      store={customers}
+      id={route.params?.id}
+      title={t('customers.edit')}>
+      {customer => <CustomerForm customer={customer} />}
+    </RecordLoader>
+  );
+}
