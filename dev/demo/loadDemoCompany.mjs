@@ -1,0 +1,58 @@
+import {createLogger} from '../../backend/src/config/logger.js';
+import {connectDatabase} from '../../backend/src/database/connection.js';
+import {
+  addDays,
+  getCalendarDate,
+  MS_PER_DAY,
+} from '../../backend/src/rules/dates.js';
+import {TEST_LOGINS} from '../testLogins.mjs';
+import {createRandom} from './random.mjs';
+import {seedMasterData} from './seedMasterData.mjs';
+import {seedTeam} from './seedTeam.mjs';
+import {seedTrade} from './seedTrade.mjs';
+
+// Each step adds what it creates to `demo`, for the later steps.
+const SEED_STEPS = [seedTeam, seedMasterData, seedTrade];
+
+function createDemo(db) {
+  const loadTime = new Date();
+  let now = loadTime;
+  return {
+    random: createRandom(2027),
+    dependencies: {
+      database: {db, runTransaction: callback => callback(db)},
+      getNow: () => now,
+      tokenKey: crypto.randomUUID(),
+    },
+    /** Moves the server's clock to `dayOffset` days from today. */
+    setDay: dayOffset => {
+      now = new Date(loadTime.getTime() + dayOffset * MS_PER_DAY);
+    },
+    getDate: dayOffset =>
+      addDays(getCalendarDate(loadTime, 'Asia/Shanghai'), dayOffset),
+  };
+}
+
+/** Loads the demo company in one transaction, unless the database already has it. */
+export async function loadDemoCompany(databaseUrl) {
+  const {pool, runTransaction} = connectDatabase(
+    databaseUrl,
+    createLogger('error'),
+  );
+  try {
+    const {rowCount} = await pool.query('select from users where email = $1', [
+      TEST_LOGINS[0].email,
+    ]);
+    if (rowCount === 0) {
+      await runTransaction(async db => {
+        const demo = createDemo(db);
+        for (const seedStep of SEED_STEPS) {
+          await seedStep(demo);
+        }
+      });
+      await pool.query('analyze');
+    }
+  } finally {
+    await pool.end();
+  }
+}
