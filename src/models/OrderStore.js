@@ -1,8 +1,31 @@
+import {computed, makeObservable} from 'mobx';
 import {createOrdersApi} from '../services/api/ordersApi';
+import {groupBy, sortBy} from '../utils/collections';
+import {getDraftFields, getTotalFen} from '../utils/orders';
 import {RecordStore} from './RecordStore';
 
 // An order with 200 lines takes about 50 KB, and a stored value at most 2 MB.
 const ORDERS_PER_CHUNK = 30;
+
+const NEW_DRAFT = {
+  orderNo: null,
+  status: 'draft',
+  counterparty: {name: '', type: 'other', region: '', paymentTermDays: 0},
+  opportunityId: null,
+  invoiceNo: '',
+  isOpeningBalance: false,
+  paidFen: 0,
+  creditNoteTotalFen: 0,
+  fulfilledFen: 0,
+  dueFen: 0,
+  dueOn: null,
+  approvedBy: null,
+  approvedAt: null,
+  approvedOn: null,
+  closedAt: null,
+  terminationReason: '',
+  allowedActions: ['edit', 'submit', 'cancel'],
+};
 
 export class OrderStore extends RecordStore {
   constructor(workspace) {
@@ -13,5 +36,77 @@ export class OrderStore extends RecordStore {
       hasCacheWindow: true,
       chunkSize: ORDERS_PER_CHUNK,
     });
+    makeObservable(this, {
+      sortedRecords: computed,
+      ordersByKind: computed,
+      ordersByCounterpartyId: computed,
+    });
+  }
+
+  getCounterpartyStore(kind) {
+    const {customers, partners} = this.workspace;
+    return kind === 'sales' ? customers : partners;
+  }
+
+  /** The kind of the orders that a customer or partner has. */
+  getKindForCounterparty(counterpartyId) {
+    return this.workspace.partners.getById(counterpartyId)
+      ? 'purchase'
+      : 'sales';
+  }
+
+  canCreate(kind) {
+    return this.workspace.hasPermission(`${kind}Orders.write`);
+  }
+
+  completeUnsentRecord(record) {
+    const order = {...NEW_DRAFT, createdBy: this.workspace.user.id, ...record};
+    const counterparty = this.getCounterpartyStore(order.kind).getById(
+      order.counterpartyId,
+    );
+    const totalFen = getTotalFen(order.lines);
+    return {
+      ...order,
+      counterparty: {type: 'supplier', ...(counterparty ?? order.counterparty)},
+      searchKey: order.searchKey ?? counterparty?.searchKey ?? '',
+      lines: order.lines.map((line, lineIndex) => ({
+        id: `${order.id}/${lineIndex}`,
+        fulfilledQty: 0,
+        returnedQty: 0,
+        ...line,
+      })),
+      totalFen,
+      balanceFen: totalFen - order.creditNoteTotalFen - order.paidFen,
+    };
+  }
+
+  /** Newest first. */
+  get sortedRecords() {
+    return sortBy(
+      this.records,
+      order => `${order.createdAt} ${order.orderNo}`,
+      'descending',
+    );
+  }
+
+  get ordersByKind() {
+    return groupBy(this.sortedRecords, order => order.kind);
+  }
+
+  get ordersByCounterpartyId() {
+    return groupBy(this.sortedRecords, order => order.counterpartyId);
+  }
+
+  getOrdersOfKind(kind) {
+    return this.ordersByKind.get(kind) ?? [];
+  }
+
+  getCounterpartyOrders(counterpartyId) {
+    return this.ordersByCounterpartyId.get(counterpartyId) ?? [];
+  }
+
+  /** Compares lines without their server-owned fields, so unchanged lines are not sent. */
+  updateDraft(order, fields) {
+    return this.updateRecord({...order, ...getDraftFields(order)}, fields);
   }
 }

@@ -1,0 +1,26 @@
+import {useTranslation} from 'react-i18next';
+import {Badge} from '../../components';
+import {getDisplayStatus} from '../../utils/orders';
+import {SyncBadge} from '../sync/SyncBadge';
+
+const TONE_BY_STATUS = {
+  draft: 'neutral',
+  submitted: 'warning',
+  approved: 'info',
+  fulfilled: 'success',
+  closed: 'accent',
+  cancelled: 'danger',
+};
+
+export function OrderStatusBadge({order}) {
+  const {t} = useTranslation();
+  const status = getDisplayStatus(order);
+  return (
+    <SyncBadge record={order}>
+      <Badge
+        tone={TONE_BY_STATUS[status]}
+        label={t(`orders.statuses.${status}`)}
+      />
+    </SyncBadge>
+  );
+}
