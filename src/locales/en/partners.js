@@ -1,1 +1,39 @@
-export const partners = {};
+export const partners = {
+  title: 'Partners',
+  partner: 'Partner',
+  create: 'New partner',
+  edit: 'Edit partner',
+  save: 'Save partner',
+  searchPlaceholder: 'Search by name or pinyin',
+  emptyTitle: 'No partners yet',
+  emptyMessage:
+    'The suppliers and distributors that your company works with belong here.',
+  kind: 'Kind',
+  category: 'Category',
+  categoryPlaceholder: 'Implants, reagents, drugs',
+  contactName: 'Contact person',
+  certificates: 'Certificates',
+  profile: 'Profile',
+  contactSection: 'Contact',
+  termsSection: 'Trading terms',
+  payable: 'We owe',
+  refundDue: 'Refund due to us',
+  products: 'Products traded',
+  noProducts: 'No products are listed for this partner yet.',
+  addProduct: 'Add product',
+  removeProduct: 'Remove {{name}}',
+  allProductsAdded: 'No more products to add',
+  call: 'Call {{name}}',
+  createOrder: 'New purchase order',
+  addLicence: 'Add business licence',
+  addPermit: 'Add permit',
+  needsLicence:
+    'Add its business licence next, then its permit. Purchase orders can’t be submitted without both.',
+  needsPermit:
+    'Add its trading or production permit next. Purchase orders can’t be submitted without one.',
+  kinds: {
+    supplier: 'Supplier',
+    distributor: 'Distributor',
+    both: 'Supplier and distributor',
+  },
+};

@@ -1,0 +1,12 @@
+import {useTranslation} from 'react-i18next';
+import {Badge} from '../../components';
+import {SyncBadge} from '../sync/SyncBadge';
+
+export function PartnerStatusBadge({partner}) {
+  const {t} = useTranslation();
+  return (
+    <SyncBadge record={partner}>
+      {partner.archivedAt && <Badge label={t('common.archived')} />}
+    </SyncBadge>
+  );
+}

@@ -1,0 +1,41 @@
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {AppText, Column, ListRow} from '../../components';
+import {useStores} from '../../hooks/useStores';
+import {formatMoney} from '../../utils/money';
+import {formatNumber} from '../../utils/numbers';
+import {joinParts} from '../../utils/text';
+import {getProductIcon} from './getProductIcon';
+import {ProductStatusBadge} from './ProductStatusBadge';
+
+export const ProductRow = observer(({product, ...rowProps}) => {
+  const {t} = useTranslation();
+  const {products} = useStores();
+  const saleableQty = products.getSaleableQty(product);
+  const {claimedQty} = product;
+  return (
+    <ListRow
+      {...getProductIcon(product)}
+      title={product.name}
+      subtitle={joinParts([product.sku, product.spec])}
+      trailing={
+        <Column gap="xs" align="flex-end">
+          <AppText variant="bodyStrong" isNumeric>
+            {formatMoney(product.priceFen)}
+          </AppText>
+          <ProductStatusBadge product={product} />
+        </Column>
+      }
+      {...rowProps}>
+      <AppText
+        variant="caption"
+        color={claimedQty > saleableQty ? 'warning' : 'secondary'}>
+        {joinParts([
+          t('products.saleableQty', {qty: formatNumber(saleableQty)}),
+          claimedQty > 0 &&
+            t('products.claimedQty', {qty: formatNumber(claimedQty)}),
+        ])}
+      </AppText>
+    </ListRow>
+  );
+});

@@ -1,0 +1,18 @@
+import {useTranslation} from 'react-i18next';
+import {Badge} from '../../components';
+import {useStores} from '../../hooks/useStores';
+import {SyncBadge} from '../sync/SyncBadge';
+
+/** Renders nothing for a synced, active product with enough stock. */
+export function ProductStatusBadge({product}) {
+  const {t} = useTranslation();
+  const {products} = useStores();
+  return (
+    <SyncBadge record={product}>
+      {product.archivedAt && <Badge label={t('common.archived')} />}
+      {products.isLowStock(product) && (
+        <Badge tone="warning" label={t('products.lowStock')} />
+      )}
+    </SyncBadge>
+  );
+}
