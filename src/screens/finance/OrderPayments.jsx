@@ -1,0 +1,127 @@
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+
+import {
+  AppText,
+  Badge,
+  Card,
+  ListRow,
+  QueryContent,
+  Row,
+  RowGroup,
+  Section,
+  StatRow,
+} from '../../components';
+import {useFormat} from '../../hooks/useFormat';
+import {useServerQuery} from '../../hooks/useServerQuery';
+import {useStores} from '../../hooks/useStores';
+import {getOverdueFen} from '../../utils/balances';
+import {sumBy} from '../../utils/collections';
+import {formatMoney} from '../../utils/money';
+import {joinParts} from '../../utils/text';
+
+const ICON_BY_METHOD = {
+  bank: 'bank-outline',
+  cash: 'cash',
+  cheque: 'checkbook',
+  other: 'wallet-outline',
+};
+
+const DueDate = observer(({order}) => {
+  const {t} = useTranslation();
+  const {formatDate} = useFormat();
+  const {today} = useStores();
+  const overdueFen = getOverdueFen(order, today);
+
+  return (
+    <Row wraps>
+      <AppText variant="caption" color="secondary">
+        {order.dueOn
+          ? t('finance.dueOn', {date: formatDate(order.dueOn)})
+          : t(`finance.dueDateHint.${order.kind}`)}
+      </AppText>
+      {overdueFen > 0 && (
+        <Badge
+          tone="danger"
+          icon="clock-alert-outline"
+          label={t('finance.overdueAmount', {amount: formatMoney(overdueFen)})}
+        />
+      )}
+    </Row>
+  );
+});
+
+const PaymentList = observer(({order}) => {
+  const {t} = useTranslation();
+  const {formatDate} = useFormat();
+  const {payments} = useStores();
+  const result = useServerQuery(payments.getOrderPaymentsQuery(order.id));
+  const orderPayments = payments.getOrderPayments(order.id);
+  const isComplete =
+    sumBy(orderPayments, payment => payment.amountFen) === order.paidFen;
+
+  const rows = (
+    <RowGroup>
+      {orderPayments.map(payment => (
+        <ListRow
+          key={payment.id}
+          icon={ICON_BY_METHOD[payment.method]}
+          tone="success"
+          title={formatDate(payment.paidOn)}
+          subtitle={joinParts([
+            t(`finance.methods.${payment.method}`),
+            payment.reference,
+          ])}
+          trailing={
+            <AppText variant="bodyStrong" isNumeric>
+              {formatMoney(payment.amountFen)}
+            </AppText>
+          }
+        />
+      ))}
+    </RowGroup>
+  );
+
+  return isComplete ? (
+    rows
+  ) : (
+    <QueryContent result={result} skeletonRowCount={1}>
+      {() => rows}
+    </QueryContent>
+  );
+});
+
+/** What has been paid on `order` and what is left. */
+export const OrderPayments = observer(({order}) => {
+  const {t} = useTranslation();
+  const {hasPermission} = useStores();
+  if (order.status === 'draft' || !hasPermission('payments.read')) {
+    return null;
+  }
+
+  const isRefundDue = order.balanceFen < 0;
+  return (
+    <Section title={t(`finance.payments.${order.kind}`)}>
+      <Card>
+        <StatRow
+          stats={[
+            {label: t('finance.paid'), value: formatMoney(order.paidFen)},
+            order.creditNoteTotalFen > 0 && {
+              label: t('finance.credited'),
+              value: formatMoney(order.creditNoteTotalFen),
+            },
+            {
+              label: isRefundDue
+                ? t('finance.refundDue')
+                : t('finance.balance'),
+              value: formatMoney(Math.abs(order.balanceFen)),
+              color: isRefundDue ? 'warning' : 'text',
+            },
+          ]}
+        />
+        {order.balanceFen > 0 && <DueDate order={order} />}
+      </Card>
+      <PaymentList order={order} />
+    </Section>
+  );
+});
