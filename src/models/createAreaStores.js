@@ -1,10 +1,12 @@
 import {BatchStore} from './BatchStore';
 import {CertificateStore} from './CertificateStore';
 import {CustomerStore} from './CustomerStore';
+import {FulfilmentStore} from './FulfilmentStore';
 import {OrderStore} from './OrderStore';
 import {PartnerStore} from './PartnerStore';
 import {PaymentStore} from './PaymentStore';
 import {ProductStore} from './ProductStore';
+import {StockStore} from './StockStore';
 import {UserStore} from './UserStore';
 
 export function createAreaStores(workspace) {
@@ -17,6 +19,8 @@ export function createAreaStores(workspace) {
     certificates: new CertificateStore(workspace),
     orders: new OrderStore(workspace),
     batches: new BatchStore(workspace),
+    stock: new StockStore(workspace),
+    fulfilment: new FulfilmentStore(workspace),
     payments: new PaymentStore(workspace),
   };
 }

@@ -29,6 +29,7 @@ export const ROUTES = {
   orderEditor: 'OrderEditor', // id | copiedOrderId | kind, counterpartyId, opportunityId, productId, qty
   receiveGoods: 'ReceiveGoods', // id of the order
   shipGoods: 'ShipGoods', // id of the order
+  stockDocument: 'StockDocument', // id
 
   productStock: 'ProductStock', // id of the product
   batchDetail: 'BatchDetail', // id

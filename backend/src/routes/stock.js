@@ -6,6 +6,14 @@ import {
   stockMoveResponse,
 } from '../schemas/stock.js';
 import {
+  stockDocumentListQuery,
+  stockDocumentResponse,
+} from '../schemas/stockDocuments.js';
+import {
+  getStockDocument,
+  listStockDocuments,
+} from '../services/stock/stockDocumentQueries.js';
+import {
   getBatch,
   getStockMove,
   listBatches,
@@ -46,5 +54,22 @@ export const stockRoutes = [
     permission: 'stock.read',
     response: stockMoveResponse,
     handler: getStockMove,
+  },
+  {
+    method: 'get',
+    path: '/stock-documents',
+    summary: 'List receipts, shipments and other stock documents',
+    permission: 'orders.read',
+    query: stockDocumentListQuery,
+    response: createPageResponse(stockDocumentResponse),
+    handler: listStockDocuments,
+  },
+  {
+    method: 'get',
+    path: '/stock-documents/:id',
+    summary: 'Get a stock document',
+    permission: 'orders.read',
+    response: stockDocumentResponse,
+    handler: getStockDocument,
   },
 ];

@@ -1,4 +1,24 @@
 export const fulfilment = {
+  orderDocuments: {purchase: 'Goods receipts', sales: 'Shipments'},
+  document: {
+    title: 'Stock document',
+    order: 'Order',
+    time: 'Time',
+    user: 'Recorded by',
+    licenceNo: 'Business licence',
+    permitNumbers: 'Permit',
+    goods: 'Goods',
+  },
+  documentTitles: {
+    receive: 'Goods receipt',
+    ship: 'Shipment',
+    adjust: 'Stock count',
+    customer_return: 'Customer return',
+    supplier_return: 'Supplier return',
+    dispose: 'Disposal',
+    opening_stock: 'Opening stock',
+    correction: 'Receipt correction',
+  },
   errors: {
     duplicate_serial_no: 'Serial number {{serialNo}} is already in stock.',
     batch_dates_mismatch:

@@ -1,4 +1,24 @@
 export const fulfilment = {
+  orderDocuments: {purchase: '入库记录', sales: '出库记录'},
+  document: {
+    title: '库存单据',
+    order: '订单',
+    time: '时间',
+    user: '经办人',
+    licenceNo: '营业执照',
+    permitNumbers: '许可证',
+    goods: '商品明细',
+  },
+  documentTitles: {
+    receive: '入库单',
+    ship: '出库单',
+    adjust: '盘点单',
+    customer_return: '销售退货单',
+    supplier_return: '采购退货单',
+    dispose: '报损单',
+    opening_stock: '期初库存单',
+    correction: '入库更正单',
+  },
   errors: {
     duplicate_serial_no: '序列号{{serialNo}}已在库。',
     batch_dates_mismatch:

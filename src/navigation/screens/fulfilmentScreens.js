@@ -1,1 +1,11 @@
-export const fulfilmentScreens = [];
+import {StockDocumentScreen} from '../../screens/fulfilment/StockDocumentScreen';
+import {ROUTES} from '../routeNames';
+
+export const fulfilmentScreens = [
+  {
+    name: ROUTES.stockDocument,
+    path: 'stock-documents/:id',
+    permission: 'orders.read',
+    component: StockDocumentScreen,
+  },
+];

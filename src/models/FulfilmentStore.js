@@ -1,0 +1,42 @@
+import {createFulfilmentApi} from '../services/api/fulfilmentApi';
+import {createStockDocumentsApi} from '../services/api/stockApi';
+
+/** Receipts and shipments, and the documents that record them. */
+export class FulfilmentStore {
+  constructor(workspace) {
+    this.workspace = workspace;
+    this.api = createFulfilmentApi(workspace.client);
+    this.documentsApi = createStockDocumentsApi(workspace.client);
+  }
+
+  /** Never cached: a proposal holds only for the stock of the moment. */
+  async fetchShipmentProposal(orderId) {
+    this.workspace.sync.assertOnline();
+    return this.api.getShipmentProposal(orderId);
+  }
+
+  async fetchOrderDocuments(orderId) {
+    const stockDocuments = [];
+    let cursor;
+    do {
+      const page = await this.documentsApi.listRecords({orderId, cursor});
+      stockDocuments.push(...page.items);
+      cursor = page.nextCursor;
+    } while (cursor);
+    return stockDocuments;
+  }
+
+  getOrderDocumentsQuery(orderId) {
+    return {
+      key: `orders/${orderId}/stockDocuments`,
+      fetch: () => this.fetchOrderDocuments(orderId),
+    };
+  }
+
+  getDocumentQuery(id) {
+    return {
+      key: `stockDocuments/${id}`,
+      fetch: () => this.documentsApi.getRecord(id),
+    };
+  }
+}

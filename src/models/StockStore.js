@@ -1,0 +1,89 @@
+import {computed, makeObservable} from 'mobx';
+import {createStockMovesApi} from '../services/api/stockApi';
+import {getExpiryStatus} from '../utils/batches';
+import {addDays} from '../utils/dates';
+
+const MOVE_PAGE_SIZE = 30;
+
+/** Stock by product, derived from the cached products and batches, and its moves. */
+export class StockStore {
+  constructor(workspace) {
+    this.workspace = workspace;
+    this.movesApi = createStockMovesApi(workspace.client);
+    makeObservable(this, {
+      nearExpiryEndDate: computed,
+      items: computed,
+      itemsByView: computed,
+    });
+  }
+
+  get hasLoaded() {
+    const {products, batches} = this.workspace;
+    return products.hasLoaded && batches.hasLoaded;
+  }
+
+  get nearExpiryEndDate() {
+    const {today, company} = this.workspace;
+    return addDays(today, company.nearExpiryDays);
+  }
+
+  getExpiryStatus(batch) {
+    const {workspace, nearExpiryEndDate} = this;
+    return getExpiryStatus(batch, {today: workspace.today, nearExpiryEndDate});
+  }
+
+  /** A product with its batches in stock, and the first batch of each kind that needs attention. */
+  buildItem(product) {
+    const productBatches = this.workspace.batches.getProductBatches(product.id);
+    const batches = productBatches.filter(batch => batch.qtyOnHand > 0);
+    const findByExpiryStatus = status =>
+      batches.find(batch => this.getExpiryStatus(batch) === status);
+    return {
+      id: product.id,
+      product,
+      batches,
+      searchKey: [product, ...productBatches]
+        .map(record => record.searchKey)
+        .join(' '),
+      isLowStock: this.workspace.products.isLowStock(product),
+      nearExpiryBatch: findByExpiryStatus('nearExpiry'),
+      expiredBatch: findByExpiryStatus('expired'),
+      heldBatch: batches.find(batch => batch.holdStatus !== 'none'),
+    };
+  }
+
+  /** An archived product stays listed while it has stock. */
+  get items() {
+    return this.workspace.products.sortedRecords
+      .filter(product => !product.archivedAt || product.qtyOnHand > 0)
+      .map(product => this.buildItem(product));
+  }
+
+  get itemsByView() {
+    const {items} = this;
+    return {
+      lowStock: items.filter(item => item.isLowStock),
+      nearExpiry: items.filter(item => item.nearExpiryBatch),
+      expired: items.filter(item => item.expiredBatch),
+      held: items.filter(item => item.heldBatch),
+    };
+  }
+
+  /** `filter` is `{productId}` or `{batchId}`. Newest first. */
+  async fetchMovePage(filter, cursor) {
+    this.workspace.sync.assertOnline();
+    return this.movesApi.listRecords({
+      ...filter,
+      cursor,
+      sort: 'newest',
+      limit: MOVE_PAGE_SIZE,
+    });
+  }
+
+  getLatestMovesQuery(filter) {
+    return {
+      key: `stockMoves/${filter.batchId ?? filter.productId}`,
+      fetch: () => this.fetchMovePage(filter),
+    };
+  }
+}

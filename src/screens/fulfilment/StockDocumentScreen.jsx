@@ -1,0 +1,145 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {
+  AppText,
+  CardList,
+  ErrorState,
+  ListRow,
+  PropertyList,
+  Screen,
+  ScrollContent,
+  Section,
+  SkeletonRows,
+  SummaryCard,
+} from '../../components';
+import {useFormat} from '../../hooks/useFormat';
+import {useServerQuery} from '../../hooks/useServerQuery';
+import {useStores} from '../../hooks/useStores';
+import {ROUTES} from '../../navigation/routeNames';
+import {getBatchLabel} from '../../utils/batches';
+import {joinParts} from '../../utils/text';
+import {MOVE_REASON_ICONS} from '../stock/moveReasonIcons';
+import {Quantity} from '../stock/Quantity';
+import {useBatchDates} from '../stock/useBatchDates';
+import {OfflineBanner} from '../sync/OfflineBanner';
+
+const DocumentLineRow = observer(({line}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {hasPermission} = useStores();
+  const {productionText, expiryText} = useBatchDates(line);
+  const openBatch = () =>
+    navigation.navigate(ROUTES.batchDetail, {id: line.batchId});
+  const details = [
+    productionText,
+    expiryText,
+    line.registrationNo,
+    line.manufacturer,
+  ];
+  return (
+    <ListRow
+      title={line.name}
+      subtitle={joinParts([line.sku, line.spec])}
+      trailing={<Quantity qty={Math.abs(line.delta)} unit={line.unit} />}
+      onPress={hasPermission('stock.read') ? openBatch : undefined}>
+      <AppText variant="label">
+        {t('stock.batchTitle', {batchNo: getBatchLabel(line)})}
+      </AppText>
+      <AppText variant="caption" color="secondary">
+        {details.filter(Boolean).join('\n')}
+      </AppText>
+    </ListRow>
+  );
+});
+
+function DocumentHeader({stockDocument}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {formatDateTime} = useFormat();
+  const {
+    documentNo,
+    reason,
+    createdAt,
+    userName,
+    orderId,
+    orderNo,
+    counterparty,
+  } = stockDocument;
+  return (
+    <>
+      <OfflineBanner />
+      <SummaryCard
+        {...MOVE_REASON_ICONS[reason]}
+        title={documentNo}
+        subtitle={counterparty?.name}
+      />
+      <PropertyList
+        properties={[
+          {
+            label: t('fulfilment.document.order'),
+            value: orderNo,
+            onPress: () =>
+              navigation.navigate(ROUTES.orderDetail, {id: orderId}),
+          },
+          {
+            label: t('fulfilment.document.time'),
+            value: formatDateTime(createdAt),
+          },
+          {label: t('fulfilment.document.user'), value: userName},
+          {
+            label: t('common.counterpartyFields.address'),
+            value: counterparty?.address,
+          },
+          {
+            label: t('common.counterpartyFields.phone'),
+            value: counterparty?.phone,
+          },
+          {
+            label: t('fulfilment.document.licenceNo'),
+            value: counterparty?.licenceNo,
+          },
+          {
+            label: t('fulfilment.document.permitNumbers'),
+            value: counterparty?.permitNumbers.join('\n'),
+          },
+        ]}
+      />
+      <Section title={t('fulfilment.document.goods')} />
+    </>
+  );
+}
+
+export const StockDocumentScreen = observer(({route}) => {
+  const {t} = useTranslation();
+  const {fulfilment} = useStores();
+  const {
+    data: stockDocument,
+    error,
+    refresh,
+  } = useServerQuery(fulfilment.getDocumentQuery(route.params.id));
+
+  if (!stockDocument) {
+    return (
+      <Screen title={t('fulfilment.document.title')}>
+        <ScrollContent>
+          {error ? (
+            <ErrorState error={error} onRetry={refresh} />
+          ) : (
+            <SkeletonRows />
+          )}
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t(`fulfilment.documentTitles.${stockDocument.reason}`)}>
+      <CardList
+        items={stockDocument.lines}
+        keyExtractor={(line, index) => String(index)}
+        header={<DocumentHeader stockDocument={stockDocument} />}
+        renderRow={line => <DocumentLineRow line={line} />}
+      />
+    </Screen>
+  );
+});
