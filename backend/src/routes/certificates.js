@@ -7,10 +7,15 @@ import {
 } from '../schemas/certificates.js';
 import {createPageResponse} from '../schemas/common.js';
 import {
+  complianceResponse,
+  draftComplianceQuery,
+} from '../schemas/compliance.js';
+import {
   getCertificate,
   listCertificates,
 } from '../services/certificates/certificateQueries.js';
 import {createCertificate} from '../services/certificates/createCertificate.js';
+import {getDraftCompliance} from '../services/certificates/orderCompliance.js';
 import {updateCertificate} from '../services/certificates/updateCertificate.js';
 import {verifyCertificate} from '../services/certificates/verifyCertificate.js';
 
@@ -59,5 +64,14 @@ export const certificateRoutes = [
     body: verifyCertificateBody,
     response: certificateResponse,
     handler: verifyCertificate,
+  },
+  {
+    method: 'get',
+    path: '/compliance',
+    summary: 'Check the certificates for an order that is being edited',
+    permission: 'orders.write',
+    query: draftComplianceQuery,
+    response: complianceResponse,
+    handler: getDraftCompliance,
   },
 ];

@@ -4,8 +4,22 @@ import {
   CERTIFICATE_OWNER_TYPES,
   CERTIFICATE_TYPES,
   DEVICE_CLASSES,
+  ORDER_KINDS,
 } from '../rules/enums.js';
 import {calendarDate, id} from './fields.js';
+
+const MAX_PRODUCT_COUNT = 200;
+
+export const draftComplianceQuery = z.object({
+  kind: z.enum(ORDER_KINDS),
+  counterpartyId: id,
+  productIds: z
+    .string()
+    .meta({description: `At most ${MAX_PRODUCT_COUNT} comma-separated ids.`})
+    .transform(value => value.split(',').filter(Boolean))
+    .pipe(z.array(id).max(MAX_PRODUCT_COUNT))
+    .optional(),
+});
 
 const complianceCheck = z
   .object({

@@ -3,6 +3,8 @@ import {ApiError} from '../../errors/ApiError.js';
 import {certificates} from '../../models/certificates.js';
 import {products} from '../../models/products.js';
 import {checkCompliance} from '../../rules/compliance.js';
+import {getOrderWritePermission} from '../../rules/orderActions.js';
+import {assertPermission} from '../../rules/permissions.js';
 import {getRecords, matchCompany} from '../common/records.js';
 import {loadCounterparty} from '../orders/counterparties.js';
 import {loadOrder} from '../orders/orderQueries.js';
@@ -99,4 +101,13 @@ export async function getOrderCompliance(context) {
       requiresVerification: order.status !== 'draft',
     }),
   };
+}
+
+/** The checklist for submitting an order that may not be saved yet. */
+export async function getDraftCompliance(context) {
+  const {kind, counterpartyId, productIds = []} = context.query;
+  assertPermission(context.user, getOrderWritePermission({kind}));
+  const lines = productIds.map(productId => ({productId}));
+  const trade = await loadTrade(context, {kind, counterpartyId, lines});
+  return {checks: checkCompliance({...trade, requiresVerification: false})};
 }

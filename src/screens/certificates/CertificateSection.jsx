@@ -1,0 +1,106 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {ListRow, QueryContent, RowGroup, Section} from '../../components';
+import {useStores} from '../../hooks/useStores';
+import {ROUTES} from '../../navigation/routeNames';
+import {
+  CERTIFICATE_TYPES,
+  getUsualType,
+  summarizeRequirements,
+} from '../../utils/certificates';
+import {sortBy} from '../../utils/collections';
+import {CertificateRow} from './CertificateRow';
+
+function MissingRow({requirement, onAdd}) {
+  const {t} = useTranslation();
+  const name = t(`certificates.requirements.${requirement}`);
+  return (
+    <ListRow
+      icon={onAdd ? 'plus' : 'shield-alert-outline'}
+      tone={onAdd ? 'info' : 'neutral'}
+      title={
+        onAdd
+          ? t(`certificates.addRequired.${requirement}`)
+          : t('certificates.summaries.missing', {name})
+      }
+      titleColor={onAdd ? 'info' : 'text'}
+      subtitle={t('certificates.neededToTrade')}
+      onPress={onAdd}
+    />
+  );
+}
+
+/** The certificates of `owner`, and a prompt for each one that it lacks to trade. */
+export const CertificateSection = observer(({ownerType, owner}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {certificates, sync, today} = useStores();
+  if (!certificates.canRead(ownerType)) {
+    return null;
+  }
+
+  const canAdd = certificates.canWrite(ownerType) && !owner.archivedAt;
+  const ownerCertificates = certificates.getOwnerCertificates(owner);
+  const latestCertificates = sortBy(
+    ownerCertificates.filter(
+      certificate => !certificates.hasVerifiedRenewal(certificate),
+    ),
+    ({type}) => CERTIFICATE_TYPES.indexOf(type),
+  );
+  const missingSummaries = summarizeRequirements(
+    ownerType,
+    ownerCertificates,
+    today,
+  ).filter(({validity}) => validity === 'missing');
+
+  function openForm(type) {
+    navigation.push(ROUTES.certificateForm, {
+      ownerType,
+      ownerId: owner.id,
+      type,
+    });
+  }
+
+  const rows = [
+    ...latestCertificates.map(certificate => (
+      <CertificateRow
+        key={certificate.id}
+        certificate={certificate}
+        onPress={() =>
+          navigation.push(ROUTES.certificateDetail, {id: certificate.id})
+        }
+      />
+    )),
+    ...missingSummaries.map(({requirement}) => (
+      <MissingRow
+        key={requirement}
+        requirement={requirement}
+        onAdd={
+          canAdd ? () => openForm(getUsualType(requirement, owner)) : undefined
+        }
+      />
+    )),
+  ];
+  const result = {
+    data: certificates.hasLoaded ? rows : undefined,
+    error: sync.isOnline ? sync.lastError : {code: 'offline'},
+    refresh: sync.syncNow,
+  };
+
+  return (
+    <Section
+      title={t('certificates.title')}
+      action={
+        canAdd && {
+          label: t('common.add'),
+          accessibilityLabel: t('certificates.add'),
+          onPress: () => openForm(),
+        }
+      }>
+      <QueryContent result={result} skeletonRowCount={2}>
+        {loadedRows => <RowGroup>{loadedRows}</RowGroup>}
+      </QueryContent>
+    </Section>
+  );
+});

@@ -1,0 +1,33 @@
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {Badge} from '../../components';
+import {useFormat} from '../../hooks/useFormat';
+import {useStores} from '../../hooks/useStores';
+import {getValidity} from '../../utils/certificates';
+import {countDays} from '../../utils/dates';
+import {TONE_BY_VALIDITY} from './certificateIcons';
+
+export const ValidityBadge = observer(({certificate}) => {
+  const {t} = useTranslation();
+  const {formatDate} = useFormat();
+  const {certificates, today} = useStores();
+  if (certificate.archivedAt) {
+    return <Badge label={t('common.archived')} />;
+  }
+  if (certificates.hasVerifiedRenewal(certificate)) {
+    return <Badge label={t('certificates.renewed')} />;
+  }
+
+  const {validFrom, validTo} = certificate;
+  const validity = getValidity(certificate, today);
+  const date = validity === 'not_yet_valid' ? validFrom : validTo;
+  const label =
+    validity === 'valid' && !validTo
+      ? t('certificates.noExpiry')
+      : t(`certificates.validities.${validity}`, {
+          date: date && formatDate(date),
+          count:
+            validity === 'expiring' ? countDays(today, validTo) : undefined,
+        });
+  return <Badge tone={TONE_BY_VALIDITY[validity]} label={label} />;
+});

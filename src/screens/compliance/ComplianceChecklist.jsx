@@ -1,0 +1,128 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {AppText, Column, Icon, RowContainer, RowGroup} from '../../components';
+import {useFormat} from '../../hooks/useFormat';
+import {useStores} from '../../hooks/useStores';
+import {ROUTES} from '../../navigation/routeNames';
+import {joinParts} from '../../utils/text';
+import {getCheckFix, getCheckKey} from './checkFixes';
+
+const ICON_BY_TONE = {
+  success: 'check-circle',
+  warning: 'alert-circle',
+  danger: 'close-circle',
+};
+
+function ChecklistRow({tone, title, subtitle, statusText, onPress}) {
+  return (
+    <RowContainer onPress={onPress}>
+      <Icon name={ICON_BY_TONE[tone]} color={tone} size={22} />
+      <Column fills>
+        <AppText>{title}</AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="secondary" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </Column>
+      <AppText
+        variant="caption"
+        align="right"
+        color={tone === 'success' ? 'secondary' : tone}
+        style={styles.status}>
+        {statusText}
+      </AppText>
+      {onPress && <Icon name="chevron-right" />}
+    </RowContainer>
+  );
+}
+
+function getDestination(check, workspace) {
+  const fix = check.status !== 'valid' && getCheckFix(check, workspace);
+  if (fix) {
+    return fix;
+  }
+  return check.certificateId && workspace.certificates.canRead(check.ownerType)
+    ? {routeName: ROUTES.certificateDetail, params: {id: check.certificateId}}
+    : undefined;
+}
+
+const CheckRow = observer(({check}) => {
+  const {t} = useTranslation();
+  const {formatMonth} = useFormat();
+  const navigation = useNavigation();
+  const destination = getDestination(check, useStores());
+  const {requirement, status, isBlocking, ownerType, validTo} = check;
+  const failedTone = isBlocking ? 'danger' : 'warning';
+  const isOwnCompany = ownerType === 'company';
+
+  return (
+    <ChecklistRow
+      tone={status === 'valid' ? 'success' : failedTone}
+      title={
+        requirement === 'classification'
+          ? t('compliance.deviceClass')
+          : t(`certificates.types.${check.certificateType}`)
+      }
+      subtitle={joinParts([
+        isOwnCompany ? t('certificates.ownerTypes.company') : check.ownerName,
+        isOwnCompany &&
+          status !== 'valid' &&
+          !isBlocking &&
+          t('compliance.notBlocking'),
+      ])}
+      statusText={
+        status === 'valid' && !validTo
+          ? t('certificates.noExpiry')
+          : t(`compliance.statuses.${status}`, {
+              date: validTo && formatMonth(validTo),
+            })
+      }
+      onPress={
+        destination &&
+        (() => navigation.push(destination.routeName, destination.params))
+      }
+    />
+  );
+});
+
+/** One row per check; several valid registrations share a row. */
+export function ComplianceChecklist({checks = []}) {
+  const {t} = useTranslation();
+  const registrations = checks.filter(
+    check => check.requirement === 'registration',
+  );
+  const validRegistrations = registrations.filter(
+    check => check.status === 'valid',
+  );
+  const groupedChecks = validRegistrations.length > 1 ? validRegistrations : [];
+  const singleChecks = checks.filter(check => !groupedChecks.includes(check));
+  const renderCheck = check => (
+    <CheckRow key={getCheckKey(check)} check={check} />
+  );
+
+  return (
+    <RowGroup>
+      {singleChecks
+        .filter(check => check.ownerType !== 'company')
+        .map(renderCheck)}
+      {groupedChecks.length > 0 && (
+        <ChecklistRow
+          tone="success"
+          title={t('compliance.registrations')}
+          statusText={t('compliance.validCount', {
+            validCount: groupedChecks.length,
+            totalCount: registrations.length,
+          })}
+        />
+      )}
+      {singleChecks
+        .filter(check => check.ownerType === 'company')
+        .map(renderCheck)}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({status: {maxWidth: '35%'}});
