@@ -16,9 +16,11 @@ import {
   id,
   MAX_AMOUNT_FEN,
   qty,
+  queryBoolean,
   reason,
   text,
   timestamp,
+  timestampInput,
   version,
 } from './fields.js';
 
@@ -62,6 +64,8 @@ export const orderListQuery = searchableListQuery.extend({
   status: z.enum(ORDER_STATUSES).optional(),
   counterpartyId: id.optional(),
   customerId: id.optional(),
+  isClosed: queryBoolean.optional(),
+  createdBefore: timestampInput.optional(),
   activeSince,
 });
 

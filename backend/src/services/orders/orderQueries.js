@@ -1,11 +1,11 @@
-import {and, gte, inArray, isNull, ne, or} from 'drizzle-orm';
+import {and, gte, inArray, isNotNull, isNull, lt, ne, or} from 'drizzle-orm';
 import {orderLines, orders} from '../../models/orders.js';
 import {groupBy} from '../../rules/collections.js';
 import {
   assertOrderAction,
   getAllowedActions,
 } from '../../rules/orderActions.js';
-import {listRecords, matchFields} from '../common/lists.js';
+import {listRecords, matchFields, matchFlag} from '../common/lists.js';
 import {assertVersion, getRecords, matchCompany} from '../common/records.js';
 import {getCustomerChildScope} from '../customers/customerScope.js';
 
@@ -88,11 +88,21 @@ function matchActiveOrders(activeSince) {
 }
 
 export function listOrders(context) {
-  const {kind, status, counterpartyId, customerId, activeSince} = context.query;
+  const {
+    kind,
+    status,
+    counterpartyId,
+    customerId,
+    isClosed,
+    createdBefore,
+    activeSince,
+  } = context.query;
   return listRecords(context, orders, {
     conditions: [
       getOrderScope(context),
       matchFields(orders, {kind, status, counterpartyId, customerId}),
+      matchFlag(isClosed, isNotNull(orders.closedAt)),
+      createdBefore && lt(orders.createdAt, createdBefore),
       activeSince && matchActiveOrders(activeSince),
     ],
     formatRows: async rows => {
