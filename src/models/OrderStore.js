@@ -1,11 +1,14 @@
+import {subDays} from 'date-fns/subDays';
 import {computed, makeObservable} from 'mobx';
 import {createOrdersApi} from '../services/api/ordersApi';
+import {CACHE_WINDOW_DAYS} from '../services/sync/pullResource';
 import {groupBy, sortBy} from '../utils/collections';
 import {getDraftFields, getTotalFen} from '../utils/orders';
 import {RecordStore} from './RecordStore';
 
 // An order with 200 lines takes about 50 KB, and a stored value at most 2 MB.
 const ORDERS_PER_CHUNK = 30;
+const OLDER_PAGE_SIZE = 100;
 
 const NEW_DRAFT = {
   orderNo: null,
@@ -105,8 +108,39 @@ export class OrderStore extends RecordStore {
     return this.ordersByCounterpartyId.get(counterpartyId) ?? [];
   }
 
+  /** The cache holds every order created since this time. */
+  get cacheWindowStart() {
+    return subDays(this.workspace.now, CACHE_WINDOW_DAYS).toISOString();
+  }
+
+  get mayHaveOlderOrders() {
+    return this.workspace.company.createdAt < this.cacheWindowStart;
+  }
+
+  /**
+   * Fetches pages from before the cache window until one adds an order.
+   * Resolves to the next cursor, or null after the last page.
+   */
+  async fetchOlderOrders(query, cursor) {
+    const cachedCount = this.cache.recordById.size;
+    const {nextCursor} = await this.fetchPage({
+      ...query,
+      createdBefore: this.cacheWindowStart,
+      limit: OLDER_PAGE_SIZE,
+      cursor,
+    });
+    return nextCursor && this.cache.recordById.size === cachedCount
+      ? this.fetchOlderOrders(query, nextCursor)
+      : nextCursor;
+  }
+
   /** Compares lines without their server-owned fields, so unchanged lines are not sent. */
   updateDraft(order, fields) {
-    return this.updateRecord({...order, ...getDraftFields(order)}, fields);
+    // Sending the queue during the edit changes the version of an unsent draft.
+    const {version} = (order.syncStatus && this.getById(order.id)) || order;
+    return this.updateRecord(
+      {id: order.id, version, ...getDraftFields(order)},
+      fields,
+    );
   }
 }

@@ -1,6 +1,9 @@
 import {sumBy} from './collections';
 
-export const ORDER_STEPS = ['draft', 'submitted', 'approved', 'fulfilled'];
+export const MAX_LINE_COUNT = 200;
+export const ORDER_KINDS = ['sales', 'purchase'];
+export const OPEN_STATUSES = ['draft', 'submitted', 'approved'];
+export const ORDER_STEPS = [...OPEN_STATUSES, 'fulfilled'];
 export const DISPLAY_STATUSES = [...ORDER_STEPS, 'closed', 'cancelled'];
 
 /** The order's `status`, or `closed` for an approved order that was closed short. */
@@ -8,16 +11,59 @@ export function getDisplayStatus(order) {
   return order.closedAt ? 'closed' : order.status;
 }
 
+/** The list query that selects `displayStatus` on the server. */
+export function getStatusQuery(displayStatus) {
+  if (!displayStatus) {
+    return {};
+  }
+  const isClosed = displayStatus === 'closed';
+  return {status: isClosed ? 'approved' : displayStatus, isClosed};
+}
+
 /** Whether the order still awaits submission, approval or goods. */
 export function isOpenOrder(order) {
-  return ['draft', 'submitted', 'approved'].includes(getDisplayStatus(order));
+  return OPEN_STATUSES.includes(getDisplayStatus(order));
+}
+
+/** The action that advances an open order; undefined for any other. */
+export function getNextStep(order) {
+  return {
+    draft: 'submit',
+    submitted: 'approve',
+    approved: order.kind === 'sales' ? 'ship' : 'receive',
+  }[getDisplayStatus(order)];
+}
+
+// The last action of a list is the primary one.
+const NEXT_ACTIONS_BY_STATUS = {
+  draft: ['edit', 'submit'],
+  submitted: ['pay', 'cancel', 'approve'],
+  approved: ['pay', 'receive', 'ship'],
+  fulfilled: ['pay'],
+  closed: ['pay'],
+  cancelled: ['copy'],
+};
+const MENU_ACTIONS = ['pay', 'copy', 'close', 'cancel'];
+const MAX_BAR_ACTION_COUNT = 2;
+
+/** Divides `order.allowedActions` between the bottom bar and the menu. */
+export function partitionActions(order) {
+  const isAvailable = action =>
+    order.allowedActions.includes(action) &&
+    (action !== 'pay' || order.balanceFen > 0);
+  const barActions = NEXT_ACTIONS_BY_STATUS[getDisplayStatus(order)]
+    .filter(isAvailable)
+    .slice(-MAX_BAR_ACTION_COUNT);
+  const menuActions = MENU_ACTIONS.filter(
+    action => isAvailable(action) && !barActions.includes(action),
+  );
+  return {barActions, menuActions};
 }
 
 /** 0 while `qty` or `unitPriceFen` of an edited line is empty or not a number. */
 export function getLineTotalFen({qty, unitPriceFen}) {
-  const isComplete = [qty, unitPriceFen, qty * unitPriceFen].every(
-    Number.isSafeInteger,
-  );
+  const isComplete =
+    Number.isSafeInteger(qty) && Number.isSafeInteger(unitPriceFen);
   return isComplete ? qty * unitPriceFen : 0;
 }
 

@@ -1,3 +1,29 @@
-export const orderTab = null;
+import {OrderDetailScreen} from '../../screens/orders/OrderDetailScreen';
+import {OrderEditorScreen} from '../../screens/orders/OrderEditorScreen';
+import {OrderListScreen} from '../../screens/orders/OrderListScreen';
+import {ROUTES} from '../routeNames';
 
-export const orderScreens = [];
+export const orderTab = {
+  name: ROUTES.orderList,
+  path: 'orders',
+  permission: 'orders.read',
+  component: OrderListScreen,
+  labelKey: 'common.tabs.orders',
+  icon: 'clipboard-text-outline',
+  selectedIcon: 'clipboard-text',
+};
+
+export const orderScreens = [
+  {
+    name: ROUTES.orderEditor,
+    path: 'orders/editor',
+    permission: 'orders.write',
+    component: OrderEditorScreen,
+  },
+  {
+    name: ROUTES.orderDetail,
+    path: 'orders/:id',
+    permission: 'orders.read',
+    component: OrderDetailScreen,
+  },
+];

@@ -1,0 +1,42 @@
+import {observer} from 'mobx-react-lite';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Banner, Section, SkeletonRows} from '../../components';
+import {useStores} from '../../hooks/useStores';
+import {ComplianceChecklist} from '../compliance/ComplianceChecklist';
+import {ComplianceProblems} from '../compliance/ComplianceProblems';
+import {useDraftCompliance} from '../compliance/useDraftCompliance';
+
+/** The certificate checks for the counterparty and lines of the enclosing form. */
+export const DraftChecklist = observer(({kind}) => {
+  const {t} = useTranslation();
+  const {sync} = useStores();
+  const [counterpartyId, lines] = useWatch({name: ['counterpartyId', 'lines']});
+  const {data, error} = useDraftCompliance({
+    kind,
+    counterpartyId,
+    productIds: lines.map(line => line.productId),
+  });
+
+  if (!counterpartyId) {
+    return null;
+  }
+  if (!data && (error || sync.isDisconnected)) {
+    return (
+      <Banner tone="neutral" message={t('orders.editor.checkedOnSubmit')} />
+    );
+  }
+  return (
+    <Section title={t('orders.certificates')}>
+      <ComplianceProblems
+        checks={data?.checks}
+        title={t('orders.blocked.submit')}
+      />
+      {data ? (
+        <ComplianceChecklist checks={data.checks} />
+      ) : (
+        <SkeletonRows rowCount={3} />
+      )}
+    </Section>
+  );
+});

@@ -1,0 +1,96 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {
+  AppText,
+  Column,
+  ProgressBar,
+  Row,
+  RowContainer,
+  RowGroup,
+} from '../../components';
+import {useStores} from '../../hooks/useStores';
+import {ROUTES} from '../../navigation/routeNames';
+import {formatMoney} from '../../utils/money';
+import {formatNumber} from '../../utils/numbers';
+import {getLineTotalFen} from '../../utils/orders';
+import {LineProduct} from './LineProduct';
+import {OrderTotal} from './OrderTotal';
+
+function LineProgress({kind, line}) {
+  const {t} = useTranslation();
+  const isComplete = line.fulfilledQty === line.qty;
+  const label = t(`orders.${kind}.progress`, {
+    fulfilledQty: formatNumber(line.fulfilledQty),
+    qty: formatNumber(line.qty),
+  });
+  return (
+    <Row gap="md">
+      <Column fills>
+        <ProgressBar
+          label={label}
+          fraction={line.fulfilledQty / line.qty}
+          color={isComplete ? 'success' : 'primary'}
+        />
+      </Column>
+      <AppText variant="footnote" color={isComplete ? 'success' : 'secondary'}>
+        {label}
+      </AppText>
+    </Row>
+  );
+}
+
+const OrderLineRow = observer(({order, line}) => {
+  const navigation = useNavigation();
+  const {products} = useStores();
+  const product = products.getById(line.productId);
+  const quantity = `${formatNumber(line.qty)} ${product?.unit ?? ''}`.trim();
+  return (
+    <RowContainer
+      onPress={() =>
+        navigation.push(ROUTES.productDetail, {id: line.productId})
+      }>
+      <Column fills gap="xs">
+        <LineProduct product={product} />
+        <Row wraps justify="space-between">
+          <AppText variant="caption" color="secondary" isNumeric>
+            {`${quantity} × ${formatMoney(line.unitPriceFen)}`}
+          </AppText>
+          <AppText variant="bodyStrong" isNumeric>
+            {formatMoney(getLineTotalFen(line))}
+          </AppText>
+        </Row>
+        {order.status === 'approved' && (
+          <LineProgress kind={order.kind} line={line} />
+        )}
+      </Column>
+    </RowContainer>
+  );
+});
+
+export function OrderLinesCard({order}) {
+  const {t} = useTranslation();
+  return (
+    <RowGroup>
+      {order.lines.length === 0 && (
+        <RowContainer>
+          <Column fills>
+            <AppText color="secondary">
+              {order.isOpeningBalance
+                ? t('orders.detail.openingBalance')
+                : t('orders.detail.noLines')}
+            </AppText>
+          </Column>
+        </RowContainer>
+      )}
+      {order.lines.map(line => (
+        <OrderLineRow key={line.id} order={order} line={line} />
+      ))}
+      <RowContainer>
+        <Column fills>
+          <OrderTotal totalFen={order.totalFen} />
+        </Column>
+      </RowContainer>
+    </RowGroup>
+  );
+}
