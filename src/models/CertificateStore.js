@@ -179,6 +179,15 @@ export class CertificateStore extends RecordStore {
     );
   }
 
+  /** A new type resets the classes on the server, so they are sent even if unchanged. */
+  updateRecord(certificate, fields) {
+    const hasNewType = fields.type && fields.type !== certificate.type;
+    return super.updateRecord(
+      hasNewType ? {...certificate, coveredClasses: null} : certificate,
+      fields,
+    );
+  }
+
   verifyCertificate(certificate) {
     return this.runAction(certificate, 'verify');
   }

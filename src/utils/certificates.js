@@ -1,10 +1,10 @@
 import {groupBy, sortBy} from './collections';
 import {countDays, isExpired} from './dates';
 
-export const EXPIRY_WARNING_DAYS = 60;
+const EXPIRY_WARNING_DAYS = 60;
 export const OWNER_TYPES = ['customer', 'partner', 'product', 'company'];
 
-export const PERMIT_TYPES = [
+const PERMIT_TYPES = [
   'institution_permit',
   'device_trading_permit',
   'device_trading_filing',
@@ -41,6 +41,10 @@ export function getExpirySortKey(certificate) {
   return certificate?.validTo ?? '9999-12-32';
 }
 
+function isInWarningPeriod(validTo, today) {
+  return validTo !== null && countDays(today, validTo) <= EXPIRY_WARNING_DAYS;
+}
+
 export function getValidity({validFrom, validTo, verifiedAt}, today) {
   if (isExpired(validTo, today)) {
     return 'expired';
@@ -51,9 +55,12 @@ export function getValidity({validFrom, validTo, verifiedAt}, today) {
   if (!verifiedAt) {
     return 'unverified';
   }
-  return validTo && countDays(today, validTo) <= EXPIRY_WARNING_DAYS
-    ? 'expiring'
-    : 'valid';
+  return isInWarningPeriod(validTo, today) ? 'expiring' : 'valid';
+}
+
+/** The server's rule for the Dashboard's count; includes expired certificates. */
+export function isExpiring({isCurrent, validTo}, today) {
+  return isCurrent && isInWarningPeriod(validTo, today);
 }
 
 function sortByUsability(summaries) {

@@ -7,17 +7,16 @@ import {
   ORDER_KINDS,
 } from '../rules/enums.js';
 import {calendarDate, id} from './fields.js';
-
-const MAX_PRODUCT_COUNT = 200;
+import {MAX_LINE_COUNT} from './orders.js';
 
 export const draftComplianceQuery = z.object({
   kind: z.enum(ORDER_KINDS),
   counterpartyId: id,
   productIds: z
     .string()
-    .meta({description: `At most ${MAX_PRODUCT_COUNT} comma-separated ids.`})
+    .meta({description: `At most ${MAX_LINE_COUNT} comma-separated ids.`})
     .transform(value => value.split(',').filter(Boolean))
-    .pipe(z.array(id).max(MAX_PRODUCT_COUNT))
+    .pipe(z.array(id).max(MAX_LINE_COUNT))
     .optional(),
 });
 

@@ -10,6 +10,7 @@ export const certificates = {
   renewMessage:
     'Enter the new dates, and the number if it changed. {{number}} stays in the history.',
   renewed: 'Renewed',
+  renewedWithDate: 'Renewed · valid to {{date}}',
   hasRenewal: 'A newer certificate renews this one.',
   openRenewal: 'Open the renewal',
   history: 'Renewal history',
@@ -69,6 +70,12 @@ export const certificates = {
     gmp: 'GMP certificate',
     authorization: 'Letter of authorization',
     other: 'Other certificate',
+  },
+  typeHints: {
+    business_licence: 'For a public hospital, its legal-person certificate',
+    registration: 'Also a class I filing or a drug approval',
+    institution_permit: 'Also a clinic’s filing',
+    permit_exemption: 'A statement on file that no permit is required',
   },
   requirements: {
     licence: 'Licence',

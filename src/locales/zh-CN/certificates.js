@@ -10,6 +10,7 @@ export const certificates = {
   renewMessage:
     '请填写新的有效期；编号有变更时一并修改。原证（{{number}}）保留在换证记录中。',
   renewed: '已换证',
+  renewedWithDate: '已换证 · 原至{{date}}',
   hasRenewal: '此证照已录入新证。',
   openRenewal: '查看新证',
   history: '换证记录',
@@ -65,6 +66,12 @@ export const certificates = {
     gmp: 'GMP 证书',
     authorization: '授权书',
     other: '其他证照',
+  },
+  typeHints: {
+    business_licence: '公立医院为事业单位法人证书',
+    registration: '含第一类产品备案、药品批准文号',
+    institution_permit: '含诊所备案凭证',
+    permit_exemption: '存档说明该单位无需许可证',
   },
   requirements: {licence: '营业执照', permit: '许可证', registration: '注册证'},
   addRequired: {

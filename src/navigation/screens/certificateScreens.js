@@ -1,1 +1,25 @@
-export const certificateScreens = [];
+import {CertificateDetailScreen} from '../../screens/certificates/CertificateDetailScreen';
+import {CertificateFormScreen} from '../../screens/certificates/CertificateFormScreen';
+import {CertificateListScreen} from '../../screens/certificates/CertificateListScreen';
+import {ROUTES} from '../routeNames';
+
+export const certificateScreens = [
+  {
+    name: ROUTES.certificateList,
+    path: 'certificates',
+    permission: 'certificates.read',
+    component: CertificateListScreen,
+  },
+  {
+    name: ROUTES.certificateForm,
+    path: 'certificates/form',
+    permission: 'certificates.write',
+    component: CertificateFormScreen,
+  },
+  {
+    name: ROUTES.certificateDetail,
+    path: 'certificates/:id',
+    permission: 'certificates.read',
+    component: CertificateDetailScreen,
+  },
+];

@@ -11,14 +11,22 @@ export const ValidityBadge = observer(({certificate}) => {
   const {t} = useTranslation();
   const {formatDate} = useFormat();
   const {certificates, today} = useStores();
+  const {validFrom, validTo} = certificate;
   if (certificate.archivedAt) {
     return <Badge label={t('common.archived')} />;
   }
   if (certificates.hasVerifiedRenewal(certificate)) {
-    return <Badge label={t('certificates.renewed')} />;
+    return (
+      <Badge
+        label={
+          validTo
+            ? t('certificates.renewedWithDate', {date: formatDate(validTo)})
+            : t('certificates.renewed')
+        }
+      />
+    );
   }
 
-  const {validFrom, validTo} = certificate;
   const validity = getValidity(certificate, today);
   const date = validity === 'not_yet_valid' ? validFrom : validTo;
   const label =

@@ -7,6 +7,8 @@ import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {formatMoney} from '../../utils/money';
 import {joinParts} from '../../utils/text';
+import {CertificateSection} from '../certificates/CertificateSection';
+import {CertificateSummaryBadge} from '../certificates/CertificateSummaryBadge';
 import {getCounterpartyProperties} from '../common/counterpartyProfile';
 import {DetailScreen} from '../common/DetailScreen';
 import {RecordLoader} from '../common/RecordLoader';
@@ -46,7 +48,12 @@ const CustomerDetail = observer(({customer}) => {
           customer.region,
           users.getDisplayName(customer.ownerId),
         ])}
-        badges={<CustomerStageBadge customer={customer} />}
+        badges={
+          <>
+            <CustomerStageBadge customer={customer} />
+            <CertificateSummaryBadge ownerType="customer" owner={customer} />
+          </>
+        }
         stats={[
           balanceFen !== null && {
             label: t('customers.balanceOwed'),
@@ -58,6 +65,7 @@ const CustomerDetail = observer(({customer}) => {
           },
         ]}
       />
+      <CertificateSection ownerType="customer" owner={customer} />
       <Section title={t('customers.profile')}>
         <PropertyList properties={getCounterpartyProperties(t, customer)} />
       </Section>

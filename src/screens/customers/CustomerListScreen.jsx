@@ -4,6 +4,7 @@ import {FilterChip} from '../../components';
 import {CUSTOMER_STAGES, CUSTOMER_TYPES} from '../../constants/enums';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
+import {CertificateSummaryBadge} from '../certificates/CertificateSummaryBadge';
 import {AllChip, ToggleChip} from '../common/FilterChips';
 import {ListScreen} from '../common/ListScreen';
 import {filterByFields, useListFilters} from '../common/useListFilters';
@@ -66,6 +67,13 @@ export const CustomerListScreen = observer(({navigation}) => {
     {
       title: t('common.counterpartyFields.region'),
       renderCell: customer => customer.region,
+    },
+    {
+      title: t('certificates.title'),
+      flex: 2,
+      renderCell: customer => (
+        <CertificateSummaryBadge ownerType="customer" owner={customer} />
+      ),
     },
     {
       title: t('customers.stage'),

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components';
 import {COUNTERPARTY_ICONS} from '../../constants/counterpartyIcons';
 import {joinParts} from '../../utils/text';
+import {CertificateSummaryBadge} from '../certificates/CertificateSummaryBadge';
 import {CustomerStageBadge} from './CustomerStageBadge';
 
 export function CustomerRow({customer, ...rowProps}) {
@@ -15,7 +16,12 @@ export function CustomerRow({customer, ...rowProps}) {
         t(`common.counterpartyTypes.${customer.type}`),
       ])}
       trailing={<CustomerStageBadge customer={customer} />}
-      {...rowProps}
-    />
+      {...rowProps}>
+      <CertificateSummaryBadge
+        hidesValid
+        ownerType="customer"
+        owner={customer}
+      />
+    </ListRow>
   );
 }

@@ -59,6 +59,17 @@ async function getChainPosition(
   return {chainId: previous.chainId, renewalIndex: previous.renewalIndex + 1};
 }
 
+async function hasLinkedRegistration(context, product) {
+  if (!product.certificateId) {
+    return false;
+  }
+  const {type, archivedAt} = await loadCertificate(
+    context,
+    product.certificateId,
+  );
+  return type === 'registration' && !archivedAt;
+}
+
 export async function createCertificate(context) {
   const {user, now, body} = context;
   const {id = randomUUID(), ownerId, ...fields} = body;
@@ -83,7 +94,7 @@ export async function createCertificate(context) {
   if (
     body.type === 'registration' &&
     body.ownerType === 'product' &&
-    !owner.certificateId
+    !(await hasLinkedRegistration(context, owner))
   ) {
     await updateDerivedValues(context, products, ownerId, {certificateId: id});
   }

@@ -1,4 +1,5 @@
-import {ApiError} from '../../errors/ApiError.js';
+import {and, eq, isNull, ne} from 'drizzle-orm';
+import {ApiError, createFieldError} from '../../errors/ApiError.js';
 import {certificates} from '../../models/certificates.js';
 import {
   assertValidityPeriod,
@@ -8,6 +9,7 @@ import {assertPermission, hasPermission} from '../../rules/permissions.js';
 import {normalizeSearchText} from '../../rules/searchKey.js';
 import {
   assertVersion,
+  matchCompany,
   resolveArchivedAt,
   updateRecord,
 } from '../common/records.js';
@@ -29,6 +31,27 @@ function assertOnlyAddsImages(
   }
 }
 
+// A renewal of another type would end the expiry warning without replacing the certificate.
+async function assertChainType(context, certificate, type) {
+  const conflictCount = await context.db.$count(
+    certificates,
+    and(
+      matchCompany(context, certificates),
+      eq(certificates.chainId, certificate.chainId),
+      ne(certificates.id, certificate.id),
+      ne(certificates.type, type),
+      isNull(certificates.archivedAt),
+    ),
+  );
+  if (conflictCount > 0) {
+    throw createFieldError(
+      'type',
+      'in_renewal_chain',
+      `type ${type} differs from the type of renewal chain ${certificate.chainId}`,
+    );
+  }
+}
+
 export async function updateCertificate(context) {
   const {user, params} = context;
   const {version, ...changes} = context.body;
@@ -43,6 +66,7 @@ export async function updateCertificate(context) {
     ...changes,
   };
   assertValidityPeriod({validFrom, validTo});
+  await assertChainType(context, certificate, type);
 
   // The classes of the previous type do not carry over to a new type.
   const chosenClasses =

@@ -1,0 +1,158 @@
+import {computed} from 'mobx';
+import {observer} from 'mobx-react-lite';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FilterChip} from '../../components';
+import {getSpecialtyLabel} from '../../constants/specialties';
+import {useStores} from '../../hooks/useStores';
+import {ROUTES} from '../../navigation/routeNames';
+import {CERTIFICATE_TYPES, OWNER_TYPES} from '../../utils/certificates';
+import {AllChip} from '../common/FilterChips';
+import {ListScreen} from '../common/ListScreen';
+import {useListFilters} from '../common/useListFilters';
+import {SyncBadge} from '../sync/SyncBadge';
+import {CertificateDetailScreen} from './CertificateDetailScreen';
+import {CertificateRow} from './CertificateRow';
+import {filterCertificates, VALIDITY_FILTERS} from './filterCertificates';
+import {ValidityBadge} from './ValidityBadge';
+
+// Computed, so that typing a search does not filter the library again.
+function useFilteredCertificates({validity, ownerType, type, specialty}) {
+  const {certificates} = useStores();
+  return useMemo(
+    () =>
+      computed(() =>
+        filterCertificates(certificates, {
+          validity,
+          ownerType,
+          type,
+          specialty,
+        }),
+      ),
+    [certificates, validity, ownerType, type, specialty],
+  ).get();
+}
+
+const CertificateChips = observer(({filters}) => {
+  const {t, i18n} = useTranslation();
+  const {certificates, products} = useStores();
+  const totalCount = useFilteredCertificates({}).length;
+  const ownerTypes = OWNER_TYPES.filter(type => certificates.canRead(type));
+  const specialties = new Set(
+    products.activeRecords.map(product => product.specialty).filter(Boolean),
+  );
+  const getOptions = (values, section) =>
+    values.map(value => ({
+      value,
+      label: t(`certificates.${section}.${value}`),
+    }));
+
+  return (
+    <>
+      <AllChip filters={filters} count={totalCount} />
+      <FilterChip
+        label={t('certificates.validity')}
+        options={getOptions(VALIDITY_FILTERS, 'validityFilters')}
+        {...filters.getChipProps('validity')}
+      />
+      {ownerTypes.length > 1 && (
+        <FilterChip
+          label={t('certificates.ownerType')}
+          options={getOptions(ownerTypes, 'ownerTypes')}
+          {...filters.getChipProps('ownerType')}
+        />
+      )}
+      <FilterChip
+        label={t('certificates.type')}
+        options={getOptions(CERTIFICATE_TYPES, 'types')}
+        {...filters.getChipProps('type')}
+      />
+      {specialties.size > 0 && (
+        <FilterChip
+          label={t('certificates.specialty')}
+          options={[...specialties]
+            .sort()
+            .map(value => ({
+              value,
+              label: getSpecialtyLabel(value, i18n.language),
+            }))}
+          {...filters.getChipProps('specialty')}
+        />
+      )}
+    </>
+  );
+});
+
+export const CertificateListScreen = observer(({navigation}) => {
+  const {t} = useTranslation();
+  const {certificates, company, hasPermission} = useStores();
+  const filters = useListFilters([
+    'validity',
+    'ownerType',
+    'type',
+    'specialty',
+  ]);
+  const records = useFilteredCertificates(filters.values);
+
+  function openCreateForm() {
+    const {ownerType} = filters.values;
+    navigation.navigate(ROUTES.certificateForm, {
+      ownerType,
+      ownerId: ownerType === 'company' ? company.id : undefined,
+    });
+  }
+
+  const columns = [
+    {
+      title: t('certificates.ownerType'),
+      renderCell: certificate => certificates.getOwner(certificate)?.name ?? '',
+    },
+    {
+      title: t('certificates.type'),
+      renderCell: certificate => t(`certificates.types.${certificate.type}`),
+    },
+    {
+      title: t('certificates.number'),
+      renderCell: certificate => certificate.number,
+    },
+    {
+      title: t('certificates.validity'),
+      flex: 1.2,
+      renderCell: certificate => (
+        <SyncBadge record={certificate}>
+          <ValidityBadge certificate={certificate} />
+        </SyncBadge>
+      ),
+    },
+  ];
+
+  return (
+    <ListScreen
+      title={t('certificates.title')}
+      filters={filters}
+      searchPlaceholder={t('certificates.searchPlaceholder')}
+      chips={<CertificateChips filters={filters} />}
+      items={filters.searchRecords(records)}
+      hasLoaded={certificates.hasLoaded}
+      renderRow={(certificate, rowProps) => (
+        <CertificateRow showsOwner certificate={certificate} {...rowProps} />
+      )}
+      columns={columns}
+      detail={{
+        routeName: ROUTES.certificateDetail,
+        Component: CertificateDetailScreen,
+      }}
+      emptyState={{
+        icon: 'certificate-outline',
+        title: t('certificates.emptyTitle'),
+        message: t('certificates.emptyMessage'),
+      }}
+      createAction={
+        hasPermission('certificates.write') && {
+          label: t('certificates.create'),
+          onPress: openCreateForm,
+        }
+      }
+    />
+  );
+});
