@@ -1,6 +1,8 @@
+import {computed, makeObservable} from 'mobx';
 import {createProductsApi} from '../services/api/productsApi';
-import {sumBy} from '../utils/collections';
+import {sortBy, sumBy} from '../utils/collections';
 import {isExpired} from '../utils/dates';
+import {normalizeSearchText} from '../utils/search';
 import {MasterRecordStore} from './MasterRecordStore';
 
 export const EMPTY_PRODUCT = {
@@ -40,6 +42,32 @@ export class ProductStore extends MasterRecordStore {
         saleableByExpiry: [],
       },
     );
+    makeObservable(this, {lowStockRecords: computed, specialties: computed});
+  }
+
+  /** A product created offline is searchable by SKU and specification too. */
+  completeUnsentRecord(record) {
+    const {name, sku, spec = ''} = record;
+    return super.completeUnsentRecord({
+      searchKey: normalizeSearchText(`${name} ${sku} ${spec}`),
+      ...record,
+    });
+  }
+
+  get lowStockRecords() {
+    return this.activeRecords.filter(product => this.isLowStock(product));
+  }
+
+  /** The distinct specialties of the company's products. */
+  get specialties() {
+    const specialties = this.records.map(product => product.specialty);
+    return [...new Set(specialties)].filter(Boolean);
+  }
+
+  /** The cached products among `ids`, in alphabetical order. */
+  getByIds(ids) {
+    const products = ids.map(id => this.getById(id)).filter(Boolean);
+    return sortBy(products, product => product.searchKey);
   }
 
   getSaleableQty(product) {

@@ -20,17 +20,14 @@ export const partners = {
   refundDue: 'Refund due to us',
   products: 'Products traded',
   noProducts: 'No products are listed for this partner yet.',
-  addProduct: 'Add product',
+  seeAllProducts: 'See all {{count}}',
+  chooseProducts: 'Choose products',
+  chosenProducts: 'Products traded ({{count}})',
+  moreProducts: '{{count}} more selected',
+  tooManyProducts: 'A partner can list at most {{maxCount}} products.',
   removeProduct: 'Remove {{name}}',
-  allProductsAdded: 'No more products to add',
   call: 'Call {{name}}',
   createOrder: 'New purchase order',
-  addLicence: 'Add business licence',
-  addPermit: 'Add permit',
-  needsLicence:
-    'Add its business licence next, then its permit. Purchase orders can’t be submitted without both.',
-  needsPermit:
-    'Add its trading or production permit next. Purchase orders can’t be submitted without one.',
   kinds: {
     supplier: 'Supplier',
     distributor: 'Distributor',

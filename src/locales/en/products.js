@@ -14,6 +14,7 @@ export const products = {
   unit: 'Unit',
   unitPlaceholder: 'Box, piece, set',
   price: 'Selling price',
+  pricePerUnit: 'Price per {{unit}}',
   manufacturer: 'Manufacturer',
   registrant: 'Registrant',
   specialty: 'Specialty',
@@ -49,14 +50,11 @@ export const products = {
   lowStockCount: 'Low stock {{count}}',
   onHand: 'On hand',
   saleable: 'Saleable',
-  claimed: 'Claimed by orders',
+  claimed: 'Claimed',
   saleableQty: '{{qty}} saleable',
   claimedQty: '{{qty}} claimed',
   openStock: 'Batches and movements',
   buy: 'Buy this product',
-  addRegistration: 'Add registration',
-  needsRegistration:
-    'Add its registration next. Orders with this product can’t be submitted without one.',
   needsClass:
     'This product has no class, so orders with it can’t be submitted.',
   setClass: 'Set the class',

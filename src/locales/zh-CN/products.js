@@ -13,6 +13,7 @@ export const products = {
   unit: '单位',
   unitPlaceholder: '盒、个、套',
   price: '销售价',
+  pricePerUnit: '销售价/{{unit}}',
   manufacturer: '生产企业',
   registrant: '注册人/备案人',
   specialty: '专科',
@@ -50,8 +51,6 @@ export const products = {
   claimedQty: '占用 {{qty}}',
   openStock: '批次与出入库记录',
   buy: '采购此产品',
-  addRegistration: '添加注册证',
-  needsRegistration: '下一步请添加注册证，否则含此产品的订单无法提交。',
   needsClass: '此产品尚未设置管理类别，含此产品的订单无法提交。',
   setClass: '设置管理类别',
   errors: {

@@ -1,5 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {ListRow} from '../../components';
+import {StyleSheet} from 'react-native';
+import {ListRow, Row} from '../../components';
+import {spacing} from '../../theme';
 import {joinParts} from '../../utils/text';
 import {PARTNER_ICONS} from './partnerIcons';
 import {PartnerStatusBadge} from './PartnerStatusBadge';
@@ -15,8 +17,15 @@ export function PartnerRow({partner, ...rowProps}) {
         t(`partners.kinds.${partner.kind}`),
         partner.category,
       ])}
-      trailing={<PartnerStatusBadge partner={partner} />}
-      {...rowProps}
-    />
+      trailing={null}
+      {...rowProps}>
+      <Row style={styles.status}>
+        <PartnerStatusBadge partner={partner} />
+      </Row>
+    </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  status: {marginTop: spacing.xs},
+});

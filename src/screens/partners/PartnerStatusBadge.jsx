@@ -1,12 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components';
+import {CertificateSummaryBadge} from '../certificates/CertificateSummaryBadge';
 import {SyncBadge} from '../sync/SyncBadge';
 
 export function PartnerStatusBadge({partner}) {
   const {t} = useTranslation();
   return (
     <SyncBadge record={partner}>
-      {partner.archivedAt && <Badge label={t('common.archived')} />}
+      {partner.archivedAt ? (
+        <Badge label={t('common.archived')} />
+      ) : (
+        <CertificateSummaryBadge ownerType="partner" owner={partner} />
+      )}
     </SyncBadge>
   );
 }

@@ -1,0 +1,132 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  MenuButton,
+  PropertyList,
+  Section,
+  SummaryCard,
+} from '../../components';
+import {useStores} from '../../hooks/useStores';
+import {ROUTES} from '../../navigation/routeNames';
+import {formatMoney} from '../../utils/money';
+import {formatNumber} from '../../utils/numbers';
+import {joinParts} from '../../utils/text';
+import {CertificateSection} from '../certificates/CertificateSection';
+import {
+  callPhone,
+  getCounterpartyProperties,
+} from '../common/counterpartyProfile';
+import {DetailScreen} from '../common/DetailScreen';
+import {RecordLoader} from '../common/RecordLoader';
+import {useArchiveAction} from '../common/useArchiveAction';
+import {useMissingCertificateAction} from '../common/useMissingCertificateAction';
+import {CounterpartyOrders} from '../orders/CounterpartyOrders';
+import {PARTNER_ICONS} from './partnerIcons';
+import {PartnerProducts} from './PartnerProducts';
+import {PartnerStatusBadge} from './PartnerStatusBadge';
+
+function PartnerSummary({partner}) {
+  const {t} = useTranslation();
+  const {balanceFen} = partner;
+  return (
+    <SummaryCard
+      {...PARTNER_ICONS[partner.kind]}
+      title={partner.name}
+      subtitle={joinParts([
+        t(`partners.kinds.${partner.kind}`),
+        partner.region,
+        partner.category,
+      ])}
+      badges={<PartnerStatusBadge partner={partner} />}
+      stats={[
+        balanceFen !== null && {
+          label: t(balanceFen < 0 ? 'partners.refundDue' : 'partners.payable'),
+          value: formatMoney(Math.abs(balanceFen)),
+        },
+        {
+          label: t('partners.products'),
+          value: formatNumber(partner.productIds.length),
+        },
+      ]}
+    />
+  );
+}
+
+const PartnerDetail = observer(({partner}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {partners, hasPermission} = useStores();
+  const canWrite = hasPermission('partners.write');
+  const archiveAction = useArchiveAction(partners, partner);
+  const certificateAction = useMissingCertificateAction('partner', partner);
+  const editAction = canWrite && {
+    label: t('partners.edit'),
+    icon: 'pencil-outline',
+    onPress: () => navigation.push(ROUTES.partnerForm, {id: partner.id}),
+  };
+  const orderAction = hasPermission('purchaseOrders.write') && {
+    label: t('partners.createOrder'),
+    icon: 'plus',
+    onPress: () =>
+      navigation.push(ROUTES.orderEditor, {
+        kind: 'purchase',
+        counterpartyId: partner.id,
+      }),
+  };
+  const mainAction = partner.archivedAt
+    ? canWrite && archiveAction
+    : (certificateAction ?? orderAction);
+
+  return (
+    <DetailScreen
+      title={t('partners.partner')}
+      actions={
+        canWrite && (
+          <MenuButton
+            title={partner.name}
+            actions={[editAction, archiveAction]}
+          />
+        )
+      }
+      footer={mainAction && <Button {...mainAction} />}>
+      <PartnerSummary partner={partner} />
+      {partner.phone !== '' && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="phone-outline"
+          label={t('partners.call', {
+            name: partner.contactName || partner.phone,
+          })}
+          onPress={() => callPhone(partner.phone)}
+        />
+      )}
+      <CertificateSection ownerType="partner" owner={partner} />
+      <Section title={t('partners.profile')}>
+        <PropertyList
+          properties={[
+            {label: t('partners.contactName'), value: partner.contactName},
+            ...getCounterpartyProperties(t, partner),
+          ]}
+        />
+      </Section>
+      <PartnerProducts partner={partner} editAction={editAction} />
+      <CounterpartyOrders counterpartyId={partner.id} />
+    </DetailScreen>
+  );
+});
+
+export function PartnerDetailScreen({route}) {
+  const {t} = useTranslation();
+  const {partners} = useStores();
+  return (
+    <RecordLoader
+      store={partners}
+      id={route.params.id}
+      title={t('partners.partner')}>
+      {partner => <PartnerDetail partner={partner} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,105 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {Banner, Button, ListRow, MenuButton, RowGroup} from '../../components';
+import {useStores} from '../../hooks/useStores';
+import {ROUTES} from '../../navigation/routeNames';
+import {CertificateSection} from '../certificates/CertificateSection';
+import {DetailScreen} from '../common/DetailScreen';
+import {RecordLoader} from '../common/RecordLoader';
+import {useArchiveAction} from '../common/useArchiveAction';
+import {useMissingCertificateAction} from '../common/useMissingCertificateAction';
+import {
+  ProductProperties,
+  ProductSummary,
+  ProductSuppliers,
+} from './ProductSections';
+
+const ProductDetail = observer(({product}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {products, partners, hasPermission} = useStores();
+  const canWrite = hasPermission('products.write');
+  const archiveAction = useArchiveAction(products, product);
+  const certificateAction = useMissingCertificateAction('product', product);
+
+  function openForm() {
+    navigation.push(ROUTES.productForm, {id: product.id});
+  }
+
+  function openPurchaseOrder() {
+    const suppliers = partners.getProductSuppliers(product.id);
+    navigation.push(ROUTES.orderEditor, {
+      kind: 'purchase',
+      productId: product.id,
+      counterpartyId: suppliers.length === 1 ? suppliers[0].id : undefined,
+    });
+  }
+
+  const editAction = {
+    label: t('products.edit'),
+    icon: 'pencil-outline',
+    onPress: openForm,
+  };
+  const buyAction = hasPermission('purchaseOrders.write') && {
+    label: t('products.buy'),
+    icon: 'cart-plus',
+    onPress: openPurchaseOrder,
+  };
+  const mainAction = product.archivedAt
+    ? canWrite && archiveAction
+    : (certificateAction ?? buyAction);
+
+  return (
+    <DetailScreen
+      title={t('products.product')}
+      actions={
+        canWrite && (
+          <MenuButton
+            title={product.name}
+            actions={[editAction, archiveAction]}
+          />
+        )
+      }
+      footer={mainAction && <Button {...mainAction} />}>
+      <ProductSummary product={product} />
+      {!product.deviceClass && (
+        <Banner
+          tone="warning"
+          message={t('products.needsClass')}
+          action={
+            canWrite && {label: t('products.setClass'), onPress: openForm}
+          }
+        />
+      )}
+      {hasPermission('stock.read') && (
+        <RowGroup>
+          <ListRow
+            icon="layers-outline"
+            tone="accent"
+            title={t('products.openStock')}
+            onPress={() =>
+              navigation.push(ROUTES.productStock, {id: product.id})
+            }
+          />
+        </RowGroup>
+      )}
+      <CertificateSection ownerType="product" owner={product} />
+      <ProductProperties product={product} />
+      <ProductSuppliers product={product} />
+    </DetailScreen>
+  );
+});
+
+export function ProductDetailScreen({route}) {
+  const {t} = useTranslation();
+  const {products} = useStores();
+  return (
+    <RecordLoader
+      store={products}
+      id={route.params.id}
+      title={t('products.product')}>
+      {product => <ProductDetail product={product} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,210 @@
+import {observer} from 'mobx-react-lite';
+import {useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {
+  Card,
+  ChipField,
+  FieldRow,
+  MoneyField,
+  NumberField,
+  Section,
+  SelectField,
+  SwitchField,
+  TextField,
+} from '../../components';
+import {DEVICE_CLASSES} from '../../constants/enums';
+import {SPECIALTIES} from '../../constants/specialties';
+import {useStores} from '../../hooks/useStores';
+import {EMPTY_PRODUCT} from '../../models/ProductStore';
+import {ROUTES} from '../../navigation/routeNames';
+import {pickFields} from '../../utils/collections';
+import {RecordFormScreen} from '../common/RecordFormScreen';
+import {RecordLoader} from '../common/RecordLoader';
+import {getSpecialtyOptions} from './getSpecialtyOptions';
+import {RegistrationField} from './RegistrationField';
+
+// The numeric inputs start blank, and a blank one is saved as 0.
+const BLANK_VALUES = {...EMPTY_PRODUCT, priceFen: null, minStock: null};
+
+function getProductFields(values) {
+  return {
+    ...values,
+    priceFen: values.priceFen ?? 0,
+    minStock: values.minStock ?? 0,
+  };
+}
+
+function IdentityFields() {
+  const {t} = useTranslation();
+  return (
+    <Card gap="lg">
+      <TextField
+        name="name"
+        label={t('products.name')}
+        maxLength={200}
+        isRequired
+      />
+      <TextField
+        name="sku"
+        label={t('products.sku')}
+        maxLength={64}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        isRequired
+      />
+      <TextField
+        name="spec"
+        label={t('products.spec')}
+        maxLength={200}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FieldRow>
+        <MoneyField
+          name="priceFen"
+          label={t('products.price')}
+          placeholder="0.00"
+        />
+        <TextField
+          name="unit"
+          label={t('products.unit')}
+          placeholder={t('products.unitPlaceholder')}
+          maxLength={20}
+          autoCapitalize="none"
+        />
+      </FieldRow>
+      <TextField
+        name="manufacturer"
+        label={t('products.manufacturer')}
+        maxLength={200}
+      />
+    </Card>
+  );
+}
+
+const ClassificationFields = observer(() => {
+  const {t, i18n} = useTranslation();
+  const {products} = useStores();
+  const specialties = [...SPECIALTIES, ...products.specialties];
+  return (
+    <Card gap="lg">
+      <ChipField
+        name="deviceClass"
+        label={t('products.deviceClass')}
+        hint={t('products.deviceClassHint')}
+        options={DEVICE_CLASSES.map(value => ({
+          value,
+          label: t(`common.deviceClasses.${value}`),
+        }))}
+        isRequired
+      />
+      <SelectField
+        name="specialty"
+        label={t('products.specialty')}
+        options={[
+          {value: '', label: t('products.noSpecialty')},
+          ...getSpecialtyOptions(specialties, i18n.language),
+        ]}
+      />
+      <TextField
+        name="catalogCode"
+        label={t('products.catalogCode')}
+        hint={t('products.catalogCodeHint')}
+        maxLength={20}
+        autoCorrect={false}
+      />
+      <RegistrationField />
+      <TextField
+        name="registrant"
+        label={t('products.registrant')}
+        maxLength={200}
+      />
+      <TextField
+        name="udiDi"
+        label={t('products.udiDi')}
+        maxLength={64}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </Card>
+  );
+});
+
+function StorageFields() {
+  const {t} = useTranslation();
+  const unit = useWatch({name: 'unit'});
+  return (
+    <Card gap="lg">
+      <NumberField
+        name="minStock"
+        label={t('products.minStock')}
+        hint={t('products.minStockHint')}
+        placeholder="0"
+        unit={unit}
+      />
+      <TextField
+        name="storageConditions"
+        label={t('products.storageConditions')}
+        maxLength={200}
+      />
+      <SwitchField
+        name="hasExpiry"
+        label={t('products.hasExpiry')}
+        hint={t('products.hasExpiryHint')}
+      />
+      <SwitchField
+        name="isSerialized"
+        label={t('products.isSerialized')}
+        hint={t('products.isSerializedHint')}
+      />
+      <SwitchField
+        name="isColdChain"
+        label={t('products.isColdChain')}
+        hint={t('products.isColdChainHint')}
+      />
+    </Card>
+  );
+}
+
+function ProductForm({product}) {
+  const {t} = useTranslation();
+  const {products} = useStores();
+  const form = useForm({
+    defaultValues: pickFields(
+      product ?? BLANK_VALUES,
+      Object.keys(EMPTY_PRODUCT),
+    ),
+  });
+
+  return (
+    <RecordFormScreen
+      form={form}
+      store={products}
+      record={product}
+      getFields={getProductFields}
+      title={t(product ? 'products.edit' : 'products.create')}
+      submitLabel={t('products.save')}
+      detailRouteName={ROUTES.productDetail}>
+      <IdentityFields />
+      <Section title={t('products.classificationSection')}>
+        <ClassificationFields />
+      </Section>
+      <Section title={t('products.storageSection')}>
+        <StorageFields />
+      </Section>
+    </RecordFormScreen>
+  );
+}
+
+export function ProductFormScreen({route}) {
+  const {t} = useTranslation();
+  const {products} = useStores();
+  return (
+    <RecordLoader
+      store={products}
+      id={route.params?.id}
+      title={t('products.edit')}>
+      {product => <ProductForm product={product} />}
+    </RecordLoader>
+  );
+}
