@@ -1,17 +1,11 @@
 import {useState} from 'react';
-import {getDeviceState, updateDeviceState} from '../standIns/deviceState';
 import {TEST_LOGINS, TEST_PASSWORD} from '../testLogins.mjs';
+import {DeviceControls} from './DeviceControls';
 import './preview.css';
 import {signInAs} from './signInAs';
 
 export function PreviewPage() {
-  const [deviceState, setDeviceState] = useState(getDeviceState);
   const [launchCount, setLaunchCount] = useState(0);
-
-  function changeDeviceState(changes) {
-    updateDeviceState(changes);
-    setDeviceState(getDeviceState());
-  }
 
   async function switchUser(email) {
     await signInAs(email);
@@ -36,16 +30,7 @@ export function PreviewPage() {
         ))}
         <p>Password: {TEST_PASSWORD}</p>
         <h2>Phone</h2>
-        <label>
-          <input
-            type="checkbox"
-            checked={deviceState.isAirplaneMode}
-            onChange={event =>
-              changeDeviceState({isAirplaneMode: event.target.checked})
-            }
-          />
-          Airplane mode
-        </label>
+        <DeviceControls />
         <button type="button" onClick={() => setLaunchCount(launchCount + 1)}>
           Restart the app
         </button>

@@ -54,6 +54,17 @@
   gap: 6px;
 }
 
+.panel select {
+  width: 190px;
+  margin-left: auto;
+  padding: 8px;
+  border: 0;
+  border-radius: 10px;
+  background: #eef1f7;
+  color: inherit;
+  font: inherit;
+}
+
 .panel button {
   display: flex;
   justify-content: space-between;

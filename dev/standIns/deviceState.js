@@ -3,7 +3,16 @@
 
 const STORAGE_KEY = 'lotwise.deviceState';
 
-const DEFAULT_STATE = {isAirplaneMode: false};
+const DEFAULT_STATE = {
+  isAirplaneMode: false,
+  /** ok, denied, cancelled or unavailable. */
+  cameraStatus: 'ok',
+  /** What the camera photographs: a key of buildSampleScans(). */
+  sampleScan: 'registration',
+  /** ok, denied, unavailable or timeout. */
+  locationStatus: 'ok',
+  position: {lat: 30.2741, lng: 120.1551},
+};
 
 export function getDeviceState() {
   return {...DEFAULT_STATE, ...JSON.parse(localStorage.getItem(STORAGE_KEY))};

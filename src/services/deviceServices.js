@@ -9,6 +9,8 @@
  * @property {string | null} basePath The URL path under which screens have
  *   addresses, or null on a device without an address bar.
  * @property {() => string} getLocale A BCP 47 tag.
+ * @property {((scheme: 'system' | 'light' | 'dark') => void) | null} setColorScheme
+ *   Applies the user's choice to system views such as dialogs and the keyboard.
  * @property {KeyValueStorage} storage
  * @property {TokenStorage} tokenStorage
  * @property {Network} network
@@ -20,7 +22,8 @@
  * @property {BarcodeScanner | null} barcodeScanner null where codes arrive from a keyboard.
  * @property {{getPosition: () => Promise<PositionResult>}} location Never rejects.
  * @property {Files} files
- * @property {{captureView: (viewRef: object) => Promise<FileContent>}} viewCapture Captures a PNG.
+ * @property {{captureView: (viewRef: object) => Promise<FileContent>}} viewCapture
+ *   Captures a PNG. The view needs `collapsable={false}` and a background colour.
  * @property {Sharing} sharing
  * @property {(() => Promise<void>) | null} openSettings Opens the app's permission settings.
  */
@@ -79,6 +82,7 @@
  * @typedef {object} BarcodeScanner
  * @property {() => Promise<'ok' | 'denied' | 'unavailable'>} requestPermission
  * @property {import('react').ComponentType<{style: object, onScan: (text: string) => void}>} CameraView
+ *   Calls `onScan` repeatedly while a code stays in view.
  */
 
 /**

@@ -1,0 +1,8 @@
+import {chooseFile} from './chooseFile';
+import {fetchBlob} from './dataUrls';
+
+export const files = {
+  chooseSpreadsheet: () => chooseFile({accept: '.xlsx,.csv'}),
+  createUploadPart: async ({uri, name, mimeType}) =>
+    new File([await fetchBlob(uri)], name, {type: mimeType}),
+};
