@@ -14,10 +14,10 @@ export const ROUTES = {
   customerForm: 'CustomerForm', // id
   opportunityBoard: 'OpportunityBoard', // stage
 
-  productList: 'ProductList', // view: lowStock | archived
+  productList: 'ProductList', // specialty, deviceClass, view: lowStock | archived
   productDetail: 'ProductDetail', // id
   productForm: 'ProductForm', // id
-  partnerList: 'PartnerList',
+  partnerList: 'PartnerList', // kind, category, region, view: archived
   partnerDetail: 'PartnerDetail', // id
   partnerForm: 'PartnerForm', // id
 

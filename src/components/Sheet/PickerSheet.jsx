@@ -6,6 +6,7 @@ import {searchRecords} from '../../utils/search';
 import {Button} from '../Button/Button';
 import {Divider} from '../Card/Card';
 import {SearchInput} from '../Input/SearchInput';
+import {Row} from '../Layout/Layout';
 import {EmptyState, NoMatchState} from '../States/EmptyState';
 import {Sheet} from './Sheet';
 
@@ -67,15 +68,19 @@ function PickerList({
 /**
  * Chooses one of `records`, which have an `id` and a `searchKey`.
  * `renderRow(record, onPress)` renders one; `createAction` is `{label, onPress}`.
+ * `hasDoneButton` is for rows that toggle a selection and leave the sheet open.
  */
 export function PickerSheet({
   isOpen,
   onClose,
   title,
   createAction,
+  hasDoneButton,
   onSelect,
   ...listProps
 }) {
+  const {t} = useTranslation();
+
   function selectRecord(record) {
     onClose();
     onSelect(record);
@@ -86,21 +91,28 @@ export function PickerSheet({
     createAction.onPress();
   }
 
+  const footer = (createAction || hasDoneButton) && (
+    <Row>
+      {createAction && (
+        <Button
+          fills
+          variant="secondary"
+          icon="plus"
+          label={createAction.label}
+          onPress={createRecord}
+        />
+      )}
+      {hasDoneButton && (
+        <Button fills label={t('common.done')} onPress={onClose} />
+      )}
+    </Row>
+  );
   return (
     <Sheet
       isTall
       isOpen={isOpen}
       title={title}
-      footer={
-        createAction && (
-          <Button
-            variant="secondary"
-            icon="plus"
-            label={createAction.label}
-            onPress={createRecord}
-          />
-        )
-      }
+      footer={footer}
       onClose={onClose}>
       <PickerList {...listProps} onSelect={selectRecord} />
     </Sheet>

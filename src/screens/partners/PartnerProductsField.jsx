@@ -123,6 +123,7 @@ export const PartnerProductsField = observer(() => {
       <ProductPicker
         {...picker.sheetProps}
         title={t('partners.chosenProducts', {count: productIds.length})}
+        hasDoneButton
         records={pickerRecords}
         renderRow={product => (
           <ProductCheckboxRow

@@ -82,7 +82,7 @@ function IdentityFields() {
   );
 }
 
-const ClassificationFields = observer(() => {
+const ClassificationFields = observer(({productId}) => {
   const {t, i18n} = useTranslation();
   const {products} = useStores();
   const specialties = [...SPECIALTIES, ...products.specialties];
@@ -113,7 +113,7 @@ const ClassificationFields = observer(() => {
         maxLength={20}
         autoCorrect={false}
       />
-      <RegistrationField />
+      <RegistrationField productId={productId} />
       <TextField
         name="registrant"
         label={t('products.registrant')}
@@ -187,7 +187,7 @@ function ProductForm({product}) {
       detailRouteName={ROUTES.productDetail}>
       <IdentityFields />
       <Section title={t('products.classificationSection')}>
-        <ClassificationFields />
+        <ClassificationFields productId={product?.id} />
       </Section>
       <Section title={t('products.storageSection')}>
         <StorageFields />

@@ -1,3 +1,4 @@
+import {observer} from 'mobx-react-lite';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button, Column} from '../../components';
@@ -6,11 +7,14 @@ import {CertificatePicker} from '../certificates/CertificatePicker';
 import {RecordField} from '../common/RecordPicker';
 
 /** Edits the form's `certificateId`; several SKUs may share one registration. */
-export function RegistrationField() {
+export const RegistrationField = observer(({productId}) => {
   const {t} = useTranslation();
   const {certificates} = useStores();
   const {setValue} = useFormContext();
-  const isLinked = Boolean(useWatch({name: 'certificateId'}));
+  const certificateId = useWatch({name: 'certificateId'});
+  const registration = certificates.getById(certificateId);
+  // A product's own registration counts whether or not it is linked.
+  const canUnlink = Boolean(registration) && registration.ownerId !== productId;
 
   function unlinkRegistration() {
     setValue('certificateId', null, {shouldDirty: true, shouldValidate: true});
@@ -22,12 +26,12 @@ export function RegistrationField() {
         name="certificateId"
         label={t('products.registration')}
         placeholder={t('products.noRegistration')}
-        hint={isLinked ? undefined : t('products.registrationHint')}
+        hint={certificateId ? undefined : t('products.registrationHint')}
         store={certificates}
         Picker={CertificatePicker}
         getTitle={certificate => certificate.number}
       />
-      {isLinked && (
+      {canUnlink && (
         <Button
           isCompact
           variant="plain"
@@ -38,4 +42,4 @@ export function RegistrationField() {
       )}
     </Column>
   );
-}
+});
