@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {calendarDate, id, qty, requiredText} from './fields.js';
-import {orderActionBody} from './orders.js';
+import {orderActionBody, orderResponse} from './orders.js';
+import {batchResponse} from './stock.js';
 
 const MAX_ENTRY_COUNT = 1000;
 
@@ -26,6 +27,11 @@ export const shipBody = orderActionBody
   .extend({lines: entryList(z.object({orderLineId: id, batchId: id, qty}))})
   .meta({id: 'Shipment'});
 
+const stockedBatchResponse = batchResponse.extend({
+  saleableQty: z.int(),
+  blockReason: z.enum(['held', 'recalled', 'expired']).nullable(),
+});
+
 export const shipmentProposalResponse = z
   .object({
     lines: z.array(
@@ -35,5 +41,12 @@ export const shipmentProposalResponse = z
         shortageQty: z.int(),
       }),
     ),
+    order: orderResponse,
+    batches: z
+      .array(stockedBatchResponse)
+      .meta({
+        description:
+          'The batches in stock of the ordered products, earliest expiry first.',
+      }),
   })
   .meta({id: 'ShipmentProposal'});

@@ -43,7 +43,12 @@ export const stockMoveListQuery = listQuery.extend({
 export const stockMoveResponse = recordResponse
   .extend({
     documentId: id,
+    documentNo: z.string(),
+    postedOn: calendarDate,
+    counterpartyName: z.string().nullable(),
     batchId: id,
+    batchNo: z.string(),
+    serialNo: z.string().nullable(),
     productId: id,
     orderId: id.nullable(),
     orderLineId: id.nullable(),

@@ -5,10 +5,13 @@ import {assertOrderAction} from '../../rules/orderActions.js';
 import {getOpenQty} from '../../rules/orderTotals.js';
 import {
   allocateBatches,
+  getBlockReason,
+  getSaleableQty,
+  sortByFefo,
   subtractAllocations,
 } from '../../rules/saleableStock.js';
 import {matchCompany} from '../common/records.js';
-import {loadOrder} from '../orders/orderQueries.js';
+import {formatOrder, loadOrder} from '../orders/orderQueries.js';
 
 export async function proposeShipment(context) {
   const {db, user, today, params} = context;
@@ -41,5 +44,13 @@ export async function proposeShipment(context) {
     );
     lines.push({orderLineId: line.id, ...proposal});
   }
-  return {lines};
+  return {
+    lines,
+    order: formatOrder(order, user),
+    batches: sortByFefo(stockedBatches).map(batch => ({
+      ...batch,
+      saleableQty: getSaleableQty(batch, today),
+      blockReason: getBlockReason(batch, today),
+    })),
+  };
 }

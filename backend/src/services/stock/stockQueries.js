@@ -4,15 +4,12 @@ import {stockMoves} from '../../models/stockMoves.js';
 import {hasPermission} from '../../rules/permissions.js';
 import {listRecords, matchFields} from '../common/lists.js';
 import {getRecord} from '../common/records.js';
+import {formatStockMoves} from './formatStockMoves.js';
 
 export function formatBatch(batch, reader) {
   return hasPermission(reader, 'stock.read')
     ? batch
     : {...batch, qtyOnHand: null, quarantinedQty: null};
-}
-
-function formatStockMove(move) {
-  return {...move, at: move.createdAt};
 }
 
 function matchActiveBatches(activeSince) {
@@ -47,12 +44,12 @@ export function listStockMoves(context) {
     conditions: [
       matchFields(stockMoves, {productId, batchId, orderId, reason}),
     ],
-    formatRows: rows => rows.map(formatStockMove),
+    formatRows: rows => formatStockMoves(context, rows),
   });
 }
 
 export async function getStockMove(context) {
-  return formatStockMove(
-    await getRecord(context, stockMoves, context.params.id),
-  );
+  const row = await getRecord(context, stockMoves, context.params.id);
+  const [move] = await formatStockMoves(context, [row]);
+  return move;
 }
