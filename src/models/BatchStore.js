@@ -20,6 +20,12 @@ export class BatchStore extends RecordStore {
     return groupBy(this.records, batch => batch.productId);
   }
 
+  findByBatchNo(productId, batchNo) {
+    return this.batchesByProductId
+      .get(productId)
+      ?.find(batch => batch.batchNo === batchNo);
+  }
+
   /** Earliest expiry first. */
   getProductBatches(productId) {
     const batches = this.batchesByProductId.get(productId) ?? [];

@@ -1,6 +1,7 @@
 import {computed, makeObservable} from 'mobx';
 import {createStockMovesApi} from '../services/api/stockApi';
 import {getExpiryStatus} from '../utils/batches';
+import {sortBy} from '../utils/collections';
 import {addDays} from '../utils/dates';
 
 const MOVE_PAGE_SIZE = 30;
@@ -67,6 +68,20 @@ export class StockStore {
       expired: items.filter(item => item.expiredBatch),
       held: items.filter(item => item.heldBatch),
     };
+  }
+
+  /** The supplier of the latest cached purchase of a product, unless archived. */
+  findLastSupplierId(productId) {
+    const {orders, partners} = this.workspace;
+    const purchases = orders.records.filter(
+      order =>
+        order.kind === 'purchase' &&
+        order.lines.some(
+          line => line.productId === productId && line.fulfilledQty > 0,
+        ) &&
+        !partners.getById(order.counterpartyId)?.archivedAt,
+    );
+    return sortBy(purchases, order => order.createdAt).at(-1)?.counterpartyId;
   }
 
   /** `filter` is `{productId}` or `{batchId}`. Newest first. */

@@ -1,0 +1,17 @@
+import {useTranslation} from 'react-i18next';
+import {PickerSheet} from '../../components';
+import {BatchRow} from './BatchRow';
+
+export function BatchPicker({batches, ...sheetProps}) {
+  const {t} = useTranslation();
+  return (
+    <PickerSheet
+      records={batches}
+      searchPlaceholder={t('stock.batchSearchPlaceholder')}
+      renderRow={(batch, onPress) => (
+        <BatchRow batch={batch} onPress={onPress} />
+      )}
+      {...sheetProps}
+    />
+  );
+}

@@ -1,0 +1,149 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {
+  Banner,
+  Button,
+  EmptyCard,
+  IconButton,
+  RowGroup,
+  Screen,
+  Section,
+  SkeletonRows,
+  SummaryCard,
+} from '../../components';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {useStores} from '../../hooks/useStores';
+import {ROUTES} from '../../navigation/routeNames';
+import {formatNumber} from '../../utils/numbers';
+import {joinParts} from '../../utils/text';
+import {RecordLoader} from '../common/RecordLoader';
+import {getProductIcon} from '../products/getProductIcon';
+import {BatchPicker} from './BatchPicker';
+import {BatchRow} from './BatchRow';
+import {StockMoveList} from './StockMoveList';
+
+const VISIBLE_BATCH_COUNT = 6;
+
+const ProductBatches = observer(({product}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {batches} = useStores();
+  const picker = useDisclosure();
+  const productBatches = batches.getProductBatches(product.id);
+  const stockedBatches = productBatches.filter(batch => batch.qtyOnHand > 0);
+  const emptyBatches = productBatches.filter(batch => batch.qtyOnHand === 0);
+  const visibleBatches = stockedBatches.slice(0, VISIBLE_BATCH_COUNT);
+  const openBatch = ({id}) => navigation.navigate(ROUTES.batchDetail, {id});
+
+  if (!batches.hasLoaded) {
+    return <SkeletonRows rowCount={2} />;
+  }
+  return (
+    <Section
+      title={t('stock.batches')}
+      action={
+        productBatches.length > visibleBatches.length && {
+          label: t('common.seeAll'),
+          onPress: picker.open,
+        }
+      }>
+      {visibleBatches.length === 0 && (
+        <EmptyCard icon="package-variant" message={t('stock.noBatches')} />
+      )}
+      <RowGroup>
+        {visibleBatches.map(batch => (
+          <BatchRow
+            key={batch.id}
+            batch={batch}
+            onPress={() => openBatch(batch)}
+          />
+        ))}
+      </RowGroup>
+      <BatchPicker
+        {...picker.sheetProps}
+        title={t('stock.batches')}
+        batches={[...stockedBatches, ...emptyBatches]}
+        onSelect={openBatch}
+      />
+    </Section>
+  );
+});
+
+const ProductStock = observer(({product}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {products, stock, hasPermission} = useStores();
+  const {id, name, sku, spec, unit, qtyOnHand, claimedQty, minStock} = product;
+  const isLowStock = products.isLowStock(product);
+
+  function startPurchaseOrder() {
+    navigation.navigate(ROUTES.orderEditor, {
+      kind: 'purchase',
+      counterpartyId: stock.findLastSupplierId(id),
+      productId: id,
+      qty: String(minStock - qtyOnHand),
+    });
+  }
+
+  return (
+    <Screen
+      title={t('stock.productStock')}
+      actions={
+        <IconButton
+          icon="information-outline"
+          label={t('stock.openProduct')}
+          onPress={() => navigation.navigate(ROUTES.productDetail, {id})}
+        />
+      }
+      footer={
+        isLowStock &&
+        hasPermission('purchaseOrders.write') && (
+          <Button
+            icon="cart-plus"
+            label={t('stock.reorder')}
+            onPress={startPurchaseOrder}
+          />
+        )
+      }>
+      <StockMoveList filter={{productId: id}}>
+        <SummaryCard
+          {...getProductIcon(product)}
+          title={name}
+          subtitle={joinParts([sku, spec, unit])}
+          stats={[
+            {label: t('stock.onHand'), value: formatNumber(qtyOnHand)},
+            {
+              label: t('stock.saleable'),
+              value: formatNumber(products.getSaleableQty(product)),
+            },
+            {label: t('stock.claimed'), value: formatNumber(claimedQty)},
+            {label: t('stock.minStock'), value: formatNumber(minStock)},
+          ]}>
+          {isLowStock && (
+            <Banner
+              tone="warning"
+              message={t('stock.belowMinimum', {
+                qty: formatNumber(minStock - qtyOnHand),
+              })}
+            />
+          )}
+        </SummaryCard>
+        <ProductBatches product={product} />
+      </StockMoveList>
+    </Screen>
+  );
+});
+
+export function ProductStockScreen({route}) {
+  const {t} = useTranslation();
+  const {products} = useStores();
+  return (
+    <RecordLoader
+      store={products}
+      id={route.params.id}
+      title={t('stock.productStock')}>
+      {product => <ProductStock product={product} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,87 @@
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {useStores} from '../../hooks/useStores';
+import {ROUTES} from '../../navigation/routeNames';
+import {formatNumber} from '../../utils/numbers';
+import {joinParts} from '../../utils/text';
+import {AllChip, ToggleChip} from '../common/FilterChips';
+import {ListScreen} from '../common/ListScreen';
+import {useListFilters} from '../common/useListFilters';
+import {ProductStockScreen} from './ProductStockScreen';
+import {StockBadge, StockRow} from './StockRow';
+
+const StockChips = observer(({filters}) => {
+  const {t} = useTranslation();
+  const {stock} = useStores();
+  return (
+    <>
+      <AllChip filters={filters} count={stock.items.length} />
+      {Object.entries(stock.itemsByView).map(([view, items]) => (
+        <ToggleChip
+          key={view}
+          filters={filters}
+          name="view"
+          value={view}
+          label={`${t(`stock.views.${view}`)} ${items.length}`}
+        />
+      ))}
+    </>
+  );
+});
+
+export const StockListScreen = observer(({navigation}) => {
+  const {t} = useTranslation();
+  const {stock, products} = useStores();
+  const filters = useListFilters(['view']);
+  const {view} = filters.values;
+
+  const columns = [
+    {
+      title: t('stock.product'),
+      flex: 3,
+      renderCell: ({product}) => joinParts([product.name, product.spec]),
+    },
+    {title: t('stock.sku'), flex: 1.3, renderCell: ({product}) => product.sku},
+    {
+      title: t('stock.status'),
+      flex: 1.5,
+      renderCell: item => <StockBadge item={item} view={view} />,
+    },
+    {
+      title: t('stock.saleable'),
+      isNumeric: true,
+      renderCell: ({product}) => formatNumber(products.getSaleableQty(product)),
+    },
+    {
+      title: t('stock.onHand'),
+      isNumeric: true,
+      renderCell: ({product}) => formatNumber(product.qtyOnHand),
+    },
+  ];
+
+  return (
+    <ListScreen
+      title={t('common.tabs.stock')}
+      filters={filters}
+      searchPlaceholder={t('stock.searchPlaceholder')}
+      chips={<StockChips filters={filters} />}
+      items={filters.searchRecords(stock.itemsByView[view] ?? stock.items)}
+      hasLoaded={stock.hasLoaded}
+      renderRow={(item, rowProps) => (
+        <StockRow item={item} view={view} {...rowProps} />
+      )}
+      columns={columns}
+      detail={{routeName: ROUTES.productStock, Component: ProductStockScreen}}
+      emptyState={{
+        icon: 'package-variant-closed',
+        title: t('stock.emptyTitle'),
+        message: t('stock.emptyMessage'),
+        action: {
+          icon: 'plus',
+          label: t('stock.addProduct'),
+          onPress: () => navigation.navigate(ROUTES.productForm),
+        },
+      }}
+    />
+  );
+});

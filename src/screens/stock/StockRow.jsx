@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import {Badge, ListRow, Row} from '../../components';
+import {joinParts} from '../../utils/text';
+import {BatchBadge} from './BatchBadge';
+import {Quantity} from './Quantity';
+
+/** The state that the list's `view` filters by, or else the item's most urgent one. */
+export function StockBadge({item, view}) {
+  const {t} = useTranslation();
+  const {heldBatch, expiredBatch, nearExpiryBatch, isLowStock} = item;
+  const badgeByView = {
+    held: heldBatch && <BatchBadge batch={heldBatch} />,
+    expired: expiredBatch && <BatchBadge batch={expiredBatch} />,
+    lowStock: isLowStock && (
+      <Badge tone="accent" label={t('stock.views.lowStock')} />
+    ),
+    nearExpiry: nearExpiryBatch && <BatchBadge batch={nearExpiryBatch} />,
+  };
+  return badgeByView[view] || Object.values(badgeByView).find(Boolean);
+}
+
+export function StockRow({item, view, ...rowProps}) {
+  const {t} = useTranslation();
+  const {product, batches} = item;
+  return (
+    <ListRow
+      title={product.name}
+      subtitle={joinParts([
+        product.sku,
+        product.spec,
+        batches.length > 0 && t('stock.batchCount', {count: batches.length}),
+      ])}
+      trailing={
+        <Row gap="md">
+          <StockBadge item={item} view={view} />
+          <Quantity qty={product.qtyOnHand} unit={product.unit} />
+        </Row>
+      }
+      {...rowProps}
+    />
+  );
+}
