@@ -1,7 +1,21 @@
+import {ReceiveGoodsScreen} from '../../screens/fulfilment/ReceiveGoodsScreen';
+import {ShipGoodsScreen} from '../../screens/fulfilment/ShipGoodsScreen';
 import {StockDocumentScreen} from '../../screens/fulfilment/StockDocumentScreen';
 import {ROUTES} from '../routeNames';
 
 export const fulfilmentScreens = [
+  {
+    name: ROUTES.receiveGoods,
+    path: 'orders/:id/receive',
+    permission: 'stock.write',
+    component: ReceiveGoodsScreen,
+  },
+  {
+    name: ROUTES.shipGoods,
+    path: 'orders/:id/ship',
+    permission: 'stock.write',
+    component: ShipGoodsScreen,
+  },
   {
     name: ROUTES.stockDocument,
     path: 'stock-documents/:id',

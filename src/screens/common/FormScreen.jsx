@@ -13,7 +13,9 @@ export function FormScreen({
   title,
   actions,
   submitLabel,
+  isSubmitDisabled,
   footerNote,
+  scrollRef,
   onSubmit,
   onSaved,
   children,
@@ -38,6 +40,7 @@ export function FormScreen({
       <Button
         label={submitLabel}
         isLoading={isSubmitting}
+        isDisabled={isSubmitDisabled}
         onPress={submitForm}
       />
     </>
@@ -45,7 +48,7 @@ export function FormScreen({
   return (
     <Form form={form} onSubmit={submitForm}>
       <Screen title={title} actions={actions} footer={footer}>
-        <ScrollContent>{children}</ScrollContent>
+        <ScrollContent ref={scrollRef}>{children}</ScrollContent>
       </Screen>
     </Form>
   );

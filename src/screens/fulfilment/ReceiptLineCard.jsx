@@ -1,0 +1,113 @@
+import {observer} from 'mobx-react-lite';
+import {Fragment} from 'react';
+import {useFieldArray, useFormContext, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {AppText, Button, Card, Divider, Row, TextLink} from '../../components';
+import {useStores} from '../../hooks/useStores';
+import {formatNumber} from '../../utils/numbers';
+import {getOpenQty} from '../../utils/orderLines';
+import {buildReceiptBatch, getReceiptQty} from '../../utils/receipts';
+import {LineHeader} from './LineHeader';
+import {ReceiptBatchFields} from './ReceiptBatchFields';
+
+function BatchHeader({number, onRemove}) {
+  const {t} = useTranslation();
+  return (
+    <Row justify="space-between">
+      <AppText variant="bodyStrong">
+        {t('fulfilment.receive.batchHeading', {number})}
+      </AppText>
+      <TextLink
+        label={t('common.remove')}
+        accessibilityLabel={t('fulfilment.receive.removeBatch', {number})}
+        color="danger"
+        onPress={onRemove}
+      />
+    </Row>
+  );
+}
+
+/** The batches that arrived for one order line; `name` is the line's form path. */
+export const ReceiptLineCard = observer(({name, orderLine, canSkip}) => {
+  const {t} = useTranslation();
+  const {products} = useStores();
+  const form = useFormContext();
+  const {fields, append, remove} = useFieldArray({name: `${name}.batches`});
+  const line = useWatch({name});
+  const product = products.getById(orderLine.productId);
+  const openQty = getOpenQty(orderLine);
+  const qty = getReceiptQty([line]);
+
+  function validateLineQty() {
+    if (getReceiptQty([form.getValues(name)]) > openQty) {
+      return t('fulfilment.exceedsOpenQty', {qty: formatNumber(openQty)});
+    }
+  }
+
+  function setIsSkipped(isSkipped) {
+    form.setValue(`${name}.isSkipped`, isSkipped, {shouldDirty: true});
+    form.clearErrors(name);
+  }
+
+  if (line.isSkipped) {
+    return (
+      <Card>
+        <LineHeader product={product} qty={0} openQty={openQty} />
+        <AppText variant="caption" color="secondary">
+          {t('fulfilment.receive.skipped')}
+        </AppText>
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('fulfilment.receive.include')}
+          onPress={() => setIsSkipped(false)}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <LineHeader product={product} qty={qty} openQty={openQty} />
+      {fields.map((field, index) => (
+        <Fragment key={field.id}>
+          <Divider />
+          {fields.length > 1 && (
+            <BatchHeader number={index + 1} onRemove={() => remove(index)} />
+          )}
+          <ReceiptBatchFields
+            name={`${name}.batches.${index}`}
+            product={product}
+            isSerialized={'serialNumbers' in field}
+            validateLineQty={
+              index === fields.length - 1 ? validateLineQty : undefined
+            }
+          />
+        </Fragment>
+      ))}
+      {qty > 0 && qty < openQty && (
+        <AppText variant="caption" color="secondary">
+          {t('fulfilment.remainder', {qty: formatNumber(openQty - qty)})}
+        </AppText>
+      )}
+      <Row>
+        <Button
+          fills
+          isCompact
+          variant="secondary"
+          icon="plus"
+          label={t('fulfilment.receive.addBatch')}
+          onPress={() => append(buildReceiptBatch(product, openQty - qty))}
+        />
+        {canSkip && (
+          <Button
+            fills
+            isCompact
+            variant="neutral"
+            label={t('fulfilment.receive.skip')}
+            onPress={() => setIsSkipped(true)}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+});

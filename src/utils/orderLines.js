@@ -1,0 +1,3 @@
+export function getOpenQty(line) {
+  return line.qty - line.fulfilledQty;
+}
