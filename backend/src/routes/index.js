@@ -1,6 +1,7 @@
 import {accountRoutes} from './accounts.js';
 import {certificateRoutes} from './certificates.js';
 import {customerRoutes} from './customers.js';
+import {dashboardRoutes} from './dashboard.js';
 import {financeRoutes} from './finance.js';
 import {fulfilmentRoutes} from './fulfilment.js';
 import {healthRoutes} from './health.js';
@@ -23,4 +24,5 @@ export const routes = [
   ...fulfilmentRoutes,
   ...stockRoutes,
   ...financeRoutes,
+  ...dashboardRoutes,
 ];

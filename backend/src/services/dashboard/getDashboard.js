@@ -1,0 +1,127 @@
+import {and, eq, inArray, isNull} from 'drizzle-orm';
+
+import {certificates} from '../../models/certificates.js';
+import {customers} from '../../models/customers.js';
+import {opportunities} from '../../models/opportunities.js';
+import {orders} from '../../models/orders.js';
+import {partners} from '../../models/partners.js';
+import {products} from '../../models/products.js';
+import {reviewCompanyCertificates} from '../../rules/companyCertificates.js';
+import {OPEN_OPPORTUNITY_STAGES} from '../../rules/enums.js';
+import {getMonth} from '../../rules/monthlySales.js';
+import {hasPermission} from '../../rules/permissions.js';
+import {
+  getCertificateScope,
+  matchExpiringCertificates,
+} from '../certificates/certificateQueries.js';
+import {matchCompany} from '../common/records.js';
+import {getCustomerChildScope} from '../customers/customerScope.js';
+import {matchLowStock} from '../products/productQueries.js';
+import {getBalanceFigures, getWaitingOrderFigures} from './orderFigures.js';
+import {getSalesFigures} from './salesFigures.js';
+import {selectTotal} from './totals.js';
+
+function countRecords(context, table, conditions) {
+  return context.db.$count(
+    table,
+    and(matchCompany(context, table), ...conditions),
+  );
+}
+
+async function hasRecords(context, table) {
+  const rows = await context.db
+    .select({id: table.id})
+    .from(table)
+    .where(matchCompany(context, table))
+    .limit(1);
+  return rows.length > 0;
+}
+
+function countUnverifiedCertificates(context) {
+  return countRecords(context, certificates, [
+    isNull(certificates.verifiedAt),
+    isNull(certificates.archivedAt),
+  ]);
+}
+
+async function sumOpenOpportunities(context) {
+  const totals = await context.db
+    .select({
+      stage: opportunities.stage,
+      ...selectTotal(opportunities.amountFen),
+    })
+    .from(opportunities)
+    .where(
+      and(
+        matchCompany(context, opportunities),
+        getCustomerChildScope(context, opportunities.customerId),
+        inArray(opportunities.stage, OPEN_OPPORTUNITY_STAGES),
+      ),
+    )
+    .groupBy(opportunities.stage);
+  return OPEN_OPPORTUNITY_STAGES.map(
+    stage =>
+      totals.find(total => total.stage === stage) ?? {
+        stage,
+        count: 0,
+        amountFen: 0,
+      },
+  );
+}
+
+async function getCompanyCertificateReview(context) {
+  const currentCertificates = await context.db
+    .select()
+    .from(certificates)
+    .where(
+      and(
+        matchCompany(context, certificates),
+        eq(certificates.ownerId, context.company.id),
+        eq(certificates.ownerType, 'company'),
+        eq(certificates.isCurrent, true),
+      ),
+    )
+    .orderBy(certificates.validTo);
+  return reviewCompanyCertificates(currentCertificates, context.today);
+}
+
+async function getSetupProgress(context) {
+  return {
+    hasPartner: await hasRecords(context, partners),
+    hasProduct: await hasRecords(context, products),
+    hasCustomer: await hasRecords(context, customers),
+    hasOrder: await hasRecords(context, orders),
+  };
+}
+
+export async function getDashboard(context) {
+  const {user, today, query} = context;
+  const month = query.month ?? getMonth(today);
+  const readIfPermitted = (permission, readFigure) =>
+    hasPermission(user, permission) ? readFigure(context) : null;
+
+  return {
+    month,
+    ...(await getSalesFigures(context, month)),
+    ...(await getBalanceFigures(context)),
+    ...(await getWaitingOrderFigures(context)),
+    expiringCertificateCount: await countRecords(context, certificates, [
+      getCertificateScope(context),
+      matchExpiringCertificates(today),
+    ]),
+    unverifiedCertificateCount: await readIfPermitted(
+      'certificates.verify',
+      countUnverifiedCertificates,
+    ),
+    lowStockCount: await countRecords(context, products, [matchLowStock()]),
+    opportunitiesByStage: await readIfPermitted(
+      'pipeline.read',
+      sumOpenOpportunities,
+    ),
+    companyCertificates: await readIfPermitted(
+      'companyCertificates.write',
+      getCompanyCertificateReview,
+    ),
+    setup: await readIfPermitted('company.write', getSetupProgress),
+  };
+}
