@@ -7,6 +7,8 @@ export * from './Button/IconButton';
 export * from './Button/TextLink';
 export * from './Card/Card';
 export * from './CardList/CardList';
+export * from './Chart/BarChart';
+export * from './Chart/StackedBar';
 export * from './Chip/Chip';
 export * from './Chip/FilterChip';
 export * from './Form/ChoiceFields';

@@ -1,6 +1,8 @@
 import {BatchStore} from './BatchStore';
 import {CertificateStore} from './CertificateStore';
 import {CustomerStore} from './CustomerStore';
+import {DashboardStore} from './DashboardStore';
+import {FinanceStore} from './FinanceStore';
 import {FulfilmentStore} from './FulfilmentStore';
 import {OrderStore} from './OrderStore';
 import {PartnerStore} from './PartnerStore';
@@ -22,5 +24,7 @@ export function createAreaStores(workspace) {
     stock: new StockStore(workspace),
     fulfilment: new FulfilmentStore(workspace),
     payments: new PaymentStore(workspace),
+    finance: new FinanceStore(workspace),
+    dashboard: new DashboardStore(workspace),
   };
 }

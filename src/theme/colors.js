@@ -9,6 +9,13 @@ const gradients = {
 
 const fixedColors = {
   gradients,
+  ageing: {
+    notDue: '#2F86F6',
+    days1To30: '#F2B33D',
+    days31To60: '#EE8A2B',
+    days61To90: '#E2583E',
+    daysOver90: '#C2261C',
+  },
   onGradient: '#FFFFFF',
   onGradientMuted: 'rgba(255, 255, 255, 0.36)',
   gradientShade: 'rgba(0, 24, 72, 0.28)',

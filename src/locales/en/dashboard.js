@@ -1,1 +1,96 @@
-export const dashboard = {};
+export const dashboard = {
+  sales: 'Sales',
+  salesChange: {
+    up: '+{{percent}}% on last month',
+    down: '−{{percent}}% on last month',
+  },
+  overdueReceivables: 'Overdue receivables',
+  expiringCertificates: 'Certificates expiring',
+  lowStock: 'Low-stock SKUs',
+  openOpportunities: 'Open opportunities',
+  stages: {
+    lead: 'Lead',
+    qualified: 'Qualified',
+    quoted: 'Quoted',
+    negotiating: 'Negotiating',
+  },
+  refreshFailed: 'These figures couldn’t be refreshed and may be out of date.',
+  shortcuts: {
+    newCustomer: 'Add customer',
+    newSale: 'New sale',
+    newPurchase: 'New purchase',
+    newProduct: 'Add product',
+    receive: 'Receive',
+    ship: 'Ship',
+    collect: 'Collect',
+    pay: 'Pay supplier',
+    customers: 'Customers',
+    partners: 'Partners',
+    products: 'Products',
+    certificates: 'Certificates',
+  },
+  work: {
+    salesApproval_one: '{{count}} sale awaiting approval',
+    salesApproval_other: '{{count}} sales awaiting approval',
+    purchaseApproval_one: '{{count}} purchase awaiting approval',
+    purchaseApproval_other: '{{count}} purchases awaiting approval',
+    verification_one: '{{count}} certificate to verify',
+    verification_other: '{{count}} certificates to verify',
+    shipment_one: '{{count}} order to ship',
+    shipment_other: '{{count}} orders to ship',
+    receipt_one: '{{count}} order to receive',
+    receipt_other: '{{count}} orders to receive',
+    receivables_one: '{{count}} sale awaiting payment',
+    receivables_other: '{{count}} sales awaiting payment',
+    payables_one: '{{count}} purchase to pay',
+    payables_other: '{{count}} purchases to pay',
+  },
+  inTotal: '{{amount}} in total',
+  noWork: 'Nothing is waiting for you.',
+  missing: {
+    licence: {
+      title: 'Your business licence isn’t on file',
+      action: 'Add the licence',
+    },
+    permit: {
+      title: 'Your trading permit isn’t on file',
+      action: 'Add the permit',
+    },
+  },
+  renewal: {
+    expiring: {
+      title: 'Your permit ends on {{date}}',
+      message: 'Apply to renew {{number}} in good time.',
+    },
+    expired: {
+      title: 'Your permit expired on {{date}}',
+      message: 'Orders that need {{number}} are blocked until it is renewed.',
+    },
+    action: 'Add the renewed permit',
+  },
+  setup: {
+    title: 'Get ready to trade',
+    progress: '{{doneCount}} of {{stepCount}} done',
+    certificates: {
+      title: 'Add your licence and permit',
+      hint: 'You’ll be reminded before they expire',
+    },
+    permit: {
+      title: 'Add your trading permit',
+      hint: 'Your business licence is on file',
+    },
+    supplier: {title: 'Add a supplier', hint: 'With its licence and permit'},
+    product: {
+      title: 'Add a product',
+      hint: 'With its registration certificate',
+    },
+    customer: {
+      title: 'Add a customer',
+      hint: 'A hospital, pharmacy or distributor',
+    },
+    order: {
+      title: 'Create your first order',
+      hint: 'Buy the stock that you will sell',
+    },
+  },
+};

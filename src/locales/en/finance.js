@@ -39,6 +39,12 @@ export const finance = {
   openOrders: 'See orders',
   order: 'Order',
   dueStatus: 'Status',
+  amountColumns: {
+    owed: 'Balance',
+    overdue: 'Overdue',
+    deposit: 'Deposit',
+    refund: 'Refund due',
+  },
   orderTotal: 'Order total',
   payments: {sales: 'Payments', purchase: 'Payments'},
   paid: 'Paid',

@@ -1,1 +1,71 @@
-export const dashboard = {};
+export const dashboard = {
+  sales: '本月销售额',
+  salesChange: {
+    up: '较上月同期 +{{percent}}%',
+    down: '较上月同期 −{{percent}}%',
+  },
+  overdueReceivables: '逾期应收',
+  expiringCertificates: '证照临期',
+  lowStock: '库存不足',
+  openOpportunities: '进行中的商机',
+  stages: {
+    lead: '线索',
+    qualified: '已确认',
+    quoted: '已报价',
+    negotiating: '谈判中',
+  },
+  refreshFailed: '数据刷新失败，当前显示的可能不是最新数据。',
+  shortcuts: {
+    newCustomer: '新增客户',
+    newSale: '销售开单',
+    newPurchase: '采购开单',
+    newProduct: '新增产品',
+    receive: '入库',
+    ship: '出库',
+    collect: '收款',
+    pay: '付款',
+    customers: '查客户',
+    partners: '查供应商',
+    products: '查产品',
+    certificates: '查证照',
+  },
+  work: {
+    salesApproval_other: '{{count}}张销售订单待审批',
+    purchaseApproval_other: '{{count}}张采购订单待审批',
+    verification_other: '{{count}}份证照待审核',
+    shipment_other: '{{count}}张订单待出库',
+    receipt_other: '{{count}}张订单待入库',
+    receivables_other: '{{count}}张订单待收款',
+    payables_other: '{{count}}张订单待付款',
+  },
+  inTotal: '合计{{amount}}',
+  noWork: '暂无待办事项。',
+  missing: {
+    licence: {title: '尚未录入本公司的营业执照', action: '录入营业执照'},
+    permit: {title: '尚未录入本公司的经营许可证', action: '录入许可证'},
+  },
+  renewal: {
+    expiring: {
+      title: '本公司许可证将于{{date}}到期',
+      message: '请及时为{{number}}申请延续。',
+    },
+    expired: {
+      title: '本公司许可证已于{{date}}到期',
+      message: '换证前，需要{{number}}的订单无法继续。',
+    },
+    action: '录入新证',
+  },
+  setup: {
+    title: '开单前的准备',
+    progress: '已完成 {{doneCount}}/{{stepCount}}',
+    certificates: {
+      title: '录入本公司证照',
+      hint: '营业执照和经营许可证，到期前会提醒',
+    },
+    permit: {title: '录入本公司经营许可证', hint: '营业执照已录入'},
+    supplier: {title: '添加供应商', hint: '并录入其营业执照和许可证'},
+    product: {title: '添加产品', hint: '并录入其注册证'},
+    customer: {title: '添加客户', hint: '医院、药店或经销商'},
+    order: {title: '开第一张订单', hint: '先采购入库，再销售'},
+  },
+};

@@ -38,6 +38,12 @@ export const finance = {
   openOrders: '查看订单',
   order: '单号',
   dueStatus: '状态',
+  amountColumns: {
+    owed: '未结金额',
+    overdue: '逾期金额',
+    deposit: '已结金额',
+    refund: '待退金额',
+  },
   orderTotal: '订单金额',
   payments: {sales: '收款', purchase: '付款'},
   paid: '已结金额',

@@ -1,0 +1,22 @@
+import {StyleSheet} from 'react-native';
+
+import {Card, Row, SkeletonRows} from '../../components';
+
+export function DashboardSkeleton() {
+  return (
+    <>
+      <Card style={styles.salesCard} />
+      <Row>
+        <Card style={styles.tile} />
+        <Card style={styles.tile} />
+        <Card style={styles.tile} />
+      </Row>
+      <SkeletonRows rowCount={4} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  salesCard: {height: 124},
+  tile: {flex: 1, height: 116},
+});

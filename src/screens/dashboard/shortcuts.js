@@ -1,0 +1,56 @@
+import {ROUTES} from '../../navigation/routeNames';
+
+/** The label of a shortcut is the text `dashboard.shortcuts.<name>`. */
+const SHORTCUT_BY_NAME = {
+  newCustomer: {icon: 'account-plus', routeName: ROUTES.customerForm},
+  newSale: {
+    icon: 'file-document-plus',
+    routeName: ROUTES.orderEditor,
+    params: {kind: 'sales'},
+  },
+  newPurchase: {
+    icon: 'cart-plus',
+    routeName: ROUTES.orderEditor,
+    params: {kind: 'purchase'},
+  },
+  newProduct: {icon: 'tag-plus', routeName: ROUTES.productForm},
+  receive: {
+    icon: 'tray-arrow-down',
+    routeName: ROUTES.orderList,
+    params: {kind: 'purchase', status: 'approved'},
+  },
+  ship: {
+    icon: 'truck',
+    routeName: ROUTES.orderList,
+    params: {kind: 'sales', status: 'approved'},
+  },
+  collect: {
+    icon: 'cash-plus',
+    routeName: ROUTES.finance,
+    params: {kind: 'sales'},
+  },
+  pay: {
+    icon: 'cash-minus',
+    routeName: ROUTES.finance,
+    params: {kind: 'purchase'},
+  },
+  customers: {icon: 'account-search', routeName: ROUTES.customerList},
+  partners: {icon: 'handshake', routeName: ROUTES.partnerList},
+  products: {icon: 'tag', routeName: ROUTES.productList},
+  certificates: {icon: 'certificate', routeName: ROUTES.certificateList},
+};
+
+const SHORTCUT_NAMES_BY_ROLE = {
+  manager: ['newCustomer', 'newSale', 'newPurchase', 'collect'],
+  sales: ['newCustomer', 'newSale', 'products', 'certificates'],
+  warehouse: ['receive', 'ship', 'newPurchase', 'newProduct'],
+  finance: ['collect', 'customers', 'partners', 'pay'],
+  service: ['customers', 'products', 'certificates'],
+};
+
+export function getShortcuts(role) {
+  return SHORTCUT_NAMES_BY_ROLE[role].map(name => ({
+    name,
+    ...SHORTCUT_BY_NAME[name],
+  }));
+}

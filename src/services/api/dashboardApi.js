@@ -1,0 +1,8 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+export function createDashboardApi(client) {
+  return {
+    /** @returns {Promise<Schemas['Dashboard']>} */
+    getDashboard: () => client.get('/dashboard'),
+  };
+}
