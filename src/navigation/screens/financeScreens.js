@@ -1,1 +1,11 @@
-export const financeScreens = [];
+import {FinanceScreen} from '../../screens/finance/FinanceScreen';
+import {ROUTES} from '../routeNames';
+
+export const financeScreens = [
+  {
+    name: ROUTES.finance,
+    path: 'finance',
+    permission: 'payments.read',
+    component: FinanceScreen,
+  },
+];
