@@ -45,6 +45,16 @@ export class FinanceStore {
     );
   }
 
+  /** The sales orders approved in `month` (YYYY-MM), latest first. */
+  getApprovedSales(month) {
+    const sales = this.workspace.orders
+      .getOrdersOfKind('sales')
+      .filter(
+        order => order.approvedOn?.startsWith(month) && !order.isOpeningBalance,
+      );
+    return sortBy(sales, order => order.approvedAt, 'descending');
+  }
+
   /** What `order` adds to the total of `view`. */
   getAmountFen(order, view) {
     return view === 'overdue'

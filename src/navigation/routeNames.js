@@ -34,5 +34,6 @@ export const ROUTES = {
   productStock: 'ProductStock', // id of the product
   batchDetail: 'BatchDetail', // id
 
-  finance: 'Finance', // kind, view: overdue
+  finance: 'Finance', // kind, view: overdue | deposit | refund
+  monthlySales: 'MonthlySales',
 };

@@ -37,6 +37,7 @@ export function summarizeSales({charges, credits, month, today}) {
 
   return {
     salesTotalFen: getNetFen(month),
+    salesCreditFen: sumMonth(credits, month),
     salesOrderCount: sumBy(charges, ({date, count}) =>
       getMonth(date) === month ? count : 0,
     ),

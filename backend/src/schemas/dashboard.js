@@ -18,6 +18,7 @@ export const dashboardResponse = z
   .object({
     month,
     salesTotalFen: z.int().nullable(),
+    salesCreditFen: z.int().nullable(),
     salesOrderCount: z.int().nullable(),
     previousSalesTotalFen: z.int().nullable().meta({
       description:

@@ -66,6 +66,16 @@ test('deducts a credit note in its own month and leaves the earlier month unchan
   ]);
 });
 
+test("reports the month's credit notes beside the net total", async () => {
+  await approveSale(70_000);
+  await cancelOrder(await approveSale(5000));
+
+  expect(await manager.read('/dashboard')).toMatchObject({
+    salesTotalFen: 70_000,
+    salesCreditFen: 5000,
+  });
+});
+
 test('ignores the credit note of an order cancelled before approval', async () => {
   await cancelOrder(await createSubmittedOrder(manager, {counterparty}));
 

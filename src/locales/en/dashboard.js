@@ -1,8 +1,8 @@
 export const dashboard = {
   sales: 'Sales',
   salesChange: {
-    up: '+{{percent}}% on last month',
-    down: '−{{percent}}% on last month',
+    up: '+{{percent}}% on {{month}}’s pace',
+    down: '−{{percent}}% on {{month}}’s pace',
   },
   overdueReceivables: 'Overdue receivables',
   expiringCertificates: 'Certificates expiring',

@@ -38,7 +38,7 @@ export const finance = {
   },
   openOrders: 'See orders',
   order: 'Order',
-  dueStatus: 'Status',
+  status: 'Status',
   amountColumns: {
     owed: 'Balance',
     overdue: 'Overdue',
@@ -71,6 +71,14 @@ export const finance = {
   methods: {bank: 'Bank', cash: 'Cash', cheque: 'Cheque', other: 'Other'},
   date: 'Date',
   reference: 'Reference',
+  sales: {
+    title: 'Sales this month',
+    approvedOrders: 'Approved orders',
+    credits: 'Returned or cancelled',
+    approvedOn: 'Approved',
+    emptyTitle: 'No sales yet this month',
+    emptyMessage: 'A sales order counts from the day it is approved.',
+  },
   errors: {
     payment_exceeds_balance: 'That is more than the {{balanceFen}} still owed.',
   },

@@ -1,8 +1,8 @@
 export const dashboard = {
   sales: '本月销售额',
   salesChange: {
-    up: '较上月同期 +{{percent}}%',
-    down: '较上月同期 −{{percent}}%',
+    up: '较{{month}}同期 +{{percent}}%',
+    down: '较{{month}}同期 −{{percent}}%',
   },
   overdueReceivables: '逾期应收',
   expiringCertificates: '证照临期',

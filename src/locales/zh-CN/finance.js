@@ -37,7 +37,7 @@ export const finance = {
   },
   openOrders: '查看订单',
   order: '单号',
-  dueStatus: '状态',
+  status: '状态',
   amountColumns: {
     owed: '未结金额',
     overdue: '逾期金额',
@@ -69,5 +69,13 @@ export const finance = {
   methods: {bank: '银行转账', cash: '现金', cheque: '支票', other: '其他'},
   date: '日期',
   reference: '流水号',
+  sales: {
+    title: '本月销售',
+    approvedOrders: '已审批订单',
+    credits: '退货及取消',
+    approvedOn: '审批日期',
+    emptyTitle: '本月暂无销售',
+    emptyMessage: '销售订单自审批通过之日起计入。',
+  },
   errors: {payment_exceeds_balance: '超过了未结金额{{balanceFen}}。'},
 };

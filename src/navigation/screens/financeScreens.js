@@ -1,4 +1,5 @@
 import {FinanceScreen} from '../../screens/finance/FinanceScreen';
+import {MonthlySalesScreen} from '../../screens/finance/MonthlySalesScreen';
 import {ROUTES} from '../routeNames';
 
 export const financeScreens = [
@@ -7,5 +8,11 @@ export const financeScreens = [
     path: 'finance',
     permission: 'payments.read',
     component: FinanceScreen,
+  },
+  {
+    name: ROUTES.monthlySales,
+    path: 'sales',
+    permission: 'orders.read',
+    component: MonthlySalesScreen,
   },
 ];

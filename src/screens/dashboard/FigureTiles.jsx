@@ -85,5 +85,5 @@ export const FigureTiles = observer(({figures}) => {
 
 const styles = StyleSheet.create({
   target: {flex: 1, minWidth: 0, borderRadius: radius.card},
-  card: {flexGrow: 1, padding: spacing.md, paddingRight: spacing.xs},
+  card: {flexGrow: 1, padding: spacing.md, paddingRight: spacing.sm},
 });

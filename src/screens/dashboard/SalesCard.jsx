@@ -18,7 +18,8 @@ import {createStyleHook, radius, spacing} from '../../theme';
 import {formatShortMoney} from '../../utils/money';
 import {joinParts} from '../../utils/text';
 
-function SalesChange({totalFen, previousTotalFen}) {
+/** Compares the month so far with the same days of the previous month. */
+function SalesChange({totalFen, previousTotalFen, previousMonthLabel}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const percent = Math.round((totalFen / previousTotalFen - 1) * 100);
@@ -28,7 +29,10 @@ function SalesChange({totalFen, previousTotalFen}) {
     <Row gap="xs" style={styles.change}>
       <Icon name={`trending-${direction}`} size={14} color="onGradient" />
       <AppText variant="badge" color="onGradient">
-        {t(`dashboard.salesChange.${direction}`, {percent: Math.abs(percent)})}
+        {t(`dashboard.salesChange.${direction}`, {
+          percent: Math.abs(percent),
+          month: previousMonthLabel,
+        })}
       </AppText>
     </Row>
   );
@@ -51,9 +55,7 @@ export function SalesCard({figures}) {
 
   return (
     <Touchable
-      onPress={() =>
-        navigation.navigate(ROUTES.orderList, {kind: 'sales', month})
-      }
+      onPress={() => navigation.navigate(ROUTES.monthlySales)}
       style={styles.target}>
       <Gradient style={[styles.card, isWide && styles.wideCard]}>
         <Column gap="xs" align="flex-start" style={styles.total}>
@@ -70,6 +72,7 @@ export function SalesCard({figures}) {
             <SalesChange
               totalFen={salesTotalFen}
               previousTotalFen={previousSalesTotalFen}
+              previousMonthLabel={bars.at(-2).label}
             />
           )}
         </Column>

@@ -65,7 +65,7 @@ export const FinanceScreen = observer(({navigation, route}) => {
     },
     {title: t('finance.order'), flex: 1.1, renderCell: order => order.orderNo},
     {
-      title: t('finance.dueStatus'),
+      title: t('finance.status'),
       flex: 1.1,
       renderCell: order => <DueBadge order={order} />,
     },

@@ -14,6 +14,7 @@ import {selectTotal} from './totals.js';
 
 const HIDDEN_FIGURES = {
   salesTotalFen: null,
+  salesCreditFen: null,
   salesOrderCount: null,
   previousSalesTotalFen: null,
   salesTrend: null,
