@@ -14,7 +14,7 @@ export const products = {
   unit: 'Unit',
   unitPlaceholder: 'Box, piece, set',
   price: 'Selling price',
-  pricePerUnit: 'Price per {{unit}}',
+  pricePerUnit: 'Selling price per {{unit}}',
   manufacturer: 'Manufacturer',
   registrant: 'Registrant',
   specialty: 'Specialty',

@@ -49,6 +49,10 @@ function PartnerSummary({partner}) {
           label: t('partners.products'),
           value: formatNumber(partner.productIds.length),
         },
+        {
+          label: t('common.counterpartyFields.paymentTermDays'),
+          value: t('common.dayCount', {count: partner.paymentTermDays}),
+        },
       ]}
     />
   );

@@ -2,9 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {
+  AppText,
   Badge,
   EmptyCard,
   PropertyList,
+  Row,
   RowGroup,
   Section,
   SummaryCard,
@@ -43,12 +45,6 @@ export const ProductSummary = observer(({product}) => {
         </>
       }
       stats={[
-        {
-          label: unit
-            ? t('products.pricePerUnit', {unit})
-            : t('products.price'),
-          value: formatMoney(product.priceFen),
-        },
         {label: t('products.onHand'), value: formatNumber(product.qtyOnHand)},
         {label: t('products.saleable'), value: formatNumber(saleableQty)},
         {
@@ -56,8 +52,16 @@ export const ProductSummary = observer(({product}) => {
           value: formatNumber(claimedQty),
           color: claimedQty > saleableQty ? 'warning' : 'text',
         },
-      ]}
-    />
+      ]}>
+      <Row wraps align="baseline">
+        <AppText variant="figure" isNumeric>
+          {formatMoney(product.priceFen)}
+        </AppText>
+        <AppText variant="caption" color="secondary">
+          {unit ? t('products.pricePerUnit', {unit}) : t('products.price')}
+        </AppText>
+      </Row>
+    </SummaryCard>
   );
 });
 
