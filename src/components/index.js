@@ -39,6 +39,7 @@ export * from './Sheet/OptionSheet';
 export * from './Sheet/PickerSheet';
 export * from './Sheet/ReasonSheet';
 export * from './Sheet/Sheet';
+export * from './Sheet/waitForSheetDismissal';
 export * from './StatRow/StatRow';
 export * from './States/EmptyState';
 export * from './States/QueryContent';

@@ -1,12 +1,12 @@
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {spacing} from '../../theme';
+import {FieldScrollView} from '../FieldScrollView/FieldScrollView';
 import {useRefreshControl} from './useRefreshControl';
 
 /** The scrolling body of a Screen, with the standard padding and gaps. */
 export function ScrollContent({onRefresh, contentStyle, ...scrollProps}) {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FieldScrollView
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={[styles.content, contentStyle]}
       {...scrollProps}

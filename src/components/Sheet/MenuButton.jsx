@@ -4,6 +4,7 @@ import {IconButton} from '../Button/IconButton';
 import {ListRow} from '../ListRow/ListRow';
 import {showErrorToast} from '../Toast/Toast';
 import {Sheet, SheetContent} from './Sheet';
+import {waitForSheetDismissal} from './waitForSheetDismissal';
 
 /**
  * The "more" button of a header. `actions` are `{label, icon, onPress,
@@ -16,6 +17,7 @@ export function MenuButton({title, actions}) {
 
   async function runAction(action) {
     sheet.close();
+    await waitForSheetDismissal();
     try {
       await action.onPress();
     } catch (error) {

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, Pressable, ScrollView, View} from 'react-native';
+import {Modal, Pressable, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Animated, {
   useAnimatedStyle,
@@ -12,6 +12,7 @@ import {useIsWideLayout} from '../../hooks/useIsWideLayout';
 import {createStyleHook, radius, sizes, spacing} from '../../theme';
 import {AppText} from '../AppText/AppText';
 import {IconButton} from '../Button/IconButton';
+import {FieldScrollView} from '../FieldScrollView/FieldScrollView';
 import {Column, Row} from '../Layout/Layout';
 
 const ENTRY_OFFSET = 48;
@@ -49,6 +50,7 @@ function SheetPanel({title, subtitle, footer, isTall, onClose, children}) {
           style={styles.backdrop}
         />
         <Animated.View
+          onAccessibilityEscape={onClose}
           style={[
             styles.panel,
             isWide && styles.dialog,
@@ -104,12 +106,11 @@ export function Sheet({isOpen, ...panelProps}) {
 export function SheetContent({hasRows, children}) {
   const styles = useStyles();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FieldScrollView
       style={styles.scroll}
       contentContainerStyle={!hasRows && styles.content}>
       {children}
-    </ScrollView>
+    </FieldScrollView>
   );
 }
 

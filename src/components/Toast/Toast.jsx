@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {AccessibilityInfo, Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {describeError} from '../../locales/describeError';
@@ -20,6 +20,10 @@ export function showToast(message, tone = 'success') {
     props: {tone},
     visibilityTime: VISIBILITY_MS[tone],
   });
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') {
+    AccessibilityInfo.announceForAccessibility(message);
+  }
 }
 
 export function showErrorToast(error) {
