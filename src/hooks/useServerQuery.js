@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect} from 'react';
+import {useLatestCallback} from './useLatestCallback';
 import {useStores} from './useStores';
 
 /**
@@ -11,13 +12,13 @@ export function useServerQuery(query) {
   const {queries, sync} = useStores();
   const isFocused = useIsFocused();
   const key = query?.key;
-  const refreshQuery = useEffectEvent(() => queries.refresh(query));
+  const refreshQuery = useLatestCallback(() => queries.refresh(query));
 
   useEffect(() => {
     if (key && isFocused) {
       refreshQuery();
     }
-  }, [key, isFocused, sync.isOnline, sync.revision]);
+  }, [key, isFocused, sync.isOnline, sync.revision, refreshQuery]);
 
   const {data, error} = queries.getState(key);
   return {data, error, refresh: () => queries.refresh(query)};
