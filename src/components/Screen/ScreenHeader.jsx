@@ -52,8 +52,10 @@ export function ScreenHeader({title, overline, actions}) {
         style={styles.title}>
         {title}
       </AppText>
-      <Row gap="xxs" justify="flex-end" style={styles.side}>
-        {actions}
+      <Row justify="flex-end" style={styles.side}>
+        <Row gap="xxs" style={styles.actions}>
+          {actions}
+        </Row>
       </Row>
     </Row>
   );
@@ -67,6 +69,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   stackHeader: {minHeight: 56, paddingHorizontal: spacing.xs},
-  side: {flex: 1, minWidth: 2 * sizes.touchTarget},
+  side: {flexGrow: 1},
+  // At least as wide as the back button, which centres the title.
+  actions: {minWidth: sizes.touchTarget},
   title: {flexShrink: 1},
 });
