@@ -64,6 +64,22 @@ test('an expired permit blocks Submit by its number and leaves one draft', async
   expect(await listOrders(manager)).toMatchObject([{status: 'draft'}]);
 });
 
+test('the editor names an expired registration when its product is added', async ({
+  page,
+  manager,
+}) => {
+  await createRegisteredProduct(manager, {
+    name: 'Bone screw',
+    registration: {number: 'REG-2016', validTo: '2021-02-28'},
+  });
+  await enterSalesOrder(page, manager);
+
+  await pressButton(page, 'Add product');
+  await pressRow(page, 'Bone screw');
+
+  await expect(findText(page, 'REG-2016')).toBeVisible();
+});
+
 test('a price with a fraction of a fen is refused at its field', async ({
   page,
   manager,

@@ -7,20 +7,11 @@ import {ComplianceChecklist} from '../compliance/ComplianceChecklist';
 import {ComplianceProblems} from '../compliance/ComplianceProblems';
 import {useDraftCompliance} from '../compliance/useDraftCompliance';
 
-/** The certificate checks for the counterparty and lines of the enclosing form. */
-export const DraftChecklist = observer(({kind}) => {
+const DraftChecks = observer(draft => {
   const {t} = useTranslation();
   const {sync} = useStores();
-  const [counterpartyId, lines] = useWatch({name: ['counterpartyId', 'lines']});
-  const {data, error} = useDraftCompliance({
-    kind,
-    counterpartyId,
-    productIds: lines.map(line => line.productId),
-  });
+  const {data, error} = useDraftCompliance(draft);
 
-  if (!counterpartyId) {
-    return null;
-  }
   if (!data && (error || sync.isDisconnected)) {
     return (
       <Banner tone="neutral" message={t('orders.editor.checkedOnSubmit')} />
@@ -40,3 +31,20 @@ export const DraftChecklist = observer(({kind}) => {
     </Section>
   );
 });
+
+/** The certificate checks for the counterparty and lines of the enclosing form. */
+export function DraftChecklist({kind}) {
+  const [counterpartyId, lines] = useWatch({name: ['counterpartyId', 'lines']});
+  if (!counterpartyId) {
+    return null;
+  }
+  const productIds = lines.map(line => line.productId);
+  return (
+    <DraftChecks
+      key={[counterpartyId, ...productIds].join()}
+      kind={kind}
+      counterpartyId={counterpartyId}
+      productIds={productIds}
+    />
+  );
+}

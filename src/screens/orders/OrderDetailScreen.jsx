@@ -74,6 +74,15 @@ const OrderDetail = observer(({order}) => {
   const checks = compliance.data?.checks ?? [];
   const title = order.orderNo ?? t('orders.unnumbered');
   const closeSheet = () => setSheetAction(null);
+  const showsPayments =
+    order.status !== 'cancelled' ||
+    Boolean(order.approvedAt) ||
+    order.paidFen > 0;
+  const checklist = checks.length > 0 && (
+    <Section title={t('orders.certificates')}>
+      <ComplianceChecklist checks={checks} />
+    </Section>
+  );
 
   return (
     <>
@@ -103,12 +112,9 @@ const OrderDetail = observer(({order}) => {
           </Section>
         ) : null}
         <OrderStockDocuments order={order} />
-        {checks.length > 0 && (
-          <Section title={t('orders.certificates')}>
-            <ComplianceChecklist checks={checks} />
-          </Section>
-        )}
-        <OrderPayments order={order} />
+        {!order.approvedAt && checklist}
+        {showsPayments && <OrderPayments order={order} />}
+        {order.approvedAt && checklist}
         <OrderProperties order={order} />
       </DetailScreen>
       {sheetAction === 'pay' && (

@@ -15,13 +15,14 @@ export function OrderSteps({status}) {
       aria-label={t('orders.detail.progressLabel', {
         status: t(`orders.statuses.${status}`),
       })}
-      gap="xs">
+      gap="xxs">
       {ORDER_STEPS.map((step, index) => (
         <Column key={step} style={styles.step}>
           <View style={[styles.bar, index <= currentIndex && styles.reached]} />
           <AppText
             variant={step === status ? 'badge' : 'footnote'}
             color={step === status ? 'info' : 'secondary'}
+            adjustsFontSizeToFit
             numberOfLines={1}>
             {t(`orders.statuses.${step}`)}
           </AppText>
@@ -32,8 +33,7 @@ export function OrderSteps({status}) {
 }
 
 const useStyles = createStyleHook(colors => ({
-  // A step is as wide as its label needs, so that none is cut on a small phone.
-  step: {flexGrow: 1, flexShrink: 1, gap: 6},
+  step: {flex: 1, gap: 6},
   bar: {height: 6, borderRadius: radius.pill, backgroundColor: colors.field},
   reached: {backgroundColor: colors.primary},
 }));
