@@ -92,6 +92,7 @@ export const certificates = {
     noExpiry: '{{name}} valid',
     expiring: '{{name}} expires {{date}}',
     expired: '{{name}} expired {{date}}',
+    expiredShort: '{{name}} expired',
     unverified: '{{name}} not verified',
     not_yet_valid: '{{name}} not yet valid',
     missing: '{{name}} missing',

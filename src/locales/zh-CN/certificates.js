@@ -84,6 +84,7 @@ export const certificates = {
     noExpiry: '{{name}}长期有效',
     expiring: '{{name}}{{date}}到期',
     expired: '{{name}}已于{{date}}到期',
+    expiredShort: '{{name}}已过期',
     unverified: '{{name}}待审核',
     not_yet_valid: '{{name}}未生效',
     missing: '缺少{{name}}',

@@ -70,12 +70,10 @@ const CertificateChips = observer(({filters}) => {
       {specialties.size > 0 && (
         <FilterChip
           label={t('certificates.specialty')}
-          options={[...specialties]
-            .sort()
-            .map(value => ({
-              value,
-              label: getSpecialtyLabel(value, i18n.language),
-            }))}
+          options={[...specialties].sort().map(value => ({
+            value,
+            label: getSpecialtyLabel(value, i18n.language),
+          }))}
           {...filters.getChipProps('specialty')}
         />
       )}
@@ -105,6 +103,7 @@ export const CertificateListScreen = observer(({navigation}) => {
   const columns = [
     {
       title: t('certificates.ownerType'),
+      flex: 1.2,
       renderCell: certificate => certificates.getOwner(certificate)?.name ?? '',
     },
     {
@@ -117,7 +116,6 @@ export const CertificateListScreen = observer(({navigation}) => {
     },
     {
       title: t('certificates.validity'),
-      flex: 1.2,
       renderCell: certificate => (
         <SyncBadge record={certificate}>
           <ValidityBadge certificate={certificate} />

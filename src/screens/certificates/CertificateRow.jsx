@@ -1,10 +1,9 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {ListRow, Row} from '../../components';
+import {AppText, ListRow, Row} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {spacing} from '../../theme';
-import {joinParts} from '../../utils/text';
 import {SyncBadge} from '../sync/SyncBadge';
 import {getCertificateIcon} from './certificateIcons';
 import {ValidityBadge} from './ValidityBadge';
@@ -19,8 +18,11 @@ export const CertificateRow = observer(
       <ListRow
         {...getCertificateIcon(certificate)}
         title={ownerName || typeName}
-        subtitle={joinParts([ownerName && typeName, certificate.number])}
+        subtitle={ownerName && typeName}
         {...rowProps}>
+        <AppText variant="caption" color="secondary" numberOfLines={2}>
+          {certificate.number}
+        </AppText>
         <Row wraps gap="xs" style={styles.badges}>
           <ValidityBadge certificate={certificate} />
           <SyncBadge record={certificate} />

@@ -23,7 +23,7 @@ function matchValidity(store, certificate, validityFilter) {
         getValidity(certificate, today) === 'expired'
       );
     case 'unverified':
-      return !isHistory && certificate.isCurrent && !certificate.verifiedAt;
+      return !certificate.archivedAt && !certificate.verifiedAt;
     case 'valid':
       return (
         !isHistory &&

@@ -18,7 +18,7 @@ export function CustomerRow({customer, ...rowProps}) {
       trailing={<CustomerStageBadge customer={customer} />}
       {...rowProps}>
       <CertificateSummaryBadge
-        hidesValid
+        isCompact
         ownerType="customer"
         owner={customer}
       />
