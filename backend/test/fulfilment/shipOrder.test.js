@@ -1,9 +1,12 @@
+import {randomUUID} from 'node:crypto';
 import {beforeEach, expect, test} from 'vitest';
 import {createManager} from '../support/accounts.js';
 import {setNow} from '../support/testServer.js';
 import {
   createApprovedOrder,
+  createLicensedCustomer,
   createRegisteredProduct,
+  createSubmittedOrder,
   receiveBatch,
 } from '../support/trading.js';
 
@@ -135,3 +138,78 @@ test('lets one of two concurrent orders with opposite line order take the last u
   const outcomes = responses.map(({body}) => body.error?.code ?? body.status);
   expect(outcomes.toSorted()).toEqual(['fulfilled', 'insufficient_stock']);
 });
+
+test('adds up the entries that take from one batch', async () => {
+  const batch = await receiveBatch(manager, product, {qty: 5});
+  const order = await createApprovedOrder(manager, {product, qty: 8});
+  const entry = {orderLineId: order.lines[0].id, batchId: batch.id, qty: 4};
+
+  const response = await manager.post(`/orders/${order.id}/ship`, {
+    lines: [entry, entry],
+  });
+
+  expect(response.body.error.details.batches).toMatchObject([
+    {qty: 8, availableQty: 5},
+  ]);
+});
+
+test('refuses more than the open quantity', async () => {
+  const batch = await receiveBatch(manager, product);
+  const order = await createApprovedOrder(manager, {product, qty: 10});
+
+  const response = await shipFirstLine(order, batch, 11);
+
+  expect(response.body.error.code).toBe('qty_exceeds_open_qty');
+});
+
+test('refuses a batch of another product', async () => {
+  const batch = await receiveBatch(manager, product);
+  const order = await createApprovedOrder(manager);
+
+  const response = await shipFirstLine(order, batch, 1);
+
+  expect(response.body.error.details.fields).toEqual({
+    'lines.0.batchId': 'invalid',
+  });
+});
+
+test('refuses an orderLineId that is not on the order', async () => {
+  const batch = await receiveBatch(manager, product);
+  const order = await createApprovedOrder(manager, {product});
+
+  const response = await manager.post(`/orders/${order.id}/ship`, {
+    lines: [{orderLineId: randomUUID(), batchId: batch.id, qty: 1}],
+  });
+
+  expect(response.body.error.details.fields).toEqual({
+    'lines.0.orderLineId': 'invalid',
+  });
+});
+
+test('refuses an order that is not approved', async () => {
+  const batch = await receiveBatch(manager, product);
+  const order = await createSubmittedOrder(manager, {product});
+
+  const response = await shipFirstLine(order, batch, 1);
+
+  expect(response.body.error.code).toBe('invalid_transition');
+});
+
+test.each([
+  ['2027-06-30T15:59:59Z', 'fulfilled'],
+  ['2027-06-30T16:00:00Z', 'certificate_invalid'],
+])(
+  'at %s, a permit valid to 2027-06-30 results in %s',
+  async (now, expected) => {
+    const batch = await receiveBatch(manager, product);
+    const counterparty = await createLicensedCustomer(manager, {
+      permit: {validTo: '2027-06-30'},
+    });
+    const order = await createApprovedOrder(manager, {product, counterparty});
+    setNow(now);
+
+    const {body} = await shipFirstLine(order, batch, 10);
+
+    expect(body.error?.code ?? body.status).toBe(expected);
+  },
+);
