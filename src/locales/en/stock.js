@@ -13,6 +13,7 @@ export const stock = {
   },
   product: 'Product',
   sku: 'SKU',
+  unit: 'Unit: {{unit}}',
   status: 'Status',
   onHand: 'On hand',
   saleable: 'Saleable',

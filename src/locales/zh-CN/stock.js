@@ -12,6 +12,7 @@ export const stock = {
   },
   product: '产品',
   sku: 'SKU',
+  unit: '单位：{{unit}}',
   status: '状态',
   onHand: '在库',
   saleable: '可销',

@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react-lite';
+import {useEffect, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useStores} from '../../hooks/useStores';
 import {getOpenQty} from '../../utils/orderLines';
@@ -26,7 +27,7 @@ function buildDefaultValues(order, products) {
   };
 }
 
-const ReceiptForm = observer(({initialOrder}) => {
+const ReceiptForm = observer(({initialOrder, onEdit}) => {
   const {products} = useStores();
   const {order, problems, sendLines} = useFulfilmentAction(
     initialOrder,
@@ -38,6 +39,13 @@ const ReceiptForm = observer(({initialOrder}) => {
     name: 'lines',
     compute: getReceiptQty,
   });
+
+  const {isDirty} = form.formState;
+  useEffect(() => {
+    if (isDirty) {
+      onEdit();
+    }
+  }, [isDirty, onEdit]);
 
   async function receiveGoods({lines}) {
     const entries = listReceiptEntries(lines);
@@ -71,10 +79,23 @@ const ReceiptForm = observer(({initialOrder}) => {
   );
 });
 
+/** Restarts the form for each synced version of `order`, until the user edits it. */
+function CurrentReceiptForm({order}) {
+  const [editedVersion, setEditedVersion] = useState(null);
+  const version = editedVersion ?? order.version;
+  return (
+    <ReceiptForm
+      key={version}
+      initialOrder={order}
+      onEdit={() => setEditedVersion(version)}
+    />
+  );
+}
+
 export function ReceiveGoodsScreen({route}) {
   return (
     <FulfilmentLoader orderId={route.params.id} action="receive">
-      {order => <ReceiptForm initialOrder={order} />}
+      {order => <CurrentReceiptForm order={order} />}
     </FulfilmentLoader>
   );
 }

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {ListRow, Row} from '../../components';
+import {Column, ListRow} from '../../components';
 import {getBatchLabel} from '../../utils/batches';
 import {BatchBadge} from './BatchBadge';
 import {Quantity} from './Quantity';
@@ -12,10 +12,10 @@ export const BatchRow = observer(({batch, onPress}) => {
       title={getBatchLabel(batch)}
       subtitle={expiryText}
       trailing={
-        <Row gap="md">
-          <BatchBadge batch={batch} />
+        <Column gap="xxs" align="flex-end">
           <Quantity qty={batch.qtyOnHand} />
-        </Row>
+          <BatchBadge batch={batch} />
+        </Column>
       }
       onPress={onPress}
     />

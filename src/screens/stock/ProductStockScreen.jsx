@@ -9,7 +9,6 @@ import {
   RowGroup,
   Screen,
   Section,
-  SkeletonRows,
   SummaryCard,
 } from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
@@ -17,6 +16,7 @@ import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {formatNumber} from '../../utils/numbers';
 import {joinParts} from '../../utils/text';
+import {ListPlaceholder} from '../common/ListPlaceholder';
 import {RecordLoader} from '../common/RecordLoader';
 import {getProductIcon} from '../products/getProductIcon';
 import {BatchPicker} from './BatchPicker';
@@ -37,7 +37,7 @@ const ProductBatches = observer(({product}) => {
   const openBatch = ({id}) => navigation.navigate(ROUTES.batchDetail, {id});
 
   if (!batches.hasLoaded) {
-    return <SkeletonRows rowCount={2} />;
+    return <ListPlaceholder hasLoaded={false} />;
   }
   return (
     <Section
@@ -110,7 +110,7 @@ const ProductStock = observer(({product}) => {
         <SummaryCard
           {...getProductIcon(product)}
           title={name}
-          subtitle={joinParts([sku, spec, unit])}
+          subtitle={joinParts([sku, spec, unit && t('stock.unit', {unit})])}
           stats={[
             {label: t('stock.onHand'), value: formatNumber(qtyOnHand)},
             {

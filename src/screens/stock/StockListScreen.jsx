@@ -64,7 +64,7 @@ export const StockListScreen = observer(({navigation}) => {
       title={t('common.tabs.stock')}
       filters={filters}
       searchPlaceholder={t('stock.searchPlaceholder')}
-      chips={<StockChips filters={filters} />}
+      chips={stock.hasLoaded && <StockChips filters={filters} />}
       items={filters.searchRecords(stock.itemsByView[view] ?? stock.items)}
       hasLoaded={stock.hasLoaded}
       renderRow={(item, rowProps) => (

@@ -31,7 +31,7 @@ function StockMoveRow({move, showsBatch}) {
     <ListRow
       {...MOVE_REASON_ICONS[reason]}
       title={counterpartyName ?? reasonText}
-      subtitle={joinParts([counterpartyName && reasonText, documentNo])}
+      subtitle={joinParts([documentNo, counterpartyName && reasonText])}
       trailing={
         <AppText
           variant="heading"
