@@ -26,10 +26,10 @@ export const finance = {
   orderCount_other: '{{count}} orders',
   ageing: {
     notDue: 'Not due',
-    days1To30: '1–30 d',
-    days31To60: '31–60 d',
-    days61To90: '61–90 d',
-    daysOver90: '90+ d',
+    days1To30: '1–30',
+    days31To60: '31–60',
+    days61To90: '61–90',
+    daysOver90: '90+',
   },
   emptyTitle: {sales: 'Nothing is owed to you', purchase: 'Nothing to pay'},
   emptyMessage: {

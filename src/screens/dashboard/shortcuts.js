@@ -44,7 +44,7 @@ const SHORTCUT_NAMES_BY_ROLE = {
   manager: ['newCustomer', 'newSale', 'newPurchase', 'collect'],
   sales: ['newCustomer', 'newSale', 'products', 'certificates'],
   warehouse: ['receive', 'ship', 'newPurchase', 'newProduct'],
-  finance: ['collect', 'customers', 'partners', 'pay'],
+  finance: ['collect', 'pay', 'customers', 'partners'],
   service: ['customers', 'products', 'certificates'],
 };
 

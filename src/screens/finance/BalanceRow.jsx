@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-
+import {StyleSheet, View} from 'react-native';
 import {
   AppText,
   Column,
@@ -16,45 +15,46 @@ import {DueBadge} from './DueBadge';
 
 export function BalanceRow({order, amountFen, onRecordPayment, ...rowProps}) {
   const {t} = useTranslation();
+  const hasButton = canRecordPayment(order);
 
   return (
-    <Row gap="xxs">
-      <Column fills>
-        <RowContainer {...rowProps}>
-          <Column fills gap="xs">
-            <Row align="flex-start">
-              <AppText
-                variant="bodyStrong"
-                numberOfLines={2}
-                style={styles.name}>
-                {order.counterparty.name}
-              </AppText>
-              <AppText variant="bodyStrong" isNumeric>
-                {formatMoney(amountFen)}
-              </AppText>
-            </Row>
-            <Row wraps gap="xs" justify="space-between">
-              <AppText variant="caption" color="secondary">
-                {order.orderNo}
-              </AppText>
-              <DueBadge order={order} />
-            </Row>
-          </Column>
-        </RowContainer>
-      </Column>
-      {canRecordPayment(order) && (
+    <View style={styles.container}>
+      <RowContainer style={hasButton && styles.rowWithButton} {...rowProps}>
+        <Column fills gap="xs">
+          <Row align="flex-start">
+            <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+              {order.counterparty.name}
+            </AppText>
+            <AppText variant="bodyStrong" isNumeric>
+              {formatMoney(amountFen)}
+            </AppText>
+          </Row>
+          <Row wraps gap="xs" justify="space-between">
+            <AppText variant="caption" color="secondary">
+              {order.orderNo}
+            </AppText>
+            <DueBadge order={order} />
+          </Row>
+        </Column>
+      </RowContainer>
+      {hasButton && (
         <Touchable
           aria-label={t('finance.recordPaymentFor', {orderNo: order.orderNo})}
           onPress={onRecordPayment}
-          style={styles.paymentButton}>
-          <IconTile icon="cash-plus" size={sizes.touchTarget} />
+          style={styles.button}>
+          <IconTile
+            icon={order.kind === 'sales' ? 'cash-plus' : 'cash-minus'}
+            size={sizes.touchTarget}
+          />
         </Touchable>
       )}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: {justifyContent: 'center'},
+  rowWithButton: {paddingRight: sizes.touchTarget + 2 * spacing.md},
   name: {flex: 1},
-  paymentButton: {marginLeft: -spacing.xs, marginRight: spacing.md},
+  button: {position: 'absolute', right: spacing.md},
 });

@@ -23,7 +23,7 @@ function AgeingChart({buckets}) {
   return (
     <>
       <StackedBar segments={segments} />
-      <Row wraps justify="space-between">
+      <Row wraps gap="xs" justify="space-between">
         {segments.map(({name, value, backgroundColor}) => (
           <Column key={name} accessible gap="xxs">
             <Row gap="xs">

@@ -20,21 +20,22 @@ const FILTERED_VIEWS = ['overdue', 'deposit', 'refund'];
 const FinanceChips = observer(({filters, kind}) => {
   const {t} = useTranslation();
   const {finance} = useStores();
+  const countOrders = view => finance.getOrders(kind, view).length;
+  const views = FILTERED_VIEWS.filter(
+    view => countOrders(view) > 0 || view === filters.values.view,
+  );
 
   return (
     <>
-      <AllChip
-        filters={filters}
-        count={finance.getOrders(kind, 'owed').length}
-      />
-      {FILTERED_VIEWS.map(view => (
+      <AllChip filters={filters} count={countOrders('owed')} />
+      {views.map(view => (
         <ToggleChip
           key={view}
           filters={filters}
           name="view"
           value={view}
           label={t(`finance.views.${view}`, {
-            count: finance.getOrders(kind, view).length,
+            count: countOrders(view),
           })}
         />
       ))}
