@@ -1,6 +1,6 @@
 import express from 'express';
-import multer from 'multer';
 import {authorizeRequest} from '../middleware/authorizeRequest.js';
+import {parseMultipartBody} from '../middleware/parseMultipartBody.js';
 import {executeRoute} from './executeRoute.js';
 
 const MAX_JSON_SIZE = '1mb';
@@ -24,8 +24,7 @@ const MAX_JSON_SIZE = '1mb';
 
 function createBodyParser(route) {
   if (route.maxFileBytes) {
-    const limits = {fileSize: route.maxFileBytes, files: 1, fields: 10};
-    return multer({limits, defParamCharset: 'utf8'}).single('file');
+    return parseMultipartBody(route.maxFileBytes);
   }
   return express.json({limit: MAX_JSON_SIZE});
 }

@@ -1,4 +1,3 @@
-import {MulterError} from 'multer';
 import {ApiError} from '../errors/ApiError.js';
 
 const UNIQUE_VIOLATION = '23505';
@@ -25,11 +24,6 @@ function convertToApiError(error) {
     return new ApiError(code, `${field} already exists in ${table}`, {
       fields: {[field]: code},
     });
-  }
-  if (error instanceof MulterError) {
-    const isTooLarge = error.code === 'LIMIT_FILE_SIZE';
-    const code = isTooLarge ? 'payload_too_large' : 'malformed_request';
-    return new ApiError(code, error.message);
   }
   if (CODE_BY_PARSER_STATUS[error.status]) {
     return new ApiError(CODE_BY_PARSER_STATUS[error.status], error.message);
