@@ -4,7 +4,7 @@ import {passwords} from '../../models/credentials.js';
 import {users} from '../../models/users.js';
 import {getActiveAccount} from './getActiveAccount.js';
 import {verifyPassword} from './passwords.js';
-import {issueSession} from './sessions.js';
+import {deleteExpiredTokens, issueSession} from './sessions.js';
 
 async function verifyCredentials(db, {email, password}) {
   const [credentials] = await db
@@ -30,5 +30,6 @@ export async function authenticateUser(context) {
     {subject: body.email, ipAddress},
     () => verifyCredentials(db, body),
   );
+  await deleteExpiredTokens(context, account.user);
   return issueSession(context, account);
 }
