@@ -44,6 +44,10 @@ export class RootStore {
         {fireImmediately: true},
       ),
       reaction(
+        () => this.settings.choices.colorScheme,
+        colorScheme => this.deviceServices.setColorScheme?.(colorScheme),
+      ),
+      reaction(
         () => this.session.account,
         account => this.updateWorkspace(account),
         {fireImmediately: true},

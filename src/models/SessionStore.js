@@ -3,6 +3,13 @@ import {makeObservable, observable, observableStruct, runInAction} from 'mobx';
 import {createAccountsApi} from '../services/api/accountsApi';
 import {ApiClient} from '../services/api/ApiClient';
 import {ApiError} from '../services/api/ApiError';
+import {createSerialRunner} from '../services/sync/taskScheduling';
+
+function createSignedOutError(userId) {
+  return new ApiError('unauthenticated', `user ${userId} is signed out`, {
+    status: 401,
+  });
+}
 
 /** Who is signed in, and their tokens. */
 export class SessionStore {
@@ -13,6 +20,8 @@ export class SessionStore {
 
   accessToken = null;
   pendingRefresh = null;
+  /** Keeps a refresh that is storing its tokens from undoing a sign-out. */
+  runSerially = createSerialRunner();
 
   constructor({storage, tokenStorage, settings}) {
     this.storage = storage;
@@ -32,22 +41,23 @@ export class SessionStore {
       getAccessToken: () => (isCurrentUser() ? this.accessToken : null),
       refreshAccessToken: async () => {
         if (!isCurrentUser()) {
-          throw new ApiError(
-            'unauthenticated',
-            `user ${userId} is signed out`,
-            {status: 401},
-          );
+          throw createSignedOutError(userId);
         }
         return this.refreshAccessToken();
       },
     });
   }
 
+  /** null also if the keychain is unreadable, as after restoring a backup. */
+  readTokenIfAvailable() {
+    return this.tokenStorage.readToken().catch(() => null);
+  }
+
   /** Needs no connection: the access token is fetched by the first request. */
   async restoreSession() {
     const [account, refreshToken] = await Promise.all([
       this.storage.readValue('account'),
-      this.tokenStorage.readToken(),
+      this.readTokenIfAvailable(),
     ]);
     runInAction(() => {
       this.account = refreshToken ? account : null;
@@ -83,10 +93,12 @@ export class SessionStore {
   }
 
   async signOut() {
-    const refreshToken = await this.tokenStorage.readToken();
-    await this.endSession();
-    // Signing out works offline; an unrevoked token is gone from the device.
-    this.api.revokeSession(refreshToken).catch(() => {});
+    const refreshToken = await this.readTokenIfAvailable();
+    await this.runSerially(() => this.endSession());
+    if (refreshToken) {
+      // Signing out works offline; an unrevoked token is gone from the device.
+      this.api.revokeSession(refreshToken).catch(() => {});
+    }
   }
 
   /** Also updates the user's role and the company. Concurrent callers share one request. */
@@ -103,12 +115,12 @@ export class SessionStore {
       const refreshToken = await this.tokenStorage.readToken();
       const session =
         refreshToken && (await this.api.refreshSession(refreshToken));
-      if (!session || session.user.id !== this.account?.user.id) {
-        throw new ApiError('unauthenticated', `user ${userId} is signed out`, {
-          status: 401,
-        });
-      }
-      await this.startSession(session);
+      await this.runSerially(() => {
+        if (!session || session.user.id !== this.account?.user.id) {
+          throw createSignedOutError(userId);
+        }
+        return this.startSession(session);
+      });
       return session.accessToken;
     } catch (error) {
       if (error.status === 401 && this.account?.user.id === userId) {

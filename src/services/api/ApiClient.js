@@ -1,8 +1,10 @@
-import {create as createHttpClient, TIMEOUT_ERROR} from 'apisauce';
+import {create as createHttpClient} from 'apisauce';
 import {Buffer} from 'buffer';
 import {ApiError} from './ApiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+// The codes of axios's XMLHttpRequest adapter and of its fetch adapter.
+const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 
 function hasContentType(response, mediaType) {
   return Boolean(response.headers?.['content-type']?.startsWith(mediaType));
@@ -24,7 +26,9 @@ function createResponseError(response, config) {
     return new ApiError(code, message, {details, status: response.status});
   }
   return new ApiError(
-    response.problem === TIMEOUT_ERROR ? 'timeout' : 'unreachable',
+    TIMEOUT_CODES.includes(response.originalError?.code)
+      ? 'timeout'
+      : 'unreachable',
     `${config.method} ${config.url} got no API response: ${response.problem}`,
   );
 }
