@@ -3,7 +3,8 @@ import {
   OpenAPIRegistry,
 } from '@asteasolutions/zod-to-openapi';
 import {z} from 'zod';
-import {getRolesWithPermission} from '../rules/permissions.js';
+import {ROLES} from '../rules/enums.js';
+import {getPermissions, getRolesWithPermission} from '../rules/permissions.js';
 import {errorResponse} from '../schemas/common.js';
 import {getParamsSchema} from './parseInput.js';
 
@@ -69,5 +70,8 @@ export function buildOpenApiDocument(routes) {
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
     info: {title: 'Lotwise API', version: '0.1.0'},
+    'x-permissions-by-role': Object.fromEntries(
+      ROLES.map(role => [role, getPermissions({role})]),
+    ),
   });
 }
