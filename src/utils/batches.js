@@ -19,8 +19,14 @@ export function getSaleableQty(batch, today) {
     : batch.qtyOnHand - batch.quarantinedQty;
 }
 
-/** Returns `expired`, `nearExpiry` or null. */
-export function getExpiryStatus({expiresOn}, {today, nearExpiryEndDate}) {
+/** Returns `expired` or `nearExpiry` for a batch in stock, otherwise null. */
+export function getExpiryStatus(
+  {expiresOn, qtyOnHand},
+  {today, nearExpiryEndDate},
+) {
+  if (qtyOnHand === 0) {
+    return null;
+  }
   if (isExpired(expiresOn, today)) {
     return 'expired';
   }
