@@ -51,6 +51,32 @@ test('a payment is listed on its order', async ({page}) => {
   await expect(findText(page, 'Bank · 8820417')).toBeVisible();
 });
 
+test('an order lists a payment from outside the cache window', async ({
+  page,
+  manager,
+}) => {
+  await page.route(
+    url => url.pathname === '/payments' && !url.searchParams.has('orderId'),
+    async route => {
+      const response = await route.fetch();
+      await route.fulfill({
+        response,
+        json: {...(await response.json()), items: []},
+      });
+    },
+  );
+  await manager.create('/payments', {
+    orderId: order.id,
+    amountFen: 100_000,
+    reference: '7710001',
+  });
+
+  await page.goto(`/app/orders/${order.id}`);
+
+  await expect(findText(page, 'Bank · 7710001')).toBeVisible();
+  await page.unrouteAll({behavior: 'ignoreErrors'});
+});
+
 test('a retry after a lost response records the payment once', async ({
   page,
   manager,

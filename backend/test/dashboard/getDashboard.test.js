@@ -118,6 +118,16 @@ test.each([
   },
 );
 
+test('counts the certificates that await verification', async () => {
+  const salesUser = await createColleague(manager, 'sales');
+  await createLicensedCustomer(salesUser);
+  await createCompanyPermit();
+
+  const {unverifiedCertificateCount} = await manager.read('/dashboard');
+
+  expect(unverifiedCertificateCount).toBe(2);
+});
+
 test('totals the waiting orders by kind and status', async () => {
   await createSubmittedOrder(manager, {qty: 2});
   await createApprovedOrder(manager, {kind: 'purchase', qty: 3});
