@@ -63,6 +63,11 @@ module.exports = [
           selector: ITERATOR_HELPER_CALL,
           message: 'Hermes has no iterator helpers.',
         },
+        {
+          selector: 'ImportSpecifier[imported.name="useEffectEvent"]',
+          message:
+            'useEffectEvent is stale inside observer; use useLatestCallback.',
+        },
       ],
     },
   },

@@ -55,7 +55,7 @@ function buildReceiptEntries(demo, line, day) {
   const producedOn = demo.getDate(day - demo.random.getInteger(20, 90));
   const remainingDays =
     product.catalogCode === '6840'
-      ? demo.random.getInteger(170, 260)
+      ? demo.random.getInteger(140, 230)
       : demo.random.getInteger(300, 1100);
   const entry = {
     orderLineId: line.id,

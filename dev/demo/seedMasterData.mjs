@@ -1,5 +1,6 @@
 import {CUSTOMERS, SUPPLIERS} from './data/counterparties.mjs';
 import {PRODUCTS} from './data/products.mjs';
+import {getUsualQty} from './orderSteps.mjs';
 
 const VALIDITY_DAYS = 5 * 365;
 const STREETS = [
@@ -126,9 +127,7 @@ async function addProduct(demo, fields, manufacturer) {
     manufacturer,
     registrant: manufacturer,
     certificateId: sameKindProduct?.certificateId,
-    minStock: isEquipment
-      ? 2
-      : Math.min(100, Math.ceil(1_500_000 / fields.priceFen)),
+    minStock: getUsualQty(fields),
     isSerialized: isEquipment,
     hasExpiry: !isEquipment,
     isColdChain,

@@ -12,7 +12,7 @@ import {
 } from './orderSteps.mjs';
 
 const FIRST_DAY = -182;
-const RESTOCK_INTERVAL_DAYS = 38;
+const RESTOCK_INTERVAL_DAYS = 40;
 const EXPIRED_CUSTOMER_NAME = '宁波永安医疗器械贸易有限公司';
 
 const SPECIALTIES_BY_CUSTOMER_TYPE = {

@@ -35,12 +35,14 @@ export const SUPPLIERS = [
     name: '杭州博源生物技术有限公司',
     region: '杭州',
     category: '检验试剂',
+    kind: 'both',
     specialty: 'Laboratory medicine',
   },
   {
     name: '佛山贝齿口腔材料有限公司',
     region: '佛山',
     category: '口腔材料',
+    kind: 'distributor',
     specialty: 'Dentistry',
   },
   {

@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {v4 as createUuid} from 'uuid';
 import {Field, PickerSheet, SelectButton, useField} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useLatestCallback} from '../../hooks/useLatestCallback';
 
 /**
  * A PickerSheet for the records of `store`. With `createForm` (`{label,
@@ -13,7 +14,7 @@ export function RecordPicker({store, createForm, onSelect, ...sheetProps}) {
   const navigation = useNavigation();
   const newId = useRef(null);
 
-  const selectNewRecord = useEffectEvent(() => {
+  const selectNewRecord = useLatestCallback(() => {
     const record = store.getById(newId.current);
     newId.current = null;
     if (record) {
@@ -22,7 +23,7 @@ export function RecordPicker({store, createForm, onSelect, ...sheetProps}) {
   });
   useEffect(
     () => navigation.addListener('focus', () => selectNewRecord()),
-    [navigation],
+    [navigation, selectNewRecord],
   );
 
   function openCreateForm() {

@@ -1,4 +1,5 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect} from 'react';
+import {useLatestCallback} from '../../hooks/useLatestCallback';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
 
@@ -24,10 +25,10 @@ export function useDraftCompliance({kind, counterpartyId, productIds}) {
         }
       : null,
   );
-  const refreshChecks = useEffectEvent(() => counterpartyId && refresh());
+  const refreshChecks = useLatestCallback(() => counterpartyId && refresh());
   useEffect(() => {
     refreshChecks();
-  }, [queryJson]);
+  }, [queryJson, refreshChecks]);
 
   return {
     data: data?.queryJson === queryJson ? data : undefined,

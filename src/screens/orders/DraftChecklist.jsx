@@ -41,7 +41,6 @@ export function DraftChecklist({kind}) {
   const productIds = lines.map(line => line.productId);
   return (
     <DraftChecks
-      key={[counterpartyId, ...productIds].join()}
       kind={kind}
       counterpartyId={counterpartyId}
       productIds={productIds}
