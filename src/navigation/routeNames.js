@@ -2,6 +2,8 @@
 export const ROUTES = {
   signIn: 'SignIn',
   createCompany: 'CreateCompany',
+  joinTeam: 'JoinTeam',
+  resetPassword: 'ResetPassword',
 
   home: 'Home', // screen: one of the five tabs, params
   dashboard: 'Dashboard',
@@ -12,7 +14,11 @@ export const ROUTES = {
 
   customerDetail: 'CustomerDetail', // id
   customerForm: 'CustomerForm', // id
+  contactForm: 'ContactForm', // id | customerId
+  touchpointForm: 'TouchpointForm', // id | customerId, type
+  followUps: 'FollowUps', // view
   opportunityBoard: 'OpportunityBoard', // stage
+  opportunityForm: 'OpportunityForm', // id | customerId
 
   productList: 'ProductList', // specialty, deviceClass, view: lowStock | archived
   productDetail: 'ProductDetail', // id
@@ -29,11 +35,34 @@ export const ROUTES = {
   orderEditor: 'OrderEditor', // id | copiedOrderId | kind, counterpartyId, opportunityId, productId, qty
   receiveGoods: 'ReceiveGoods', // id of the order
   shipGoods: 'ShipGoods', // id of the order
+  returnGoods: 'ReturnGoods', // id of the order
+  correctReceipt: 'CorrectReceipt', // id of the order
   stockDocument: 'StockDocument', // id
 
   productStock: 'ProductStock', // id of the product
   batchDetail: 'BatchDetail', // id
+  stockCount: 'StockCount',
+  scanBatch: 'ScanBatch',
 
   finance: 'Finance', // kind, view: overdue | deposit | refund
   monthlySales: 'MonthlySales',
+  statement: 'Statement', // id of the customer or partner
+  transferForm: 'TransferForm', // kind, counterpartyId
+  reports: 'Reports',
+
+  ticketList: 'TicketList', // status, assigneeId
+  ticketDetail: 'TicketDetail', // id
+  ticketForm: 'TicketForm', // id | customerId, productId, batchId
+
+  team: 'Team',
+  memberDetail: 'MemberDetail', // id
+  handOver: 'HandOver',
+  profile: 'Profile',
+  companyProfile: 'CompanyProfile',
+
+  search: 'Search',
+  syncStatus: 'SyncStatus',
+  auditLog: 'AuditLog', // recordId
+  importData: 'ImportData', // resource
+  exportData: 'ExportData',
 };

@@ -10,4 +10,4 @@ export const TAB_SCREENS = [
   orderTab,
   stockTab,
   moreTab,
-].filter(Boolean);
+];

@@ -3,9 +3,11 @@ import {certificateErrors} from './certificateErrors.js';
 import {commonErrors} from './commonErrors.js';
 import {financeErrors} from './financeErrors.js';
 import {fulfilmentErrors} from './fulfilmentErrors.js';
+import {importErrors} from './importErrors.js';
 import {orderErrors} from './orderErrors.js';
 import {productErrors} from './productErrors.js';
 import {stockErrors} from './stockErrors.js';
+import {teamErrors} from './teamErrors.js';
 
 const STATUS_BY_CODE = {
   ...commonErrors,
@@ -16,6 +18,8 @@ const STATUS_BY_CODE = {
   ...orderErrors,
   ...productErrors,
   ...stockErrors,
+  ...importErrors,
+  ...teamErrors,
 };
 
 export const ERROR_CODES = Object.keys(STATUS_BY_CODE);
