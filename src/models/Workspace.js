@@ -1,5 +1,6 @@
 import {action, computed, makeObservable, observableRef} from 'mobx';
 import {AppState} from 'react-native';
+import {ImageUploader} from '../services/sync/ImageUploader';
 import {QueryCache} from '../services/sync/QueryCache';
 import {SyncEngine} from '../services/sync/SyncEngine';
 import {getCalendarDate} from '../utils/dates';
@@ -27,6 +28,7 @@ export class Workspace {
 
     this.sync = new SyncEngine({
       storage: this.storage,
+      imageUploader: new ImageUploader(this.client, this.deviceServices),
       hasPermission: this.hasPermission,
       onScopeChange: () => this.handleScopeChange(),
     });

@@ -10,6 +10,7 @@ import {v4 as createUuid} from 'uuid';
 import {sumBy} from '../../utils/collections';
 import {ApiError} from '../api/ApiError';
 import {ActionRunner} from './ActionRunner';
+import {getLocalImages} from './ImageUploader';
 import {pullResource} from './pullResource';
 import {RecordCache} from './RecordCache';
 import {coalesceCalls} from './taskScheduling';
@@ -29,7 +30,8 @@ export class SyncEngine {
   isStopped = false;
 
   /** `onScopeChange` resolves once `hasPermission` reflects the user's current role. */
-  constructor({storage, hasPermission, onScopeChange}) {
+  constructor({storage, imageUploader, hasPermission, onScopeChange}) {
+    this.imageUploader = imageUploader;
     this.storage = storage;
     this.hasPermission = hasPermission;
     this.onScopeChange = onScopeChange;
@@ -167,7 +169,26 @@ export class SyncEngine {
     }
   }
 
-  async sendWrite({resourceName, type, opId, recordId, baseVersion, fields}) {
+  /** Resolves to the write's fields, with a key in place of each local image. */
+  async uploadImages(write) {
+    if (getLocalImages(write).length === 0) {
+      return write.fields;
+    }
+    const imageKeys = [...(write.uploadedKeys ?? [])];
+    for (const image of write.fields.imageKeys.slice(imageKeys.length)) {
+      imageKeys.push(
+        typeof image === 'string'
+          ? image
+          : await this.imageUploader.uploadImage(write, imageKeys.length),
+      );
+      await this.queue.changeWrite(write.opId, {uploadedKeys: [...imageKeys]});
+    }
+    return {...write.fields, imageKeys};
+  }
+
+  async sendWrite(write) {
+    const {resourceName, type, opId, recordId, baseVersion} = write;
+    const fields = await this.uploadImages(write);
     const {api, cache} = this.resourceByName.get(resourceName);
     const record =
       type === 'create'
@@ -179,6 +200,7 @@ export class SyncEngine {
           });
     cache.putRecords([record]);
     await cache.persistChanges();
+    await this.imageUploader.deleteImages(getLocalImages(write));
     return record;
   }
 

@@ -79,6 +79,14 @@ export class WriteQueue {
     return this.updateWrites(writes => [...writes, write]);
   }
 
+  changeWrite(opId, changes) {
+    return this.updateWrites(writes =>
+      writes.map(write =>
+        write.opId === opId ? {...write, ...changes} : write,
+      ),
+    );
+  }
+
   removeWrite(opId) {
     return this.updateWrites(writes =>
       writes.filter(write => write.opId !== opId),
