@@ -1,0 +1,21 @@
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../components';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {ScanSheet} from './ScanSheet';
+
+/** A header action that opens a ScanSheet with `sheetProps`. */
+export function ScanButton({hasSurface, ...sheetProps}) {
+  const {t} = useTranslation();
+  const sheet = useDisclosure();
+  return (
+    <>
+      <IconButton
+        icon="barcode-scan"
+        label={t('scanner.title')}
+        hasSurface={hasSurface}
+        onPress={sheet.open}
+      />
+      <ScanSheet {...sheet.sheetProps} {...sheetProps} />
+    </>
+  );
+}

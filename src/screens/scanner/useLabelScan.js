@@ -1,0 +1,86 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStores} from '../../hooks/useStores';
+import {describeError} from '../../locales/describeError';
+import {parseUdi, UdiError} from '../../utils/parseUdi';
+import {
+  findProductByUdiDi,
+  isCompleteUdi,
+  mergeUdiParts,
+} from '../../utils/udiLabels';
+
+/**
+ * Collects barcodes until they name a product and a batch. `pendingLabel` is the
+ * `{product?, udi}` read so far, and `notice` the outcome of the last barcode.
+ */
+export function useLabelScan({expectedProducts = [], onScan, onClose}) {
+  const {t} = useTranslation();
+  const {products} = useStores();
+  const [pendingLabel, setPendingLabel] = useState(null);
+  const [notice, setNotice] = useState(null);
+
+  function showError(error) {
+    const message =
+      error instanceof UdiError
+        ? t(`scanner.problems.${error.code}`)
+        : describeError(error);
+    setNotice({tone: 'danger', message});
+  }
+
+  async function submitLabel(label) {
+    setPendingLabel(null);
+    const result = await onScan(label);
+    if (result?.message) {
+      setNotice(result);
+    } else {
+      onClose();
+    }
+  }
+
+  async function updateLabel({product, udi}) {
+    setNotice(null);
+    if (product && isCompleteUdi(udi, product)) {
+      await submitLabel({product, udi});
+    } else {
+      setPendingLabel({product, udi});
+    }
+  }
+
+  async function readBarcode(text) {
+    const udi = mergeUdiParts(pendingLabel?.udi, parseUdi(text));
+    const product = findProductByUdiDi(
+      [
+        ...expectedProducts,
+        ...products.activeRecords,
+        ...products.archivedRecords,
+      ],
+      udi.udiDi,
+    );
+    await updateLabel({product, udi});
+  }
+
+  async function linkProduct(product) {
+    const {udi} = pendingLabel;
+    await products.updateRecord(product, {udiDi: udi.udiDi});
+    await updateLabel({product: products.getById(product.id), udi});
+  }
+
+  /** Resolves to whether `promise` was fulfilled. A toast would be hidden by the sheet. */
+  async function reportFailure(promise) {
+    try {
+      await promise;
+      return true;
+    } catch (error) {
+      showError(error);
+      return false;
+    }
+  }
+
+  return {
+    pendingLabel,
+    notice,
+    readBarcode: text => reportFailure(readBarcode(text)),
+    linkProduct: product => reportFailure(linkProduct(product)),
+    submitPendingLabel: () => reportFailure(submitLabel(pendingLabel)),
+  };
+}
