@@ -32,6 +32,7 @@ export const ROUTES = {
   certificateForm: 'CertificateForm', // id | previousCertificateId | ownerType, ownerId, type
 
   orderDetail: 'OrderDetail', // id
+  shareOrder: 'ShareOrder', // id
   orderEditor: 'OrderEditor', // id | copiedOrderId | kind, counterpartyId, opportunityId, productId, qty
   receiveGoods: 'ReceiveGoods', // id of the order
   shipGoods: 'ShipGoods', // id of the order
@@ -44,7 +45,8 @@ export const ROUTES = {
   stockCount: 'StockCount',
   scanBatch: 'ScanBatch',
 
-  finance: 'Finance', // kind, view: overdue | deposit | refund
+  finance: 'Finance', // kind, grouping: counterparty, view: overdue | deposit | refund | an ageing bucket
+  counterpartyBalance: 'CounterpartyBalance', // id of the customer or partner
   monthlySales: 'MonthlySales',
   statement: 'Statement', // id of the customer or partner
   transferForm: 'TransferForm', // kind, counterpartyId
