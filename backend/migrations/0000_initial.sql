@@ -3,6 +3,7 @@ CREATE TYPE "public"."certificate_owner_type" AS ENUM('company', 'partner', 'cus
 CREATE TYPE "public"."certificate_type" AS ENUM('business_licence', 'device_trading_permit', 'device_trading_filing', 'production_permit', 'institution_permit', 'drug_trading_permit', 'permit_exemption', 'registration', 'gmp', 'authorization', 'other');--> statement-breakpoint
 CREATE TYPE "public"."customer_stage" AS ENUM('prospect', 'active', 'dormant', 'lost');--> statement-breakpoint
 CREATE TYPE "public"."customer_type" AS ENUM('hospital', 'distributor', 'pharmacy', 'clinic', 'other');--> statement-breakpoint
+CREATE TYPE "public"."touchpoint_type" AS ENUM('visit', 'call', 'message', 'meeting', 'email');--> statement-breakpoint
 CREATE TYPE "public"."opportunity_stage" AS ENUM('lead', 'qualified', 'quoted', 'negotiating', 'won', 'lost');--> statement-breakpoint
 CREATE TYPE "public"."order_kind" AS ENUM('purchase', 'sales');--> statement-breakpoint
 CREATE TYPE "public"."order_status" AS ENUM('draft', 'submitted', 'approved', 'fulfilled', 'cancelled');--> statement-breakpoint
@@ -91,6 +92,22 @@ CREATE TABLE "companies" (
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "contacts" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"title" text DEFAULT '' NOT NULL,
+	"phone" text DEFAULT '' NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"archived_at" timestamp (3) with time zone,
+	"search_key" text NOT NULL,
+	CONSTRAINT "contacts_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "passwords" (
 	"company_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -136,6 +153,10 @@ CREATE TABLE "customers" (
 	"owner_id" uuid,
 	"credit_limit_fen" bigint,
 	"last_order_at" timestamp (3) with time zone,
+	"owner_changes" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"last_touchpoint_at" timestamp (3) with time zone,
+	"last_touchpoint_type" "touchpoint_type",
+	"next_follow_up" date,
 	CONSTRAINT "customers_pkey" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
@@ -350,6 +371,23 @@ CREATE TABLE "stock_moves" (
 	CONSTRAINT "stock_moves_pkey" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "touchpoints" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" "touchpoint_type" NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"next_follow_up" date,
+	CONSTRAINT "touchpoints_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -373,6 +411,7 @@ ALTER TABLE "certificates" ADD CONSTRAINT "certificates_partner_fkey" FOREIGN KE
 ALTER TABLE "certificates" ADD CONSTRAINT "certificates_product_fkey" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "certificates" ADD CONSTRAINT "certificates_previous_fkey" FOREIGN KEY ("company_id","previous_certificate_id") REFERENCES "public"."certificates"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "certificates" ADD CONSTRAINT "certificates_verifier_fkey" FOREIGN KEY ("company_id","verified_by") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_customer_fkey" FOREIGN KEY ("company_id","customer_id") REFERENCES "public"."customers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passwords" ADD CONSTRAINT "passwords_user_fkey" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_user_fkey" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_company_fkey" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -401,6 +440,8 @@ ALTER TABLE "stock_documents" ADD CONSTRAINT "stock_documents_user_fkey" FOREIGN
 ALTER TABLE "stock_moves" ADD CONSTRAINT "stock_moves_document_fkey" FOREIGN KEY ("company_id","document_id") REFERENCES "public"."stock_documents"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_moves" ADD CONSTRAINT "stock_moves_batch_fkey" FOREIGN KEY ("company_id","batch_id") REFERENCES "public"."batches"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_moves" ADD CONSTRAINT "stock_moves_order_line_fkey" FOREIGN KEY ("company_id","order_line_id") REFERENCES "public"."order_lines"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "touchpoints" ADD CONSTRAINT "touchpoints_customer_fkey" FOREIGN KEY ("company_id","customer_id") REFERENCES "public"."customers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "touchpoints" ADD CONSTRAINT "touchpoints_user_fkey" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_fkey" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_sync_index" ON "audit_entries" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_record_index" ON "audit_entries" USING btree ("company_id","record_id");--> statement-breakpoint
@@ -409,9 +450,13 @@ CREATE INDEX "certificates_sync_index" ON "certificates" USING btree ("company_i
 CREATE INDEX "certificates_owner_index" ON "certificates" USING btree ("company_id","owner_id");--> statement-breakpoint
 CREATE INDEX "certificates_chain_index" ON "certificates" USING btree ("company_id","chain_id");--> statement-breakpoint
 CREATE INDEX "certificates_expiry_index" ON "certificates" USING btree ("company_id","valid_to");--> statement-breakpoint
+CREATE INDEX "contacts_sync_index" ON "contacts" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "contacts_customer_index" ON "contacts" USING btree ("company_id","customer_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_family_index" ON "refresh_tokens" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "customers_sync_index" ON "customers" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "customers_owner_index" ON "customers" USING btree ("company_id","owner_id");--> statement-breakpoint
+CREATE INDEX "customers_name_index" ON "customers" USING btree ("company_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "customers_credit_code_index" ON "customers" USING btree ("company_id",lower("social_credit_code"));--> statement-breakpoint
 CREATE INDEX "opportunities_sync_index" ON "opportunities" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "opportunities_customer_index" ON "opportunities" USING btree ("company_id","customer_id");--> statement-breakpoint
 CREATE INDEX "order_lines_order_index" ON "order_lines" USING btree ("company_id","order_id");--> statement-breakpoint
@@ -436,4 +481,7 @@ CREATE INDEX "stock_moves_sync_index" ON "stock_moves" USING btree ("company_id"
 CREATE INDEX "stock_moves_batch_index" ON "stock_moves" USING btree ("company_id","batch_id");--> statement-breakpoint
 CREATE INDEX "stock_moves_product_index" ON "stock_moves" USING btree ("company_id","product_id","created_at");--> statement-breakpoint
 CREATE INDEX "stock_moves_order_index" ON "stock_moves" USING btree ("company_id","order_id");--> statement-breakpoint
+CREATE INDEX "touchpoints_sync_index" ON "touchpoints" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "touchpoints_customer_index" ON "touchpoints" USING btree ("company_id","customer_id","at");--> statement-breakpoint
+CREATE INDEX "touchpoints_time_index" ON "touchpoints" USING btree ("company_id","at");--> statement-breakpoint
 CREATE INDEX "users_sync_index" ON "users" USING btree ("company_id","updated_at","id");

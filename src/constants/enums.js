@@ -7,6 +7,13 @@ export const CUSTOMER_TYPES = [
   'other',
 ];
 export const CUSTOMER_STAGES = ['prospect', 'active', 'dormant', 'lost'];
+export const TOUCHPOINT_TYPES = [
+  'visit',
+  'call',
+  'message',
+  'meeting',
+  'email',
+];
 export const OPEN_OPPORTUNITY_STAGES = [
   'lead',
   'qualified',

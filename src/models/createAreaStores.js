@@ -1,14 +1,17 @@
 import {BatchStore} from './BatchStore';
 import {CertificateStore} from './CertificateStore';
+import {ContactStore} from './ContactStore';
 import {CustomerStore} from './CustomerStore';
 import {DashboardStore} from './DashboardStore';
 import {FinanceStore} from './FinanceStore';
 import {FulfilmentStore} from './FulfilmentStore';
+import {OpportunityStore} from './OpportunityStore';
 import {OrderStore} from './OrderStore';
 import {PartnerStore} from './PartnerStore';
 import {PaymentStore} from './PaymentStore';
 import {ProductStore} from './ProductStore';
 import {StockStore} from './StockStore';
+import {TouchpointStore} from './TouchpointStore';
 import {UserStore} from './UserStore';
 
 export function createAreaStores(workspace) {
@@ -16,6 +19,9 @@ export function createAreaStores(workspace) {
     // First, because every role reads users; see SyncEngine.registerResource.
     users: new UserStore(workspace),
     customers: new CustomerStore(workspace),
+    contacts: new ContactStore(workspace),
+    touchpoints: new TouchpointStore(workspace),
+    opportunities: new OpportunityStore(workspace),
     partners: new PartnerStore(workspace),
     products: new ProductStore(workspace),
     certificates: new CertificateStore(workspace),

@@ -1,5 +1,10 @@
-import {index, pgEnum, pgTable, uuid} from 'drizzle-orm/pg-core';
-import {CUSTOMER_STAGES, CUSTOMER_TYPES} from '../rules/enums.js';
+import {sql} from 'drizzle-orm';
+import {date, index, jsonb, pgEnum, pgTable, uuid} from 'drizzle-orm/pg-core';
+import {
+  CUSTOMER_STAGES,
+  CUSTOMER_TYPES,
+  TOUCHPOINT_TYPES,
+} from '../rules/enums.js';
 import {
   defineRecordColumns,
   defineRecordKeys,
@@ -13,6 +18,7 @@ import {users} from './users.js';
 
 export const customerType = pgEnum('customer_type', CUSTOMER_TYPES);
 export const customerStage = pgEnum('customer_stage', CUSTOMER_STAGES);
+export const touchpointType = pgEnum('touchpoint_type', TOUCHPOINT_TYPES);
 
 export const customers = pgTable(
   'customers',
@@ -24,11 +30,25 @@ export const customers = pgTable(
     ownerId: uuid(),
     creditLimitFen: fen(),
     lastOrderAt: instant(),
+    // [{at, fromOwnerId, toOwnerId}], oldest first.
+    ownerChanges: jsonb().notNull().default([]),
+    // Derived from the latest touchpoint.
+    lastTouchpointAt: instant(),
+    lastTouchpointType: touchpointType(),
+    nextFollowUp: date(),
   },
   table => [
     ...defineRecordKeys('customers', table),
     defineCompanyReference('customers', table),
     defineReference('customers_owner', table, table.ownerId, users),
     index('customers_owner_index').on(table.companyId, table.ownerId),
+    index('customers_name_index').on(
+      table.companyId,
+      sql`lower(${table.name})`,
+    ),
+    index('customers_credit_code_index').on(
+      table.companyId,
+      sql`lower(${table.socialCreditCode})`,
+    ),
   ],
 );

@@ -3,16 +3,23 @@ import {
   createCustomerBody,
   customerListQuery,
   customerResponse,
+  duplicateQuery,
+  duplicatesResponse,
+  reassignCustomersBody,
+  reassignmentResponse,
   updateCustomerBody,
 } from '../schemas/customers.js';
 import {
   createCustomer,
   updateCustomer,
 } from '../services/customers/customerCommands.js';
+import {reassignCustomers} from '../services/customers/customerOwners.js';
 import {
+  findDuplicateCustomers,
   getCustomer,
   listCustomers,
 } from '../services/customers/customerQueries.js';
+import {contactRoutes} from './contacts.js';
 
 export const customerRoutes = [
   {
@@ -23,6 +30,16 @@ export const customerRoutes = [
     query: customerListQuery,
     response: createPageResponse(customerResponse),
     handler: listCustomers,
+  },
+  {
+    method: 'get',
+    path: '/customers/duplicates',
+    summary:
+      "Find the company's customers with the same name or social credit code",
+    permission: 'customers.write',
+    query: duplicateQuery,
+    response: duplicatesResponse,
+    handler: findDuplicateCustomers,
   },
   {
     method: 'get',
@@ -51,4 +68,14 @@ export const customerRoutes = [
     response: customerResponse,
     handler: updateCustomer,
   },
+  {
+    method: 'post',
+    path: '/customers/reassign',
+    summary: 'Give customers and their open opportunities to another owner',
+    permission: 'customers.reassign',
+    body: reassignCustomersBody,
+    response: reassignmentResponse,
+    handler: context => reassignCustomers(context, context.body),
+  },
+  ...contactRoutes,
 ];

@@ -1,1 +1,54 @@
-export const touchpointRoutes = [];
+import {createPageResponse} from '../schemas/common.js';
+import {
+  createTouchpointBody,
+  touchpointListQuery,
+  touchpointResponse,
+  updateTouchpointBody,
+} from '../schemas/touchpoints.js';
+import {
+  createTouchpoint,
+  updateTouchpoint,
+} from '../services/touchpoints/touchpointCommands.js';
+import {
+  getTouchpoint,
+  listTouchpoints,
+} from '../services/touchpoints/touchpointQueries.js';
+
+export const touchpointRoutes = [
+  {
+    method: 'get',
+    path: '/touchpoints',
+    summary: 'List touchpoints',
+    permission: 'pipeline.read',
+    query: touchpointListQuery,
+    response: createPageResponse(touchpointResponse),
+    handler: listTouchpoints,
+  },
+  {
+    method: 'get',
+    path: '/touchpoints/:id',
+    summary: 'Get a touchpoint',
+    permission: 'pipeline.read',
+    response: touchpointResponse,
+    handler: getTouchpoint,
+  },
+  {
+    method: 'post',
+    path: '/touchpoints',
+    summary: 'Create a touchpoint',
+    permission: 'pipeline.write',
+    body: createTouchpointBody,
+    status: 201,
+    response: touchpointResponse,
+    handler: createTouchpoint,
+  },
+  {
+    method: 'patch',
+    path: '/touchpoints/:id',
+    summary: 'Update a touchpoint',
+    permission: 'pipeline.write',
+    body: updateTouchpointBody,
+    response: touchpointResponse,
+    handler: updateTouchpoint,
+  },
+];

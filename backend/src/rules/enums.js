@@ -9,6 +9,14 @@ export const CUSTOMER_TYPES = [
 ];
 export const CUSTOMER_STAGES = ['prospect', 'active', 'dormant', 'lost'];
 
+export const TOUCHPOINT_TYPES = [
+  'visit',
+  'call',
+  'message',
+  'meeting',
+  'email',
+];
+
 export const OPEN_OPPORTUNITY_STAGES = [
   'lead',
   'qualified',

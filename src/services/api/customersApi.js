@@ -2,7 +2,14 @@ import {createResourceApi} from './resourceApi';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-/** @returns {import('./resourceApi').ResourceApi<Schemas['Customer'], Schemas['CustomerCreate'], Schemas['CustomerUpdate']>} */
 export function createCustomersApi(client) {
-  return createResourceApi(client, '/customers');
+  /** @type {import('./resourceApi').ResourceApi<Schemas['Customer'], Schemas['CustomerCreate'], Schemas['CustomerUpdate']>} */
+  const resourceApi = createResourceApi(client, '/customers');
+  return {
+    ...resourceApi,
+    /** @returns {Promise<Schemas['CustomerDuplicates']>} */
+    findDuplicates: query => client.get('/customers/duplicates', query),
+    /** @type {(body: Schemas['CustomerReassign']) => Promise<Schemas['Reassignment']>} */
+    reassignCustomers: body => client.post('/customers/reassign', body),
+  };
 }

@@ -1,11 +1,7 @@
-import {createFieldError} from '../../errors/ApiError.js';
 import {customers} from '../../models/customers.js';
-import {users} from '../../models/users.js';
-import {assertPermission, hasPermission} from '../../rules/permissions.js';
 import {buildSearchKey} from '../../rules/searchKey.js';
 import {
   assertVersion,
-  getRecord,
   insertRecord,
   resolveArchivedAt,
   updateRecord,
@@ -15,23 +11,8 @@ import {
   formatCounterparty,
 } from '../orders/counterparties.js';
 import {refreshCurrentCertificates} from '../certificates/refreshCurrentCertificates.js';
+import {assertAssignableOwner, reassignCustomers} from './customerOwners.js';
 import {loadCustomer} from './customerQueries.js';
-import {incrementScopeVersions} from './customerScope.js';
-
-async function assertAssignableOwner(context, ownerId) {
-  assertPermission(context.user, 'customers.reassign');
-  if (ownerId === null) {
-    return;
-  }
-  const owner = await getRecord(context, users, ownerId);
-  if (!owner.active || !hasPermission(owner, 'customers.write')) {
-    throw createFieldError(
-      'ownerId',
-      'invalid',
-      `ownerId ${ownerId} is not an active manager or sales user`,
-    );
-  }
-}
 
 export async function createCustomer(context) {
   const {user, body} = context;
@@ -49,15 +30,11 @@ export async function createCustomer(context) {
 
 export async function updateCustomer(context) {
   const {user, params} = context;
-  const {version, archivedAt, ...changes} = context.body;
+  const {version, archivedAt, ownerId, ...changes} = context.body;
   const customer = await loadCustomer(context, params.id, {lock: true});
   assertVersion(formatCounterparty(customer, user), version);
-  if (changes.ownerId !== undefined && changes.ownerId !== customer.ownerId) {
-    await assertAssignableOwner(context, changes.ownerId);
-    await incrementScopeVersions(
-      context,
-      [customer.ownerId, changes.ownerId].filter(Boolean),
-    );
+  if (ownerId !== undefined && ownerId !== customer.ownerId) {
+    await reassignCustomers(context, {customerIds: [customer.id], ownerId});
   }
 
   const updatedCustomer = await updateRecord(context, customers, customer, {

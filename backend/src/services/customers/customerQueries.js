@@ -1,8 +1,12 @@
+import {and, or, sql} from 'drizzle-orm';
 import {customers} from '../../models/customers.js';
 import {listRecords, matchFields} from '../common/lists.js';
-import {getRecord} from '../common/records.js';
+import {getRecord, matchCompany} from '../common/records.js';
 import {formatCounterparty} from '../orders/counterparties.js';
+import {matchOwner} from './customerOwners.js';
 import {getCustomerScope} from './customerScope.js';
+
+const MAX_DUPLICATES = 5;
 
 export function loadCustomer(context, id, {lock} = {}) {
   return getRecord(context, customers, id, {
@@ -16,7 +20,8 @@ export function listCustomers(context) {
   return listRecords(context, customers, {
     conditions: [
       getCustomerScope(context),
-      matchFields(customers, {type, stage, ownerId}),
+      matchFields(customers, {type, stage}),
+      matchOwner(context, customers.ownerId, ownerId),
     ],
     formatRows: rows => rows.map(row => formatCounterparty(row, context.user)),
   });
@@ -27,4 +32,30 @@ export async function getCustomer(context) {
     await loadCustomer(context, context.params.id),
     context.user,
   );
+}
+
+/** Looks past the user's scope, so it returns no id and no other detail. */
+export async function findDuplicateCustomers(context) {
+  const {name, socialCreditCode} = context.query;
+  const matchText = (column, text) =>
+    text ? sql`lower(${column}) = lower(${text})` : undefined;
+  const items = await context.db
+    .select({
+      name: customers.name,
+      ownerId: customers.ownerId,
+      archivedAt: customers.archivedAt,
+    })
+    .from(customers)
+    .where(
+      and(
+        matchCompany(context, customers),
+        or(
+          matchText(customers.name, name),
+          matchText(customers.socialCreditCode, socialCreditCode),
+        ),
+      ),
+    )
+    .orderBy(customers.createdAt)
+    .limit(MAX_DUPLICATES);
+  return {items};
 }
