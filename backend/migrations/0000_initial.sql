@@ -168,6 +168,19 @@ CREATE TABLE "document_counters" (
 	CONSTRAINT "document_counters_pkey" PRIMARY KEY("company_id","prefix","year")
 );
 --> statement-breakpoint
+CREATE TABLE "media" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"uploaded_by" uuid NOT NULL,
+	"upload_hash" text NOT NULL,
+	"format" text NOT NULL,
+	"content" "bytea" NOT NULL,
+	"thumbnail" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "media_pkey" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "media_upload_unique" UNIQUE("company_id","uploaded_by","upload_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "operations" (
 	"company_id" uuid NOT NULL,
 	"op_id" text NOT NULL,
@@ -417,6 +430,7 @@ ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_user_fkey" FOREIGN K
 ALTER TABLE "customers" ADD CONSTRAINT "customers_company_fkey" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_owner_fkey" FOREIGN KEY ("company_id","owner_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_counters" ADD CONSTRAINT "document_counters_company_fkey" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_uploader_fkey" FOREIGN KEY ("company_id","uploaded_by") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "opportunities" ADD CONSTRAINT "opportunities_customer_fkey" FOREIGN KEY ("company_id","customer_id") REFERENCES "public"."customers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "opportunities" ADD CONSTRAINT "opportunities_owner_fkey" FOREIGN KEY ("company_id","owner_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_fkey" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -450,6 +464,7 @@ CREATE INDEX "certificates_sync_index" ON "certificates" USING btree ("company_i
 CREATE INDEX "certificates_owner_index" ON "certificates" USING btree ("company_id","owner_id");--> statement-breakpoint
 CREATE INDEX "certificates_chain_index" ON "certificates" USING btree ("company_id","chain_id");--> statement-breakpoint
 CREATE INDEX "certificates_expiry_index" ON "certificates" USING btree ("company_id","valid_to");--> statement-breakpoint
+CREATE INDEX "certificates_images_index" ON "certificates" USING gin ("image_keys") WHERE image_keys <> '{}';--> statement-breakpoint
 CREATE INDEX "contacts_sync_index" ON "contacts" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "contacts_customer_index" ON "contacts" USING btree ("company_id","customer_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_family_index" ON "refresh_tokens" USING btree ("family_id");--> statement-breakpoint
@@ -473,6 +488,7 @@ CREATE INDEX "credit_notes_issued_index" ON "credit_notes" USING btree ("company
 CREATE INDEX "payments_sync_index" ON "payments" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "payments_order_index" ON "payments" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "products_sync_index" ON "products" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "products_images_index" ON "products" USING gin ("image_keys") WHERE image_keys <> '{}';--> statement-breakpoint
 CREATE INDEX "products_certificate_index" ON "products" USING btree ("company_id","certificate_id");--> statement-breakpoint
 CREATE INDEX "stock_documents_sync_index" ON "stock_documents" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "stock_documents_order_index" ON "stock_documents" USING btree ("company_id","order_id");--> statement-breakpoint

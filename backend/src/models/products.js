@@ -1,3 +1,4 @@
+import {sql} from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -64,6 +65,9 @@ export const products = pgTable(
       certificates,
     ),
     unique('products_sku_unique').on(table.companyId, table.sku),
+    index('products_images_index')
+      .using('gin', table.imageKeys)
+      .where(sql`image_keys <> '{}'`),
     index('products_certificate_index').on(
       table.companyId,
       table.certificateId,

@@ -21,6 +21,7 @@ import {
   timestamp,
   version,
 } from './fields.js';
+import {imageKeys} from './media.js';
 
 const ownerFields = {ownerType: z.enum(CERTIFICATE_OWNER_TYPES), ownerId: id};
 
@@ -32,7 +33,7 @@ const certificateFields = z.object({
   validTo: calendarDate.nullable().meta({description: 'null means no expiry.'}),
   coveredClasses: z.array(z.enum(DEVICE_CLASSES)).max(DEVICE_CLASSES.length),
   scopeCodes: z.array(z.string().regex(/^(\d{2}|68\d{2})$/)).max(100),
-  imageKeys: z.array(requiredText(100)).max(20),
+  imageKeys,
 });
 
 export const createCertificateBody = createBody

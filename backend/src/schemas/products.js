@@ -17,6 +17,7 @@ import {
   text,
   timestamp,
 } from './fields.js';
+import {imageKeys} from './media.js';
 
 const productFields = z.object({
   sku: requiredText(64),
@@ -36,6 +37,7 @@ const productFields = z.object({
   isColdChain: z.boolean(),
   isSerialized: z.boolean(),
   hasExpiry: z.boolean(),
+  imageKeys,
 });
 
 export const createProductBody = createBody
@@ -58,7 +60,6 @@ export const productListQuery = searchableListQuery.extend({
 export const productResponse = recordResponse
   .extend({
     ...productFields.shape,
-    imageKeys: z.array(z.string()),
     archivedAt: timestamp.nullable(),
     searchKey: z.string(),
     qtyOnHand: z.int(),

@@ -15,6 +15,7 @@ import {
   updateDerivedValues,
 } from '../common/records.js';
 import {loadCustomer} from '../customers/customerQueries.js';
+import {resolveImageKeys} from '../media/mediaQueries.js';
 import {formatCertificate, loadCertificate} from './certificateQueries.js';
 import {refreshCurrentCertificates} from './refreshCurrentCertificates.js';
 
@@ -87,6 +88,7 @@ export async function createCertificate(context) {
     partnerId: body.ownerType === 'partner' ? ownerId : null,
     productId: body.ownerType === 'product' ? ownerId : null,
     coveredClasses: getCoveredClasses(body.type, body.coveredClasses),
+    imageKeys: await resolveImageKeys(context, body.imageKeys),
     verifiedBy: isVerified ? user.id : null,
     verifiedAt: isVerified ? now : null,
     searchKey: normalizeSearchText(body.number),

@@ -13,6 +13,7 @@ import {
   resolveArchivedAt,
   updateRecord,
 } from '../common/records.js';
+import {resolveImageKeys} from '../media/mediaQueries.js';
 import {formatCertificate, loadCertificate} from './certificateQueries.js';
 import {refreshCurrentCertificates} from './refreshCurrentCertificates.js';
 
@@ -74,6 +75,7 @@ export async function updateCertificate(context) {
   await updateRecord(context, certificates, certificate, {
     ...changes,
     coveredClasses: getCoveredClasses(type, chosenClasses),
+    imageKeys: await resolveImageKeys(context, changes.imageKeys),
     archivedAt: resolveArchivedAt(context, certificate, changes.archivedAt),
     searchKey: normalizeSearchText(number),
   });

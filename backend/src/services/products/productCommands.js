@@ -15,6 +15,7 @@ import {
   resolveArchivedAt,
   updateRecord,
 } from '../common/records.js';
+import {resolveImageKeys} from '../media/mediaQueries.js';
 
 const CLASSIFICATION_FIELDS = ['deviceClass', 'catalogCode', 'certificateId'];
 
@@ -79,6 +80,7 @@ export async function createProduct(context) {
   }
   const product = await insertRecord(context, products, {
     ...body,
+    imageKeys: await resolveImageKeys(context, body.imageKeys),
     searchKey: buildProductSearchKey(body),
   });
   if (body.certificateId) {
@@ -102,6 +104,7 @@ export async function updateProduct(context) {
 
   const updatedProduct = await updateRecord(context, products, product, {
     ...changes,
+    imageKeys: await resolveImageKeys(context, changes.imageKeys),
     archivedAt: resolveArchivedAt(context, product, archivedAt),
     searchKey: buildProductSearchKey({...product, ...changes}),
   });
