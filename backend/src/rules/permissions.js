@@ -8,6 +8,8 @@ const ROLES_BY_PERMISSION = {
   'team.read': ROLES,
   'team.write': ['manager'],
   'audit.read': ['manager'],
+  // The import screen and its templates. Each import needs its own write permission.
+  'imports.read': ['manager', 'sales', 'warehouse', 'finance'],
 
   'customers.read': ['manager', 'sales', 'finance', 'service'],
   'customers.write': ['manager', 'sales'],

@@ -9,7 +9,7 @@ const incrementCounter = prepareQuery('increment_document_counter', db =>
       companyId: sql.placeholder('companyId'),
       prefix: sql.placeholder('prefix'),
       year: sql.placeholder('year'),
-      lastNumber: 1,
+      lastNumber: sql.placeholder('count'),
     })
     .onConflictDoUpdate({
       target: [
@@ -17,18 +17,29 @@ const incrementCounter = prepareQuery('increment_document_counter', db =>
         documentCounters.prefix,
         documentCounters.year,
       ],
-      set: {lastNumber: sql`${documentCounters.lastNumber} + 1`},
+      set: {lastNumber: sql`${documentCounters.lastNumber} + excluded.last_number`},
     })
     .returning({lastNumber: documentCounters.lastNumber}),
 );
 
-/** Returns the next number without gaps, such as SO-2027-0142. */
-export async function allocateDocumentNo({db, company, today}, prefix) {
+/** Returns the next `count` numbers without gaps, such as SO-2027-0142. */
+export async function allocateDocumentNos({db, company, today}, prefix, count) {
   const year = Number(today.slice(0, 4));
   const [{lastNumber}] = await incrementCounter(db, {
     companyId: company.id,
     prefix,
     year,
+    count,
   });
-  return `${prefix}-${year}-${String(lastNumber).padStart(4, '0')}`;
+  const firstNumber = lastNumber - count + 1;
+  return Array.from(
+    {length: count},
+    (_, index) =>
+      `${prefix}-${year}-${String(firstNumber + index).padStart(4, '0')}`,
+  );
+}
+
+export async function allocateDocumentNo(context, prefix) {
+  const [documentNo] = await allocateDocumentNos(context, prefix, 1);
+  return documentNo;
 }
