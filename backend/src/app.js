@@ -1,15 +1,23 @@
 import {createSecretKey} from 'node:crypto';
+import {fileURLToPath} from 'node:url';
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import {createRouter} from './http/createRouter.js';
+import {
+  CONTENT_SECURITY_POLICY,
+  createStaticRouter,
+} from './http/createStaticRouter.js';
 import {handleError, rejectUnknownRoute} from './middleware/handleError.js';
 import {logRequests} from './middleware/logRequests.js';
 import {routes} from './routes/index.js';
 import {createAttemptLimiter} from './services/accounts/attemptLimiter.js';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+const DESKTOP_DIRECTORY = fileURLToPath(
+  new URL('../../build/desktop', import.meta.url),
+);
 
 export function createApp({
   database,
@@ -29,7 +37,7 @@ export function createApp({
   app.set('trust proxy', trustedProxyCount);
   app.set('etag', false);
   app.use(logRequests(logger));
-  app.use(helmet());
+  app.use(helmet({contentSecurityPolicy: CONTENT_SECURITY_POLICY}));
   // Any origin may call with a bearer token; cookies are never sent cross-origin.
   app.use(
     cors({
@@ -39,6 +47,7 @@ export function createApp({
   );
   app.use(compression({threshold: '8kb'}));
   app.use(createRouter(routes, dependencies));
+  app.use(createStaticRouter(DESKTOP_DIRECTORY));
   app.use(rejectUnknownRoute);
   app.use(handleError);
   return app;

@@ -1,6 +1,11 @@
 import express from 'express';
 import {authorizeRequest} from '../middleware/authorizeRequest.js';
 import {parseMultipartBody} from '../middleware/parseMultipartBody.js';
+import {
+  hasRefreshTokenField,
+  readRefreshTokenCookie,
+  writeRefreshTokenCookie,
+} from '../middleware/refreshTokenCookie.js';
 import {executeRoute} from './executeRoute.js';
 
 const MAX_JSON_SIZE = '1mb';
@@ -54,9 +59,18 @@ export function createRouter(routes, dependencies) {
     if (route.body) {
       middleware.push(createBodyParser(route));
     }
+    if (hasRefreshTokenField(route.body)) {
+      middleware.push(readRefreshTokenCookie);
+    }
+    const changesSession = [route.body, route.response].some(
+      hasRefreshTokenField,
+    );
     router[route.method](route.path, middleware, async (request, response) => {
       const result = await executeRoute(route, request, dependencies);
-      sendResult(response, route, result);
+      const body = changesSession
+        ? writeRefreshTokenCookie(request, response, result)
+        : result;
+      sendResult(response, route, body);
     });
   }
   return router;

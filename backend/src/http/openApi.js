@@ -3,6 +3,7 @@ import {
   OpenAPIRegistry,
 } from '@asteasolutions/zod-to-openapi';
 import {z} from 'zod';
+import {TRANSPORT_HEADER} from '../middleware/refreshTokenCookie.js';
 import {ROLES} from '../rules/enums.js';
 import {getPermissions, getRolesWithPermission} from '../rules/permissions.js';
 import {errorResponse} from '../schemas/common.js';
@@ -69,7 +70,11 @@ export function buildOpenApiDocument(routes) {
   }
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
-    info: {title: 'Lotwise API', version: '0.1.0'},
+    info: {
+      title: 'Lotwise API',
+      version: '0.1.0',
+      description: `With the request header \`${TRANSPORT_HEADER}: cookie\`, an HttpOnly cookie replaces the field refreshToken in requests and responses.`,
+    },
     'x-permissions-by-role': Object.fromEntries(
       ROLES.map(role => [role, getPermissions({role})]),
     ),
