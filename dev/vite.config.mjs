@@ -1,5 +1,5 @@
 import {defineConfig, mergeConfig} from 'vite';
-import {createViteConfig} from '../web/viteConfig.mjs';
+import {createViteConfig} from '../web/createViteConfig.mjs';
 
 export default defineConfig(environment =>
   mergeConfig(createViteConfig(environment), {

@@ -11,12 +11,13 @@ import {HomeTabs} from './HomeTabs';
 import {ROUTES} from './routeNames';
 import {authScreens} from './screens/authScreens';
 import {STACK_SCREENS} from './stackScreens';
+import {WorkspaceLayout, WorkspaceScreenLayout} from './WorkspaceLayout';
 
 const Stack = createNativeStackNavigator();
 
-function ScreenStack({screens}) {
+function ScreenStack({screens, ...navigatorProps}) {
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={{headerShown: false}} {...navigatorProps}>
       {screens.map(({name, component}) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
@@ -32,6 +33,8 @@ const WorkspaceStack = observer(() => {
   return (
     <ScreenStack
       screens={[{name: ROUTES.home, component: HomeTabs}, ...permittedScreens]}
+      layout={props => <WorkspaceLayout {...props} />}
+      screenLayout={props => <WorkspaceScreenLayout {...props} />}
     />
   );
 });

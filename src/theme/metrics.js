@@ -7,7 +7,8 @@ export const sizes = {
   input: 48,
   button: 50,
   dialogWidth: 480,
-  detailPaneWidth: 420,
+  sidebarWidth: 228,
+  detailPaneWidth: 400,
   contentWidth: 720,
   wideLayoutWidth: 900,
 };

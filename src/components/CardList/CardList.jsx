@@ -3,11 +3,15 @@ import {createStyleHook, radius, spacing} from '../../theme';
 import {Divider} from '../Card/Card';
 import {useRefreshControl} from '../Screen/useRefreshControl';
 
-/** A virtualized RowGroup. `items` have an `id`; `empty` is shown without any. */
+/**
+ * A virtualized RowGroup. `items` have an `id`; `empty` is shown without any.
+ * `headerRow` is the card's first row, and `header` is above the card.
+ */
 export function CardList({
   items,
   renderRow,
   header,
+  headerRow,
   footer,
   empty,
   bottomInset = spacing.xl,
@@ -21,7 +25,7 @@ export function CardList({
       <View
         style={[
           styles.cell,
-          index === 0 && styles.firstCell,
+          index === 0 && !headerRow && styles.firstCell,
           index === items.length - 1 && styles.lastCell,
         ]}>
         {index > 0 && <Divider isInset />}
@@ -41,7 +45,15 @@ export function CardList({
       keyboardDismissMode="on-drag"
       refreshControl={useRefreshControl(onRefresh)}
       ListHeaderComponent={
-        header ? <View style={styles.header}>{header}</View> : null
+        <>
+          {header ? <View style={styles.header}>{header}</View> : null}
+          {headerRow ? (
+            <View style={[styles.cell, styles.firstCell]}>
+              {headerRow}
+              <Divider />
+            </View>
+          ) : null}
+        </>
       }
       ListFooterComponent={
         footer ? <View style={styles.footer}>{footer}</View> : null

@@ -23,7 +23,8 @@ export function RowContainer({
       style={({pressed, hovered}) => [
         styles.row,
         style,
-        (hovered || isSelected) && styles.highlighted,
+        hovered && styles.hovered,
+        isSelected && styles.selected,
         pressed && styles.pressed,
       ]}
       {...accessibilityProps}>
@@ -81,6 +82,7 @@ const useStyles = createStyleHook(colors => ({
     paddingVertical: spacing.md,
     outlineOffset: -2,
   },
-  highlighted: {backgroundColor: colors.highlight},
+  hovered: {backgroundColor: colors.highlight},
+  selected: {backgroundColor: colors.tints.info},
   pressed: {backgroundColor: colors.field},
 }));

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {createContext, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useIsWideLayout} from '../../hooks/useIsWideLayout';
 import {sizes, spacing} from '../../theme';
 import {AppText} from '../AppText/AppText';
 import {IconButton} from '../Button/IconButton';
@@ -14,10 +15,11 @@ export function ScreenHeader({title, overline, actions}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const placement = useContext(ScreenPlacementContext);
+  const wideStyle = useIsWideLayout() && styles.wideHeader;
 
   if (placement !== 'stack') {
     return (
-      <Row style={styles.topLevelHeader}>
+      <Row style={[styles.topLevelHeader, wideStyle]}>
         <Column fills>
           {overline ? (
             <AppText variant="caption" color="secondary" numberOfLines={1}>
@@ -32,11 +34,18 @@ export function ScreenHeader({title, overline, actions}) {
           </AppText>
         </Column>
         {actions}
+        {placement === 'pane' && (
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={() => navigation.setParams({selectedId: undefined})}
+          />
+        )}
       </Row>
     );
   }
   return (
-    <Row style={styles.stackHeader}>
+    <Row style={[styles.stackHeader, wideStyle]}>
       <Row style={styles.side}>
         <IconButton
           icon="chevron-left"
@@ -69,6 +78,12 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   stackHeader: {minHeight: 56, paddingHorizontal: spacing.xs},
+  wideHeader: {
+    minHeight: 76,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
   side: {flexGrow: 1},
   // At least as wide as the back button, which centres the title.
   actions: {minWidth: sizes.touchTarget},

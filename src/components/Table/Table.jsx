@@ -53,7 +53,7 @@ export function TableRow({columns, cells, isSelected, onPress}) {
 }
 
 const styles = StyleSheet.create({
-  header: {paddingHorizontal: spacing.lg, marginBottom: -spacing.xs},
+  header: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
   cell: {
     minWidth: 0,
     flexDirection: 'row',

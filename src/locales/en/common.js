@@ -40,6 +40,8 @@ export const common = {
   noMatchFor: 'No results for “{{searchText}}”',
   noMatchHint: 'Try another spelling or fewer filters.',
   nothingToChoose: 'Nothing to choose yet',
+  offline: 'Offline',
+  syncedAt: 'Synced: {{time}}',
   reason: 'Reason',
   remove: 'Remove',
   retry: 'Retry',

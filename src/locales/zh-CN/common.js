@@ -39,6 +39,8 @@ export const common = {
   noMatchFor: '未找到“{{searchText}}”',
   noMatchHint: '换个关键词，或减少筛选条件。',
   nothingToChoose: '暂无可选项',
+  offline: '离线',
+  syncedAt: '同步于{{time}}',
   reason: '原因',
   remove: '移除',
   retry: '重试',

@@ -21,7 +21,7 @@ import {OfflineBanner} from '../sync/OfflineBanner';
 import {ListPlaceholder} from './ListPlaceholder';
 
 // Below this window width, a table has no room beside the detail pane.
-const TABLE_WITH_PANE_WIDTH = 1240;
+const TABLE_WITH_PANE_WIDTH = 1280;
 
 const RecordTableRow = observer(({item, columns, ...rowProps}) => (
   <TableRow
@@ -98,31 +98,32 @@ export const ListScreen = observer(
         )}
       </>
     );
-    const listHeader = (header || isTable) && (
-      <>
-        {header}
-        {isTable && <TableHeader columns={columns} />}
-      </>
-    );
 
     return (
       <View style={styles.split}>
         <Screen isFullWidth title={title} actions={headerActions}>
           <Column gap="md" style={styles.controls}>
             <OfflineBanner />
-            {toolbar}
-            <SearchInput
-              value={filters.searchText}
-              placeholder={searchPlaceholder}
-              trailing={searchTrailing}
-              onChangeText={filters.setSearchText}
-            />
+            <View style={[styles.searchBar, isWide && styles.wideSearchBar]}>
+              {toolbar ? (
+                <View style={isWide && styles.wideToolbar}>{toolbar}</View>
+              ) : null}
+              <View style={isWide && styles.wideSearch}>
+                <SearchInput
+                  value={filters.searchText}
+                  placeholder={searchPlaceholder}
+                  trailing={searchTrailing}
+                  onChangeText={filters.setSearchText}
+                />
+              </View>
+            </View>
             {chips && <ChipRow>{chips}</ChipRow>}
           </Column>
           <CardList
             items={items}
             renderRow={renderItem}
-            header={listHeader}
+            header={header}
+            headerRow={isTable && <TableHeader columns={columns} />}
             footer={footer}
             empty={
               <ListPlaceholder
@@ -160,5 +161,9 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
+  searchBar: {gap: spacing.md},
+  wideSearchBar: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
+  wideToolbar: {flexGrow: 1, flexBasis: 240},
+  wideSearch: {flexGrow: 8, flexBasis: 240},
   pane: {width: sizes.detailPaneWidth},
 });
