@@ -3,4 +3,6 @@ export const fulfilmentErrors = {
   batch_dates_mismatch: 422,
   batch_not_saleable: 422,
   qty_exceeds_open_qty: 422,
+  qty_exceeds_returnable_qty: 422,
+  temperature_out_of_range: 422,
 };

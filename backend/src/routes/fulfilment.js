@@ -1,11 +1,20 @@
 import {
+  correctionBody,
   receiveBody,
+  returnableBatchesResponse,
+  returnBody,
   shipBody,
   shipmentProposalResponse,
 } from '../schemas/fulfilment.js';
 import {orderResponse} from '../schemas/orders.js';
 import {proposeShipment} from '../services/fulfilment/proposeShipment.js';
 import {receiveOrder} from '../services/fulfilment/receiveOrder.js';
+import {renderDeliveryNote} from '../services/fulfilment/renderDeliveryNote.js';
+import {
+  correctReceipt,
+  returnGoods,
+} from '../services/fulfilment/returnGoods.js';
+import {listReturnableBatches} from '../services/fulfilment/returnQueries.js';
 import {shipOrder} from '../services/fulfilment/shipOrder.js';
 
 export const fulfilmentRoutes = [
@@ -34,5 +43,39 @@ export const fulfilmentRoutes = [
     body: shipBody,
     response: orderResponse,
     handler: shipOrder,
+  },
+  {
+    method: 'get',
+    path: '/stock-documents/:id/delivery-note',
+    summary: 'Get the delivery note of a shipment',
+    permission: 'orders.read',
+    fileType: 'application/pdf',
+    handler: renderDeliveryNote,
+  },
+  {
+    method: 'get',
+    path: '/orders/:id/returnable-batches',
+    summary: 'List the batches that moved on an order',
+    permission: 'stock.write',
+    response: returnableBatchesResponse,
+    handler: listReturnableBatches,
+  },
+  {
+    method: 'post',
+    path: '/orders/:id/return',
+    summary: 'Return goods from a customer or to a supplier',
+    permission: 'stock.write',
+    body: returnBody,
+    response: orderResponse,
+    handler: returnGoods,
+  },
+  {
+    method: 'post',
+    path: '/orders/:id/correct',
+    summary: 'Correct an overstated receipt',
+    permission: 'stock.write',
+    body: correctionBody,
+    response: orderResponse,
+    handler: correctReceipt,
   },
 ];

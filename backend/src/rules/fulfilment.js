@@ -4,13 +4,13 @@ import {addDays} from './dates.js';
 import {getFulfilledFen, getOpenQty} from './orderTotals.js';
 
 /** Adds `orderLine` to each entry of a receipt, shipment or return. */
-export function attachOrderLines(order, entries) {
+export function attachOrderLines(order, entries, fieldName = 'lines') {
   const lineById = indexById(order.lines);
   return entries.map((entry, index) => {
     const orderLine = lineById.get(entry.orderLineId);
     if (!orderLine) {
       throw createFieldError(
-        `lines.${index}.orderLineId`,
+        `${fieldName}.${index}.orderLineId`,
         'invalid',
         `orderLineId ${entry.orderLineId} is not a line of order ${order.orderNo}`,
       );
@@ -19,7 +19,7 @@ export function attachOrderLines(order, entries) {
   });
 }
 
-function getMovedQty(line, entries) {
+export function getMovedQty(line, entries) {
   return sumBy(entries, entry =>
     entry.orderLineId === line.id ? entry.qty : 0,
   );

@@ -1,6 +1,9 @@
 import {ApiError} from '../errors/ApiError.js';
 import {isExpired} from './dates.js';
 
+/** What happened to refused goods. */
+export const REFUSAL_DISPOSITIONS = ['sent_back', 'awaiting_collection'];
+
 /** Returns `{fieldName: fieldCode}` for one entry of a receipt. */
 function getEntryFieldCodes(entry, today) {
   const {product, serialNo, producedOn, expiresOn, qty} = entry;

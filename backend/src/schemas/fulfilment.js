@@ -1,12 +1,42 @@
 import {z} from 'zod';
-import {calendarDate, id, qty, requiredText} from './fields.js';
+import {TRANSPORT_MODES} from '../rules/coldChain.js';
+import {REFUSAL_DISPOSITIONS} from '../rules/receipts.js';
+import {QUALITY_STATUSES} from '../rules/returns.js';
+import {
+  calendarDate,
+  id,
+  qty,
+  reason,
+  requiredText,
+  text,
+  timestampInput,
+} from './fields.js';
 import {orderActionBody, orderResponse} from './orders.js';
 import {batchResponse} from './stock.js';
+import {delivery} from './stockDocuments.js';
 
 const MAX_ENTRY_COUNT = 1000;
 
-const entryList = entrySchema =>
-  z.array(entrySchema).min(1).max(MAX_ENTRY_COUNT);
+const entryList = entrySchema => z.array(entrySchema).max(MAX_ENTRY_COUNT);
+
+const batchEntryList = entryList(
+  z.object({orderLineId: id, batchId: id, qty}),
+).min(1);
+const celsius = z.number().min(-200).max(100);
+
+const transportBody = z
+  .object({
+    mode: z.enum(TRANSPORT_MODES),
+    departedAt: timestampInput,
+    minCelsius: celsius,
+    maxCelsius: celsius,
+    arrivalCelsius: celsius,
+  })
+  .refine(transport => transport.minCelsius <= transport.maxCelsius, {
+    path: ['maxCelsius'],
+    message: 'must not be below minCelsius',
+  })
+  .meta({description: 'Required when lines hold a cold-chain product.'});
 
 export const receiveBody = orderActionBody
   .extend({
@@ -20,12 +50,59 @@ export const receiveBody = orderActionBody
         qty,
       }),
     ),
+    refusals: entryList(
+      z.object({
+        orderLineId: id,
+        batchNo: text(64).default(''),
+        qty,
+        reason,
+        disposition: z.enum(REFUSAL_DISPOSITIONS).default('sent_back'),
+      }),
+    ).default([]),
+    transport: transportBody.optional(),
+  })
+  .refine(({lines, refusals}) => lines.length + refusals.length > 0, {
+    path: ['lines'],
+    message: 'must not be empty unless refusals has an entry',
   })
   .meta({id: 'Receipt'});
 
 export const shipBody = orderActionBody
-  .extend({lines: entryList(z.object({orderLineId: id, batchId: id, qty}))})
+  .extend({lines: batchEntryList, delivery: delivery.partial().optional()})
   .meta({id: 'Shipment'});
+
+export const returnBody = orderActionBody
+  .extend({
+    reason,
+    qualityStatus: z.enum(QUALITY_STATUSES).default('uninspected'),
+    lines: batchEntryList,
+  })
+  .meta({id: 'Return'});
+
+export const correctionBody = orderActionBody
+  .extend({reason, lines: batchEntryList})
+  .meta({
+    id: 'ReceiptCorrection',
+    description: 'Each qty is the number of units to remove.',
+  });
+
+export const returnableBatchesResponse = z
+  .object({
+    order: orderResponse,
+    items: z.array(
+      z.object({
+        orderLineId: id,
+        batch: batchResponse,
+        movedQty: z.int(),
+        returnableQty: z.int(),
+        maxQty: z.int().meta({
+          description:
+            'returnableQty, limited by the stock on hand for a purchase order.',
+        }),
+      }),
+    ),
+  })
+  .meta({id: 'ReturnableBatches'});
 
 const stockedBatchResponse = batchResponse.extend({
   saleableQty: z.int(),
@@ -42,11 +119,10 @@ export const shipmentProposalResponse = z
       }),
     ),
     order: orderResponse,
-    batches: z
-      .array(stockedBatchResponse)
-      .meta({
-        description:
-          'The batches in stock of the ordered products, earliest expiry first.',
-      }),
+    delivery,
+    batches: z.array(stockedBatchResponse).meta({
+      description:
+        'The batches in stock of the ordered products, earliest expiry first.',
+    }),
   })
   .meta({id: 'ShipmentProposal'});

@@ -1,7 +1,10 @@
 import {z} from 'zod';
+import {TRANSPORT_MODES} from '../rules/coldChain.js';
 import {STOCK_MOVE_REASONS} from '../rules/enums.js';
+import {REFUSAL_DISPOSITIONS} from '../rules/receipts.js';
+import {QUALITY_STATUSES} from '../rules/returns.js';
 import {listQuery, recordResponse} from './common.js';
-import {calendarDate, id} from './fields.js';
+import {calendarDate, id, text, timestamp} from './fields.js';
 
 export const stockDocumentListQuery = listQuery.extend({
   orderId: id.optional(),
@@ -12,11 +15,28 @@ const partyResponse = z.object({
   name: z.string(),
   address: z.string(),
   phone: z.string(),
+  contactName: z.string(),
   licenceNo: z.string(),
   permitNumbers: z.array(z.string()),
 });
 
-const lineResponse = z.object({
+export const delivery = z.object({
+  carrier: text(100),
+  transportConditions: text(200),
+  contactName: text(100),
+  contactPhone: text(50),
+  address: text(300),
+});
+
+const transportResponse = z.object({
+  mode: z.enum(TRANSPORT_MODES),
+  departedAt: timestamp,
+  minCelsius: z.number(),
+  maxCelsius: z.number(),
+  arrivalCelsius: z.number(),
+});
+
+const productSnapshot = z.object({
   productId: id,
   sku: z.string(),
   name: z.string(),
@@ -25,8 +45,19 @@ const lineResponse = z.object({
   manufacturer: z.string(),
   registrant: z.string(),
   registrationNo: z.string(),
+  productionPermitNo: z.string(),
   udiDi: z.string(),
   storageConditions: z.string(),
+});
+
+const refusalResponse = productSnapshot.extend({
+  batchNo: z.string(),
+  qty: z.int(),
+  reason: z.string(),
+  disposition: z.enum(REFUSAL_DISPOSITIONS),
+});
+
+const lineResponse = productSnapshot.extend({
   batchId: id,
   batchNo: z.string(),
   serialNo: z.string().nullable(),
@@ -34,6 +65,8 @@ const lineResponse = z.object({
   expiresOn: calendarDate.nullable(),
   delta: z.int(),
   note: z.string(),
+  qualityStatus: z.enum(QUALITY_STATUSES).nullable(),
+  sourceDocumentNos: z.array(z.string()),
 });
 
 export const stockDocumentResponse = recordResponse
@@ -48,6 +81,9 @@ export const stockDocumentResponse = recordResponse
     company: partyResponse,
     counterparty: partyResponse.nullable(),
     lines: z.array(lineResponse),
+    refusals: z.array(refusalResponse),
+    transport: transportResponse.nullable(),
+    delivery: delivery.nullable(),
   })
   .meta({
     id: 'StockDocument',

@@ -77,6 +77,10 @@ export const fulfilment = {
   },
   fieldErrors: {expired: 'Expired goods can’t be received.'},
   errors: {
+    qty_exceeds_returnable_qty:
+      'This order has only {{lines.0.returnableQty}} of batch {{lines.0.batchNo}} left to return or correct.',
+    temperature_out_of_range:
+      '{{name}} must stay at {{range}}. Check the reading, or refuse these goods.',
     duplicate_serial_no: 'Serial number {{serialNo}} is already in stock.',
     batch_dates_mismatch:
       'Batch {{batchNo}} is on file with other dates: made {{producedOn}}, expires {{expiresOn}}.',

@@ -74,6 +74,10 @@ export const fulfilment = {
   },
   fieldErrors: {expired: '已过期的商品不能入库。'},
   errors: {
+    qty_exceeds_returnable_qty:
+      '批号{{lines.0.batchNo}}在本订单中最多还可退货或更正{{lines.0.returnableQty}}。',
+    temperature_out_of_range:
+      '{{name}}的温度要求为 {{range}}。请核对读数，或拒收该商品。',
     duplicate_serial_no: '序列号{{serialNo}}已在库。',
     batch_dates_mismatch:
       '批号{{batchNo}}已有不同的日期：生产日期{{producedOn}}，效期{{expiresOn}}。',

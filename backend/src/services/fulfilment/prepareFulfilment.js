@@ -1,4 +1,5 @@
 import {indexById} from '../../rules/collections.js';
+import {checkCompliance} from '../../rules/compliance.js';
 import {assertWithinOpenQty, attachOrderLines} from '../../rules/fulfilment.js';
 import {assertCompliance, loadTrade} from '../certificates/orderCompliance.js';
 import {lockOrderForAction} from '../orders/orderQueries.js';
@@ -18,12 +19,17 @@ export async function prepareFulfilment(context, action) {
     {...order, lines},
     {lockProducts: true},
   );
-  const checks = assertCompliance(trade, {requiresVerification: true});
+  // A wholly refused delivery is recorded even if a certificate is invalid.
+  const checks =
+    entries.length > 0
+      ? assertCompliance(trade, {requiresVerification: true})
+      : checkCompliance(trade);
 
   const productById = indexById(trade.products);
   return {
     order,
     checks,
+    counterparty: trade.counterparty,
     entries: entries.map(entry => {
       const {productId} = entry.orderLine;
       return {...entry, productId, product: productById.get(productId)};

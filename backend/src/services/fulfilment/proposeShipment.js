@@ -12,6 +12,7 @@ import {
 } from '../../rules/saleableStock.js';
 import {matchCompany} from '../common/records.js';
 import {formatOrder, loadOrder} from '../orders/orderQueries.js';
+import {proposeDelivery} from './proposeDelivery.js';
 
 export async function proposeShipment(context) {
   const {db, user, today, params} = context;
@@ -47,6 +48,7 @@ export async function proposeShipment(context) {
   return {
     lines,
     order: formatOrder(order, user),
+    delivery: await proposeDelivery(context, order),
     batches: sortByFefo(stockedBatches).map(batch => ({
       ...batch,
       saleableQty: getSaleableQty(batch, today),

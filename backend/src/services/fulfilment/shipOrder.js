@@ -24,13 +24,29 @@ async function attachLockedBatches(context, entries) {
   });
 }
 
+function completeDelivery({counterparty}, delivery = {}) {
+  return {
+    carrier: delivery.carrier ?? '',
+    transportConditions: delivery.transportConditions ?? '',
+    contactName: delivery.contactName ?? '',
+    contactPhone: delivery.contactPhone || counterparty.phone,
+    address: delivery.address || counterparty.address,
+  };
+}
+
 export async function shipOrder(context) {
   const {order, entries, checks} = await prepareFulfilment(context, 'ship');
   const batchEntries = await attachLockedBatches(context, entries);
   assertShippable(batchEntries, context.today);
 
   const moves = batchEntries.map(entry => ({...entry, delta: -entry.qty}));
-  await postStockDocument(context, {reason: 'ship', moves, order, checks});
+  await postStockDocument(context, {
+    reason: 'ship',
+    moves,
+    order,
+    checks,
+    delivery: completeDelivery(order, context.body.delivery),
+  });
   return saveOrder(
     context,
     order,

@@ -3,13 +3,17 @@ import {and, gt, inArray, or} from 'drizzle-orm';
 import {insertRows} from '../../database/insertRows.js';
 import {ApiError} from '../../errors/ApiError.js';
 import {batches} from '../../models/batches.js';
-import {getUniqueValues} from '../../rules/collections.js';
+import {getUniqueValues, groupBy} from '../../rules/collections.js';
 import {normalizeSearchText} from '../../rules/searchKey.js';
 import {addAuditEntry} from '../common/audit.js';
 import {matchCompany} from '../common/records.js';
 
 function getBatchKey({productId, batchNo, serialNo}) {
   return JSON.stringify([productId, batchNo, serialNo]);
+}
+
+function getBatchNoKey({productId, batchNo}) {
+  return JSON.stringify([productId, batchNo]);
 }
 
 function getSerialKey({productId, serialNo}) {
@@ -71,12 +75,28 @@ function assertSameDates({batchNo, producedOn, expiresOn}, entry, index) {
   }
 }
 
+/** A hold or recall of a batch number also covers serial numbers that arrive later. */
+function getInheritedHold(siblings = []) {
+  const blockedBatch =
+    siblings.find(batch => batch.holdStatus === 'recalled') ??
+    siblings.find(batch => batch.holdStatus === 'held');
+  return blockedBatch && {holdStatus: blockedBatch.holdStatus};
+}
+
 function buildBatch(
   context,
   {productId, batchNo, serialNo, producedOn, expiresOn},
+  siblings,
 ) {
   const id = randomUUID();
-  const values = {productId, batchNo, serialNo, producedOn, expiresOn};
+  const values = {
+    productId,
+    batchNo,
+    serialNo,
+    producedOn,
+    expiresOn,
+    ...getInheritedHold(siblings),
+  };
   addAuditEntry(context, {
     table: batches,
     recordId: id,
@@ -103,13 +123,18 @@ export async function attachBatches(context, entries) {
   const batchByKey = new Map(
     existingBatches.map(batch => [getBatchKey(batch), batch]),
   );
+  const siblingsByKey = groupBy(existingBatches, getBatchNoKey);
   const newBatches = [];
   for (const [index, entry] of entries.entries()) {
     const key = getBatchKey(entry);
     if (batchByKey.has(key)) {
       assertSameDates(batchByKey.get(key), entry, index);
     } else {
-      const batch = buildBatch(context, entry);
+      const batch = buildBatch(
+        context,
+        entry,
+        siblingsByKey.get(getBatchNoKey(entry)),
+      );
       batchByKey.set(key, batch);
       newBatches.push(batch);
     }

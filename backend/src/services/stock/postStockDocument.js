@@ -71,11 +71,12 @@ export async function refreshProductStock(context, productIds) {
  * and updates the locked batches and products.
  *
  * A move is `{product, batch, delta, quarantineDelta?, orderLine?, note?}`.
- * `checks` are the compliance checks that the goods passed.
+ * `details` go into the snapshot: the compliance `checks`, `counterparty`, a
+ * receipt's `refusals` and `transport`, and a shipment's `delivery`.
  */
 export async function postStockDocument(
   context,
-  {reason, moves, order, checks},
+  {reason, moves, order, ...details},
 ) {
   const {db, company, user, now, today} = context;
   const id = randomUUID();
@@ -97,7 +98,11 @@ export async function postStockDocument(
     context,
     NUMBER_PREFIX_BY_REASON[reason],
   );
-  const snapshot = buildDocumentSnapshot(context, {moves, order, checks});
+  const snapshot = await buildDocumentSnapshot(context, {
+    moves,
+    order,
+    ...details,
+  });
   await db
     .insert(stockDocuments)
     .values({...sharedValues, id, documentNo, postedOn: today, snapshot});
