@@ -12,6 +12,8 @@ CREATE TYPE "public"."credit_note_kind" AS ENUM('return', 'correction', 'close',
 CREATE TYPE "public"."payment_kind" AS ENUM('payment', 'refund', 'reversal');--> statement-breakpoint
 CREATE TYPE "public"."payment_method" AS ENUM('bank', 'cash', 'cheque', 'other');--> statement-breakpoint
 CREATE TYPE "public"."device_class" AS ENUM('I', 'II', 'III', 'drug');--> statement-breakpoint
+CREATE TYPE "public"."ticket_category" AS ENUM('general', 'quality_complaint', 'adverse_event');--> statement-breakpoint
+CREATE TYPE "public"."ticket_status" AS ENUM('open', 'in_progress', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."stock_move_reason" AS ENUM('receive', 'ship', 'adjust', 'customer_return', 'supplier_return', 'dispose', 'opening_stock', 'correction');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('manager', 'sales', 'warehouse', 'finance', 'service');--> statement-breakpoint
 CREATE TABLE "audit_entries" (
@@ -108,6 +110,15 @@ CREATE TABLE "contacts" (
 	CONSTRAINT "contacts_pkey" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "password_resets" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "password_resets_pkey" PRIMARY KEY("company_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "passwords" (
 	"company_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -127,6 +138,7 @@ CREATE TABLE "refresh_tokens" (
 	"user_id" uuid NOT NULL,
 	"family_id" uuid NOT NULL,
 	"generation" integer NOT NULL,
+	"token_version" integer NOT NULL,
 	"token_hash" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "refresh_tokens_pkey" PRIMARY KEY("company_id","id"),
@@ -166,6 +178,21 @@ CREATE TABLE "document_counters" (
 	"year" integer NOT NULL,
 	"last_number" integer NOT NULL,
 	CONSTRAINT "document_counters_pkey" PRIMARY KEY("company_id","prefix","year")
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"code_hash" text NOT NULL,
+	"role" "user_role" NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"used_by" uuid,
+	"revoked_at" timestamp (3) with time zone,
+	CONSTRAINT "invites_pkey" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "invites_code_unique" UNIQUE("code_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "media" (
@@ -351,6 +378,27 @@ CREATE TABLE "products" (
 	CONSTRAINT "products_sku_unique" UNIQUE("company_id","sku")
 );
 --> statement-breakpoint
+CREATE TABLE "service_tickets" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"ticket_no" text NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"batch_id" uuid,
+	"issue" text NOT NULL,
+	"category" "ticket_category" NOT NULL,
+	"status" "ticket_status" NOT NULL,
+	"assignee_id" uuid,
+	"resolution" text DEFAULT '' NOT NULL,
+	"created_by" uuid NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	"search_key" text NOT NULL,
+	CONSTRAINT "service_tickets_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "stock_documents" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -412,6 +460,7 @@ CREATE TABLE "users" (
 	"role" "user_role" NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
 	"scope_version" integer DEFAULT 1 NOT NULL,
+	"token_version" integer DEFAULT 1 NOT NULL,
 	CONSTRAINT "users_pkey" PRIMARY KEY("company_id","id"),
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
@@ -425,11 +474,13 @@ ALTER TABLE "certificates" ADD CONSTRAINT "certificates_product_fkey" FOREIGN KE
 ALTER TABLE "certificates" ADD CONSTRAINT "certificates_previous_fkey" FOREIGN KEY ("company_id","previous_certificate_id") REFERENCES "public"."certificates"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "certificates" ADD CONSTRAINT "certificates_verifier_fkey" FOREIGN KEY ("company_id","verified_by") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_customer_fkey" FOREIGN KEY ("company_id","customer_id") REFERENCES "public"."customers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_fkey" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passwords" ADD CONSTRAINT "passwords_user_fkey" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_user_fkey" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_company_fkey" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_owner_fkey" FOREIGN KEY ("company_id","owner_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_counters" ADD CONSTRAINT "document_counters_company_fkey" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_user_fkey" FOREIGN KEY ("company_id","used_by") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_fkey" FOREIGN KEY ("company_id","uploaded_by") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "opportunities" ADD CONSTRAINT "opportunities_customer_fkey" FOREIGN KEY ("company_id","customer_id") REFERENCES "public"."customers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "opportunities" ADD CONSTRAINT "opportunities_owner_fkey" FOREIGN KEY ("company_id","owner_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -449,6 +500,11 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_order_fkey" FOREIGN KEY ("compan
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_fkey" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_company_fkey" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_certificate_fkey" FOREIGN KEY ("company_id","certificate_id") REFERENCES "public"."certificates"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_tickets" ADD CONSTRAINT "tickets_customer_fkey" FOREIGN KEY ("company_id","customer_id") REFERENCES "public"."customers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_tickets" ADD CONSTRAINT "tickets_product_fkey" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_tickets" ADD CONSTRAINT "tickets_batch_fkey" FOREIGN KEY ("company_id","batch_id") REFERENCES "public"."batches"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_tickets" ADD CONSTRAINT "tickets_assignee_fkey" FOREIGN KEY ("company_id","assignee_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_tickets" ADD CONSTRAINT "tickets_creator_fkey" FOREIGN KEY ("company_id","created_by") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_documents" ADD CONSTRAINT "stock_documents_order_fkey" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_documents" ADD CONSTRAINT "stock_documents_user_fkey" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_moves" ADD CONSTRAINT "stock_moves_document_fkey" FOREIGN KEY ("company_id","document_id") REFERENCES "public"."stock_documents"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -472,6 +528,7 @@ CREATE INDEX "customers_sync_index" ON "customers" USING btree ("company_id","up
 CREATE INDEX "customers_owner_index" ON "customers" USING btree ("company_id","owner_id");--> statement-breakpoint
 CREATE INDEX "customers_name_index" ON "customers" USING btree ("company_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "customers_credit_code_index" ON "customers" USING btree ("company_id",lower("social_credit_code"));--> statement-breakpoint
+CREATE INDEX "invites_sync_index" ON "invites" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "opportunities_sync_index" ON "opportunities" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "opportunities_customer_index" ON "opportunities" USING btree ("company_id","customer_id");--> statement-breakpoint
 CREATE INDEX "order_lines_order_index" ON "order_lines" USING btree ("company_id","order_id");--> statement-breakpoint
@@ -490,6 +547,10 @@ CREATE INDEX "payments_order_index" ON "payments" USING btree ("company_id","ord
 CREATE INDEX "products_sync_index" ON "products" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "products_images_index" ON "products" USING gin ("image_keys") WHERE image_keys <> '{}';--> statement-breakpoint
 CREATE INDEX "products_certificate_index" ON "products" USING btree ("company_id","certificate_id");--> statement-breakpoint
+CREATE INDEX "service_tickets_sync_index" ON "service_tickets" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "tickets_customer_index" ON "service_tickets" USING btree ("company_id","customer_id");--> statement-breakpoint
+CREATE INDEX "tickets_batch_index" ON "service_tickets" USING btree ("company_id","batch_id");--> statement-breakpoint
+CREATE INDEX "tickets_status_index" ON "service_tickets" USING btree ("company_id","status");--> statement-breakpoint
 CREATE INDEX "stock_documents_sync_index" ON "stock_documents" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "stock_documents_order_index" ON "stock_documents" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "stock_documents_posted_index" ON "stock_documents" USING btree ("company_id","posted_on");--> statement-breakpoint

@@ -12,6 +12,7 @@ import {PaymentStore} from './PaymentStore';
 import {ProductStore} from './ProductStore';
 import {StockStore} from './StockStore';
 import {TouchpointStore} from './TouchpointStore';
+import {TicketStore} from './TicketStore';
 import {UserStore} from './UserStore';
 
 export function createAreaStores(workspace) {
@@ -31,6 +32,7 @@ export function createAreaStores(workspace) {
     fulfilment: new FulfilmentStore(workspace),
     payments: new PaymentStore(workspace),
     finance: new FinanceStore(workspace),
+    tickets: new TicketStore(workspace),
     dashboard: new DashboardStore(workspace),
   };
 }

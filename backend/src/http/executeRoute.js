@@ -36,9 +36,10 @@ export async function executeRoute(route, request, dependencies) {
   if (route.method === 'get' || route.permission === null) {
     return route.handler(context);
   }
-  return runCommand(context, commandContext =>
+  const result = await runCommand(context, commandContext =>
     opId
       ? runOperationOnce(commandContext, opId, route)
       : route.handler(commandContext),
   );
+  return route.addSecrets ? route.addSecrets(context, result) : result;
 }

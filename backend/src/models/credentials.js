@@ -33,6 +33,23 @@ export const passwords = pgTable(
   ],
 );
 
+export const passwordResets = pgTable(
+  'password_resets',
+  {
+    ...defineKeyColumns(),
+    userId: uuid().notNull(),
+    codeHash: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  table => [
+    primaryKey({
+      name: 'password_resets_pkey',
+      columns: [table.companyId, table.userId],
+    }),
+    defineReference('password_resets_user', table, table.userId, users),
+  ],
+);
+
 export const refreshTokens = pgTable(
   'refresh_tokens',
   {
@@ -41,6 +58,7 @@ export const refreshTokens = pgTable(
     // The tokens of one sign-in share a familyId; each rotation adds a generation.
     familyId: uuid().notNull(),
     generation: integer().notNull(),
+    tokenVersion: integer().notNull(),
     tokenHash: text().notNull().unique('refresh_tokens_hash_unique'),
     expiresAt: instant().notNull(),
   },

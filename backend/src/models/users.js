@@ -15,6 +15,8 @@ export const users = pgTable(
     active: boolean().notNull().default(true),
     // Incremented when the set of records that the user may read changes.
     scopeVersion: integer().notNull().default(1),
+    // Every token carries this value; incrementing it ends all sessions.
+    tokenVersion: integer().notNull().default(1),
   },
   table => [
     ...defineRecordKeys('users', table),

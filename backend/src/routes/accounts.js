@@ -1,10 +1,16 @@
 import {
+  changePasswordBody,
+  joinBody,
   loginBody,
   refreshTokenBody,
   registerBody,
+  resetPasswordBody,
   sessionResponse,
 } from '../schemas/accounts.js';
 import {authenticateUser} from '../services/accounts/authenticateUser.js';
+import {changePassword} from '../services/accounts/changePassword.js';
+import {joinCompany} from '../services/accounts/joinCompany.js';
+import {resetPassword} from '../services/accounts/passwordResets.js';
 import {registerCompany} from '../services/accounts/registerCompany.js';
 import {refreshSession, revokeSession} from '../services/accounts/sessions.js';
 
@@ -45,5 +51,34 @@ export const accountRoutes = [
     body: refreshTokenBody,
     status: 204,
     handler: revokeSession,
+  },
+  {
+    method: 'post',
+    path: '/auth/join',
+    summary: 'Join a company with an invite code',
+    permission: null,
+    body: joinBody,
+    status: 201,
+    response: sessionResponse,
+    handler: joinCompany,
+  },
+  {
+    method: 'post',
+    path: '/auth/change-password',
+    summary: "Change a password and end the user's other sessions",
+    permission: null,
+    body: changePasswordBody,
+    response: sessionResponse,
+    handler: changePassword,
+  },
+  {
+    method: 'post',
+    path: '/auth/reset-password',
+    summary:
+      "Set a password with a reset code and end the user's other sessions",
+    permission: null,
+    body: resetPasswordBody,
+    response: sessionResponse,
+    handler: resetPassword,
   },
 ];

@@ -1,6 +1,23 @@
 import {z} from 'zod';
 import {ROLES} from '../rules/enums.js';
-import {recordResponse} from './common.js';
+import {actionBody, recordResponse, updateBody} from './common.js';
+import {id, requiredText, timestamp, version} from './fields.js';
+
+export const displayName = requiredText(100);
+
+export const updateUserBody = updateBody
+  .extend({role: z.enum(ROLES)})
+  .meta({id: 'UserUpdate'});
+
+export const userActionBody = actionBody.extend({version: version.optional()});
+
+export const updateProfileBody = actionBody
+  .extend({displayName})
+  .meta({id: 'ProfileUpdate'});
+
+export const resetCodeResponse = z
+  .object({id, code: z.string(), expiresAt: timestamp})
+  .meta({id: 'ResetCode'});
 
 export const userResponse = recordResponse
   .extend({

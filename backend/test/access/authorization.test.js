@@ -8,10 +8,13 @@ import {PROTECTED_ROUTES, ROUTES} from './support/routes.js';
 
 const PUBLIC_ROUTE_NAMES = [
   'GET /health',
+  'POST /auth/change-password',
+  'POST /auth/join',
   'POST /auth/login',
   'POST /auth/logout',
   'POST /auth/refresh',
   'POST /auth/register',
+  'POST /auth/reset-password',
 ];
 
 const fixture = await createFixture();

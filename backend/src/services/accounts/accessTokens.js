@@ -12,6 +12,7 @@ export function signAccessToken(user, {tokenKey, now}) {
   const claims = {
     companyId: user.companyId,
     role: user.role,
+    tokenVersion: user.tokenVersion,
     iat: getUnixSeconds(now),
   };
   return jwt.sign(claims, tokenKey, {
@@ -27,7 +28,11 @@ export function verifyAccessToken(token, {tokenKey, now}) {
       algorithms: [ALGORITHM],
       clockTimestamp: getUnixSeconds(now),
     });
-    return {companyId: claims.companyId, userId: claims.sub};
+    return {
+      companyId: claims.companyId,
+      userId: claims.sub,
+      tokenVersion: claims.tokenVersion,
+    };
   } catch (error) {
     throw new ApiError(
       'unauthenticated',

@@ -6,9 +6,9 @@ import {getActiveAccount} from './getActiveAccount.js';
 import {verifyPassword} from './passwords.js';
 import {deleteExpiredTokens, issueSession} from './sessions.js';
 
-async function verifyCredentials(db, {email, password}) {
+async function getAccountByCredentials(db, {email, password}) {
   const [credentials] = await db
-    .select(getTableColumns(passwords))
+    .select({...getTableColumns(passwords), tokenVersion: users.tokenVersion})
     .from(users)
     .innerJoin(
       passwords,
@@ -24,12 +24,19 @@ async function verifyCredentials(db, {email, password}) {
   return getActiveAccount(db, credentials);
 }
 
-export async function authenticateUser(context) {
-  const {db, body, ipAddress, attemptLimiter} = context;
-  const account = await attemptLimiter.runAttempt(
-    {subject: body.email, ipAddress},
-    () => verifyCredentials(db, body),
+/** Returns the account of `credentials`. Failures count toward the attempt limit. */
+export function verifyCredentials(
+  {db, ipAddress, attemptLimiter},
+  credentials,
+) {
+  return attemptLimiter.runAttempt(
+    {subject: credentials.email, ipAddress},
+    () => getAccountByCredentials(db, credentials),
   );
+}
+
+export async function authenticateUser(context) {
+  const account = await verifyCredentials(context, context.body);
   await deleteExpiredTokens(context, account.user);
   return issueSession(context, account);
 }

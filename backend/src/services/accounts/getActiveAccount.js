@@ -17,14 +17,23 @@ const selectAccount = prepareQuery('select_account', db =>
     ),
 );
 
-/** Returns `{user, company}`. */
-export async function getActiveAccount(db, {companyId, userId}) {
+/** Returns `{user, company}`. An undefined `tokenVersion` is not checked. */
+export async function getActiveAccount(db, {companyId, userId, tokenVersion}) {
   const [account] = await selectAccount(db, {companyId, userId});
   if (!account) {
     throw new ApiError('unauthenticated', `user ${userId} does not exist`);
   }
   if (!account.user.active) {
     throw new ApiError('account_deactivated', `user ${userId} is deactivated`);
+  }
+  if (
+    tokenVersion !== undefined &&
+    tokenVersion !== account.user.tokenVersion
+  ) {
+    throw new ApiError(
+      'unauthenticated',
+      `tokenVersion ${tokenVersion} of user ${userId} is revoked`,
+    );
   }
   return account;
 }

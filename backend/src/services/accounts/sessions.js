@@ -32,6 +32,7 @@ export async function issueSession(context, {user, company}, parentToken) {
     userId: user.id,
     familyId: parentToken?.familyId ?? randomUUID(),
     generation: (parentToken?.generation ?? 0) + 1,
+    tokenVersion: user.tokenVersion,
     tokenHash: hashSecret(refreshToken),
     expiresAt: new Date(context.now.getTime() + REFRESH_TOKEN_LIFETIME_MS),
   });

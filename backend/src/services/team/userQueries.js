@@ -3,7 +3,7 @@ import {hasPermission} from '../../rules/permissions.js';
 import {listRecords} from '../common/lists.js';
 import {getRecord} from '../common/records.js';
 
-export function formatUser({scopeVersion, ...user}, reader) {
+export function formatUser({scopeVersion, tokenVersion, ...user}, reader) {
   const canReadEmail =
     user.id === reader.id || hasPermission(reader, 'team.write');
   return {...user, email: canReadEmail ? user.email : null};

@@ -1,0 +1,72 @@
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Button, FormSheet, Row} from '../../components';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {useStores} from '../../hooks/useStores';
+import {showSavedToast} from '../common/showSavedToast';
+import {ResolutionField} from './ResolutionField';
+
+function CloseTicketSheet({ticket, onClose}) {
+  const {t} = useTranslation();
+  const {tickets} = useStores();
+  const form = useForm({defaultValues: {resolution: ticket.resolution}});
+
+  async function closeTicket({resolution}) {
+    showSavedToast(
+      await tickets.updateRecord(ticket, {status: 'closed', resolution}),
+    );
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('tickets.close')}
+      subtitle={ticket.issue}
+      submitLabel={t('tickets.close')}
+      onSubmit={closeTicket}
+      onClose={onClose}>
+      <ResolutionField category={ticket.category} />
+    </FormSheet>
+  );
+}
+
+export function TicketActionBar({ticket}) {
+  const {t} = useTranslation();
+  const {tickets} = useStores();
+  const closeSheet = useDisclosure();
+  const {status} = ticket;
+
+  async function startTicket() {
+    showSavedToast(await tickets.startTicket(ticket));
+  }
+
+  async function reopenTicket() {
+    showSavedToast(await tickets.updateRecord(ticket, {status: 'open'}));
+  }
+
+  return (
+    <Row gap="md">
+      {status === 'closed' ? (
+        <Button
+          fills
+          variant="secondary"
+          label={t('tickets.reopen')}
+          onPress={reopenTicket}
+        />
+      ) : (
+        <Button
+          fills
+          variant={status === 'open' ? 'secondary' : 'primary'}
+          label={t('tickets.close')}
+          onPress={closeSheet.open}
+        />
+      )}
+      {status === 'open' && (
+        <Button fills label={t('tickets.start')} onPress={startTicket} />
+      )}
+      {closeSheet.isOpen && (
+        <CloseTicketSheet ticket={ticket} onClose={closeSheet.close} />
+      )}
+    </Row>
+  );
+}

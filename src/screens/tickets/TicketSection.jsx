@@ -1,0 +1,82 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {
+  EmptyCard,
+  ListRow,
+  QueryContent,
+  RowGroup,
+  Section,
+} from '../../components';
+import {useStores} from '../../hooks/useStores';
+import {ROUTES} from '../../navigation/routeNames';
+import {TicketRow} from './TicketRow';
+
+const MAX_ROW_COUNT = 3;
+
+function TicketRows({tickets, filters}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      {tickets.slice(0, MAX_ROW_COUNT).map(ticket => (
+        <TicketRow
+          key={ticket.id}
+          ticket={ticket}
+          onPress={() => navigation.push(ROUTES.ticketDetail, {id: ticket.id})}
+        />
+      ))}
+      {tickets.length > MAX_ROW_COUNT && (
+        <ListRow
+          title={t('tickets.seeAll', {count: tickets.length})}
+          titleColor="info"
+          onPress={() => navigation.push(ROUTES.ticketList, filters)}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+/**
+ * A Section of the tickets that match `filters`, such as `customerId` or
+ * `batchId`. Renders nothing for a role that may not read tickets.
+ */
+export const TicketSection = observer(({title, emptyMessage, ...filters}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {tickets, sync, hasPermission} = useStores();
+  if (!hasPermission('tickets.read')) {
+    return null;
+  }
+
+  const {customerId, batchId} = filters;
+  const result = {
+    data: tickets.hasLoaded ? tickets.filterTickets(filters) : undefined,
+    error: sync.isOnline ? sync.lastError : {code: 'offline'},
+    refresh: sync.syncNow,
+  };
+  return (
+    <Section
+      title={title ?? t('tickets.title')}
+      action={
+        hasPermission('tickets.write') && {
+          label: t('tickets.create'),
+          onPress: () =>
+            navigation.push(ROUTES.ticketForm, {customerId, batchId}),
+        }
+      }>
+      <QueryContent result={result} skeletonRowCount={1}>
+        {matches =>
+          matches.length > 0 ? (
+            <TicketRows tickets={matches} filters={filters} />
+          ) : (
+            <EmptyCard
+              icon="headset"
+              message={emptyMessage ?? t('tickets.none')}
+            />
+          )
+        }
+      </QueryContent>
+    </Section>
+  );
+});
