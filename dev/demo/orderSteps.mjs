@@ -47,7 +47,10 @@ export function submitOrder(demo, order) {
 
 export async function approveOrder(demo, order) {
   await submitOrder(demo, order);
-  return demo.manager.create(`/orders/${order.id}/approve`);
+  const {excessFen} = await demo.manager.read(`/orders/${order.id}/credit`);
+  return demo.manager.create(`/orders/${order.id}/approve`, {
+    confirmedExcessFen: excessFen,
+  });
 }
 
 function buildReceiptEntries(demo, line, day) {

@@ -1,3 +1,4 @@
 export const orderErrors = {
   invalid_transition: 409,
+  credit_limit_exceeded: 422,
 };

@@ -68,6 +68,8 @@ export const orders = pgTable(
     approvedAt: instant(),
     // The company's calendar date at approvedAt: the day the order is charged.
     approvedOn: date(),
+    // The amount over the credit limit that the approver confirmed.
+    creditExcessFen: fen().notNull().default(0),
     closedAt: instant(),
     // Why the order was cancelled or closed short.
     terminationReason: optionalText(),
@@ -96,6 +98,9 @@ export const orders = pgTable(
       table.id,
     ),
     index('orders_approved_index').on(table.companyId, table.approvedOn),
+    index('orders_owed_index')
+      .on(table.companyId, table.kind)
+      .where(sql`balance_fen > 0`),
     check('orders_paid_check', sql`paid_fen between 0 and total_fen`),
     check(
       'orders_credit_check',

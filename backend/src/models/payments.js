@@ -1,4 +1,4 @@
-import {date, index, pgEnum, pgTable, uuid} from 'drizzle-orm/pg-core';
+import {date, index, pgEnum, pgTable, unique, uuid} from 'drizzle-orm/pg-core';
 import {
   CREDIT_NOTE_KINDS,
   PAYMENT_KINDS,
@@ -29,12 +29,25 @@ export const payments = pgTable(
     paidOn: date().notNull(),
     method: paymentMethod().notNull().default('bank'),
     reference: optionalText(),
+    // The entry that a reversal undoes, and why.
+    reversedPaymentId: uuid(),
+    reason: optionalText(),
     userId: uuid().notNull(),
   },
   table => [
     ...defineRecordKeys('payments', table),
     defineReference('payments_order', table, table.orderId, orders),
     defineReference('payments_user', table, table.userId, users),
+    defineReference(
+      'payments_reversed_payment',
+      table,
+      table.reversedPaymentId,
+      table,
+    ),
+    unique('payments_reversal_unique').on(
+      table.companyId,
+      table.reversedPaymentId,
+    ),
     index('payments_order_index').on(table.companyId, table.orderId),
   ],
 );

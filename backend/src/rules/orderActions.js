@@ -68,6 +68,14 @@ const ACTION_RULES = {
     isPossible: order =>
       ['submitted', 'approved', 'fulfilled'].includes(order.status),
   },
+  refund: {
+    getPermission: () => 'payments.write',
+    isPossible: order => order.balanceFen < 0,
+  },
+  editBilling: {
+    getPermission: () => 'payments.write',
+    isPossible: order => ['approved', 'fulfilled'].includes(order.status),
+  },
 };
 
 export const ORDER_ACTIONS = Object.keys(ACTION_RULES);

@@ -57,6 +57,17 @@ export const updateOrderBody = updateBody
 
 export const orderActionBody = actionBody.extend({version: version.optional()});
 
+export const approveOrderBody = orderActionBody.extend({
+  confirmedExcessFen: z.int().min(0).optional().meta({
+    description: 'The amount over the credit limit that the manager accepts.',
+  }),
+});
+
+export const billingBody = orderActionBody.extend({
+  dueOn: calendarDate.optional(),
+  invoiceNo: text(100).optional(),
+});
+
 export const terminateOrderBody = orderActionBody.extend({reason});
 
 export const orderListQuery = searchableListQuery.extend({
@@ -105,9 +116,33 @@ export const orderResponse = recordResponse
     approvedBy: id.nullable(),
     approvedAt: timestamp.nullable(),
     approvedOn: calendarDate.nullable(),
+    creditExcessFen: z.int().meta({
+      description:
+        'The amount over the credit limit that the approver confirmed.',
+    }),
     closedAt: timestamp.nullable(),
     terminationReason: z.string(),
     searchKey: z.string(),
     allowedActions: z.array(z.enum(ORDER_ACTIONS)),
   })
   .meta({id: 'Order'});
+
+export const orderCreditResponse = z
+  .object({
+    creditLimitFen: z.int().nullable(),
+    balanceFen: z.int(),
+    overdueFen: z.int(),
+    balanceAfterApprovalFen: z.int(),
+    excessFen: z.int(),
+  })
+  .meta({id: 'OrderCredit'});
+
+export const lastPricesQuery = z.object({counterpartyId: id});
+
+export const lastPricesResponse = z
+  .object({
+    items: z.array(
+      z.object({productId: id, unitPriceFen: z.int(), approvedAt: timestamp}),
+    ),
+  })
+  .meta({id: 'LastPrices'});

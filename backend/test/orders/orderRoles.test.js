@@ -70,10 +70,10 @@ test.each([
 );
 
 test.each([
-  ['manager', ['cancel', 'copy', 'ship', 'pay']],
+  ['manager', ['cancel', 'copy', 'ship', 'pay', 'editBilling']],
   ['sales', ['copy']],
   ['warehouse', ['ship']],
-  ['finance', ['pay']],
+  ['finance', ['pay', 'editBilling']],
 ])(
   'allowedActions of an approved order for role %s are %j',
   async (role, expectedActions) => {

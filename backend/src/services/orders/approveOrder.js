@@ -1,9 +1,20 @@
 import {sql} from 'drizzle-orm';
 import {customers} from '../../models/customers.js';
+import {assertExcessConfirmed, getCreditPosition} from '../../rules/credit.js';
 import {assertCompliance, loadTrade} from '../certificates/orderCompliance.js';
-import {matchRecord} from '../common/records.js';
+import {getRecord, matchRecord} from '../common/records.js';
 import {lockOrderForAction} from './orderQueries.js';
 import {saveOrder} from './saveOrder.js';
+
+/** Returns the confirmed excess. The lock keeps concurrent approvals from sharing the same credit. */
+async function checkCreditLimit(context, order) {
+  const customer = await getRecord(context, customers, order.counterpartyId, {
+    lock: true,
+  });
+  const position = getCreditPosition(customer, order);
+  assertExcessConfirmed(position, context.body.confirmedExcessFen);
+  return position.excessFen;
+}
 
 async function recordCustomerOrder(context, customerId) {
   await context.db
@@ -21,14 +32,15 @@ export async function approveOrder(context) {
   const trade = await loadTrade(context, order, {lockProducts: true});
   assertCompliance(trade, {requiresVerification: true});
 
-  if (order.kind === 'sales') {
-    await recordCustomerOrder(context, order.counterpartyId);
-  }
   const changes = {
     status: 'approved',
     approvedBy: user.id,
     approvedAt: now,
     approvedOn: today,
   };
+  if (order.kind === 'sales') {
+    changes.creditExcessFen = await checkCreditLimit(context, order);
+    await recordCustomerOrder(context, order.counterpartyId);
+  }
   return saveOrder(context, order, changes, 'approve');
 }
