@@ -41,6 +41,7 @@ test('a draft is submitted and approved', async ({page, manager}) => {
   await expect(findButton(page, 'Edit draft')).toBeVisible();
   await pressButton(page, 'Submit');
   await pressButton(page, 'Approve');
+  await pressButton(page, 'Confirm approval');
 
   await expect(findButton(page, 'Ship goods')).toBeVisible();
   expect(await listOrders(manager)).toMatchObject([

@@ -81,6 +81,7 @@ async function approveNewOrder(page, counterpartyName, lineFields) {
   await fillFields(page, lineFields);
   await pressButton(page, 'Submit');
   await pressButton(page, 'Approve');
+  await pressButton(page, 'Confirm approval');
 }
 
 async function receiveBatch(page, batchNo, qty) {

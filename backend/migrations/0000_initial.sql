@@ -276,6 +276,7 @@ CREATE TABLE "orders" (
 	"approved_by" uuid,
 	"approved_at" timestamp (3) with time zone,
 	"approved_on" date,
+	"credit_excess_fen" bigint DEFAULT 0 NOT NULL,
 	"closed_at" timestamp (3) with time zone,
 	"termination_reason" text DEFAULT '' NOT NULL,
 	"search_key" text NOT NULL,
@@ -341,8 +342,11 @@ CREATE TABLE "payments" (
 	"paid_on" date NOT NULL,
 	"method" "payment_method" DEFAULT 'bank' NOT NULL,
 	"reference" text DEFAULT '' NOT NULL,
+	"reversed_payment_id" uuid,
+	"reason" text DEFAULT '' NOT NULL,
 	"user_id" uuid NOT NULL,
-	CONSTRAINT "payments_pkey" PRIMARY KEY("company_id","id")
+	CONSTRAINT "payments_pkey" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "payments_reversal_unique" UNIQUE("company_id","reversed_payment_id")
 );
 --> statement-breakpoint
 CREATE TABLE "products" (
@@ -498,6 +502,7 @@ ALTER TABLE "credit_notes" ADD CONSTRAINT "credit_notes_order_fkey" FOREIGN KEY 
 ALTER TABLE "credit_notes" ADD CONSTRAINT "credit_notes_user_fkey" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_order_fkey" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_fkey" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_reversed_payment_fkey" FOREIGN KEY ("company_id","reversed_payment_id") REFERENCES "public"."payments"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_company_fkey" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_certificate_fkey" FOREIGN KEY ("company_id","certificate_id") REFERENCES "public"."certificates"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_tickets" ADD CONSTRAINT "tickets_customer_fkey" FOREIGN KEY ("company_id","customer_id") REFERENCES "public"."customers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -537,6 +542,7 @@ CREATE INDEX "orders_sync_index" ON "orders" USING btree ("company_id","updated_
 CREATE INDEX "orders_counterparty_index" ON "orders" USING btree ("company_id","counterparty_id");--> statement-breakpoint
 CREATE INDEX "orders_created_index" ON "orders" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_approved_index" ON "orders" USING btree ("company_id","approved_on");--> statement-breakpoint
+CREATE INDEX "orders_owed_index" ON "orders" USING btree ("company_id","kind") WHERE balance_fen > 0;--> statement-breakpoint
 CREATE INDEX "partner_products_product_index" ON "partner_products" USING btree ("company_id","product_id");--> statement-breakpoint
 CREATE INDEX "partners_sync_index" ON "partners" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "credit_notes_sync_index" ON "credit_notes" USING btree ("company_id","updated_at","id");--> statement-breakpoint

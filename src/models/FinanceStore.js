@@ -1,48 +1,69 @@
 import {computed, makeObservable} from 'mobx';
 
-import {
-  getBalanceType,
-  getOverdueFen,
-  getUnsettledFen,
-} from '../utils/balances';
+import {getBalanceType, getViewAmountFen} from '../utils/balances';
 import {groupBy, sortBy} from '../utils/collections';
+import {normalizeSearchText} from '../utils/search';
+import {MAX_ALLOCATION_COUNT} from '../utils/transfers';
 
 const LAST_DATE = '9999-12-31';
 
+function addInvoiceToSearchKey(order) {
+  return order.invoiceNo
+    ? {
+        ...order,
+        searchKey: `${order.searchKey} ${normalizeSearchText(order.invoiceNo)}`,
+      }
+    : order;
+}
+
 /**
  * Receivables and payables, from the order cache, which holds every unsettled
- * order. A `view` is `owed`, `overdue`, `deposit` or `refund`.
+ * order. A `view` is `owed`, `overdue`, `deposit`, `refund` or an ageing bucket.
  */
 export class FinanceStore {
   constructor(workspace) {
     this.workspace = workspace;
-    makeObservable(this, {ordersByBalanceType: computed});
-  }
-
-  get ordersByBalanceType() {
-    const unsettledOrders = this.workspace.orders.records.filter(
-      order => getBalanceType(order) !== null,
-    );
-    return groupBy(
-      sortBy(
-        unsettledOrders,
-        order => (order.dueOn ?? LAST_DATE) + order.orderNo,
-      ),
-      getBalanceType,
-    );
+    makeObservable(this, {
+      unsettledOrders: computed,
+      ordersByKind: computed,
+      ordersByCounterpartyId: computed,
+    });
   }
 
   /** Earliest due date first. */
-  getOrders(kind, view) {
+  get unsettledOrders() {
+    const orders = this.workspace.orders.records
+      .filter(order => getBalanceType(order) !== null)
+      .map(addInvoiceToSearchKey);
+    return sortBy(orders, order => (order.dueOn ?? LAST_DATE) + order.orderNo);
+  }
+
+  get ordersByKind() {
+    return groupBy(this.unsettledOrders, order => order.kind);
+  }
+
+  get ordersByCounterpartyId() {
+    return groupBy(this.unsettledOrders, order => order.counterpartyId);
+  }
+
+  getUnsettledOrders(kind) {
+    return this.ordersByKind.get(kind) ?? [];
+  }
+
+  getCounterpartyOrders(counterpartyId) {
+    return this.ordersByCounterpartyId.get(counterpartyId) ?? [];
+  }
+
+  /** The orders that one transfer can settle. */
+  getTransferOrders(counterpartyId) {
+    const orders = this.getCounterpartyOrders(counterpartyId);
+    return this.filterOrders(orders, 'owed').slice(0, MAX_ALLOCATION_COUNT);
+  }
+
+  /** Those of `orders` that `view` lists. */
+  filterOrders(orders, view) {
     const {today} = this.workspace;
-    if (view === 'overdue') {
-      return this.getOrders(kind, 'owed').filter(
-        order => getOverdueFen(order, today) > 0,
-      );
-    }
-    return (this.ordersByBalanceType.get(view) ?? []).filter(
-      order => order.kind === kind,
-    );
+    return orders.filter(order => getViewAmountFen(order, view, today) > 0);
   }
 
   /** The sales orders approved in `month` (YYYY-MM), latest first. */
@@ -57,8 +78,6 @@ export class FinanceStore {
 
   /** What `order` adds to the total of `view`. */
   getAmountFen(order, view) {
-    return view === 'overdue'
-      ? getOverdueFen(order, this.workspace.today)
-      : getUnsettledFen(order);
+    return getViewAmountFen(order, view, this.workspace.today);
   }
 }

@@ -25,6 +25,7 @@ const NEW_DRAFT = {
   approvedBy: null,
   approvedAt: null,
   approvedOn: null,
+  creditExcessFen: 0,
   closedAt: null,
   terminationReason: '',
   allowedActions: ['edit', 'submit', 'cancel'],
@@ -106,6 +107,17 @@ export class OrderStore extends RecordStore {
 
   getCounterpartyOrders(counterpartyId) {
     return this.ordersByCounterpartyId.get(counterpartyId) ?? [];
+  }
+
+  getCreditQuery(id) {
+    return {key: `orders/${id}/credit`, fetch: () => this.api.getCredit(id)};
+  }
+
+  getLastPricesQuery(counterpartyId) {
+    return {
+      key: `lastPrices/${counterpartyId}`,
+      fetch: () => this.api.listLastPrices(counterpartyId),
+    };
   }
 
   /** The cache holds every order created since this time. */

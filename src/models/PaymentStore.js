@@ -47,16 +47,61 @@ export class PaymentStore extends RecordStore {
     };
   }
 
+  getStatementQuery(counterpartyId, period) {
+    return {
+      key: `statements/${counterpartyId}/${period.startOn}/${period.endOn}`,
+      fetch: () => this.api.getStatement(counterpartyId, period),
+    };
+  }
+
   /** Needs a connection. A retry with the same `fields` is applied once. */
-  async recordPayment(order, fields) {
-    const payment = await this.sync.runAction(
-      `${order.id}/pay`,
-      {...fields, orderId: order.id},
-      body => this.api.createRecord(body),
-    );
+  async postPayment(actionName, fields, sendBody) {
+    const payment = await this.sync.runAction(actionName, fields, sendBody);
     // The payment is saved; if this read fails, the next sync brings the new balance.
-    await this.workspace.orders.fetchById(order.id).catch(() => {});
+    await this.workspace.orders.fetchById(payment.orderId).catch(() => {});
     this.cache.putRecords([payment]);
     return payment;
+  }
+
+  recordPayment(order, fields) {
+    return this.postPayment(
+      `${order.id}/pay`,
+      {...fields, orderId: order.id},
+      this.api.createRecord,
+    );
+  }
+
+  recordRefund(order, fields) {
+    return this.postPayment(
+      `${order.id}/refund`,
+      {...fields, orderId: order.id},
+      this.api.createRefund,
+    );
+  }
+
+  reversePayment({id}, reason) {
+    return this.postPayment(`${id}/reverse`, {reason}, body =>
+      this.api.postAction(id, 'reverse', body),
+    );
+  }
+
+  /** An empty allocation is sent as 0, so the indexes in a refusal are the form's. */
+  async recordTransfer({method, paidOn, reference, allocations}) {
+    const fields = {
+      method,
+      paidOn,
+      reference,
+      allocations: allocations.map(({orderId, amountFen}) => ({
+        orderId,
+        amountFen: amountFen ?? 0,
+      })),
+    };
+    const transfer = await this.sync.runAction(
+      'transfer',
+      fields,
+      this.api.createTransfer,
+    );
+    this.workspace.orders.cache.putRecords(transfer.orders);
+    this.cache.putRecords(transfer.payments);
   }
 }

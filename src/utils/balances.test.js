@@ -1,9 +1,13 @@
-import {getAgeingBuckets, getBalanceType} from './balances';
+import {
+  getAgeingBuckets,
+  getBalanceType,
+  groupByCounterparty,
+} from './balances';
 
 const TODAY = '2027-04-30';
 
 function getNonEmptyBuckets(order) {
-  return getAgeingBuckets([order], TODAY).filter(
+  return getAgeingBuckets([{status: 'approved', ...order}], TODAY).filter(
     ({amountFen}) => amountFen > 0,
   );
 }
@@ -42,5 +46,30 @@ test('the unshipped part of an overdue order is not due', () => {
   expect(getNonEmptyBuckets(order)).toEqual([
     {name: 'notDue', amountFen: 40},
     {name: 'days1To30', amountFen: 60},
+  ]);
+});
+
+test('a refund due is in no ageing bucket', () => {
+  const order = {dueOn: '2027-04-20', balanceFen: -100, dueFen: 0};
+
+  expect(getNonEmptyBuckets(order)).toEqual([]);
+});
+
+test('groups balances by counterparty, largest first', () => {
+  const orders = [
+    ['clinic', 300],
+    ['hospital', 200],
+    ['hospital', 250],
+  ].map(([name, balanceFen]) => ({
+    status: 'fulfilled',
+    counterpartyId: name,
+    counterparty: {name},
+    balanceFen,
+    dueOn: null,
+  }));
+
+  expect(groupByCounterparty(orders, 'owed', TODAY)).toMatchObject([
+    {name: 'hospital', amountFen: 450},
+    {name: 'clinic', amountFen: 300},
   ]);
 });

@@ -1,4 +1,4 @@
-import {sumBy} from './collections';
+import {sortBy, sumBy} from './collections';
 
 export const MAX_LINE_COUNT = 200;
 export const ORDER_KINDS = ['sales', 'purchase'];
@@ -38,12 +38,21 @@ export function getNextStep(order) {
 const NEXT_ACTIONS_BY_STATUS = {
   draft: ['edit', 'submit'],
   submitted: ['pay', 'cancel', 'approve'],
-  approved: ['pay', 'receive', 'ship'],
-  fulfilled: ['pay'],
-  closed: ['pay'],
-  cancelled: ['copy'],
+  approved: ['pay', 'refund', 'receive', 'ship'],
+  fulfilled: ['pay', 'refund'],
+  closed: ['pay', 'refund'],
+  cancelled: ['copy', 'refund'],
 };
-const MENU_ACTIONS = ['pay', 'copy', 'close', 'cancel'];
+const MENU_ACTIONS = [
+  'pay',
+  'refund',
+  'editBilling',
+  'return',
+  'correct',
+  'copy',
+  'close',
+  'cancel',
+];
 const MAX_BAR_ACTION_COUNT = 2;
 
 /** Divides `order.allowedActions` between the bottom bar and the menu. */
@@ -84,12 +93,36 @@ export function getDraftFields({counterpartyId, notes, lines}) {
   };
 }
 
-/** Proposes the list price on a sales order; a purchase price is always typed. */
+/**
+ * The last agreed price by product id. `cachedOrders` stand in for
+ * `serverPrices` when those are missing or out of date, as they are offline.
+ */
+export function indexLastPrices(serverPrices, cachedOrders) {
+  const cachedPrices = cachedOrders
+    .filter(order => ['approved', 'fulfilled'].includes(order.status))
+    .flatMap(({lines, approvedAt}) =>
+      lines.map(line => ({...line, approvedAt})),
+    )
+    .filter(line => line.unitPriceFen > 0);
+  const prices = sortBy(
+    [...cachedPrices, ...serverPrices],
+    price => price.approvedAt,
+  );
+  return new Map(prices.map(price => [price.productId, price.unitPriceFen]));
+}
+
+/** The last agreed price, or else the list price of a sale, or else null. */
+export function getProposedPriceFen(kind, product, lastPriceFen) {
+  const hasListPrice = kind === 'sales' && product?.priceFen > 0;
+  return lastPriceFen ?? (hasListPrice ? product.priceFen : null);
+}
+
+/** A line of the editor. Only a line that `isNew` has its price proposed. */
 export function createLine(kind, product, qty = 1) {
-  const hasListPrice = kind === 'sales' && product.priceFen > 0;
   return {
     productId: product.id,
     qty,
-    unitPriceFen: hasListPrice ? product.priceFen : null,
+    unitPriceFen: getProposedPriceFen(kind, product),
+    isNew: true,
   };
 }

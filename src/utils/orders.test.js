@@ -2,6 +2,7 @@ import {
   createLine,
   getStatusQuery,
   getTotalFen,
+  indexLastPrices,
   isOpenOrder,
   partitionActions,
 } from './orders';
@@ -66,3 +67,27 @@ test('a settled order offers no payment', () => {
 
   expect(partitionActions(order)).toEqual({barActions: [], menuActions: []});
 });
+
+test.each([
+  ['approved', '2027-01-06T02:00:00.000Z', 850],
+  ['approved', '2027-01-04T02:00:00.000Z', 900],
+  ['cancelled', '2027-01-06T02:00:00.000Z', 900],
+])(
+  'with a cached %s order of %s at 850, the last price is %i',
+  (status, approvedAt, expectedPrice) => {
+    const serverPrice = {
+      productId: 'plate',
+      unitPriceFen: 900,
+      approvedAt: '2027-01-05T02:00:00.000Z',
+    };
+    const order = {
+      status,
+      approvedAt,
+      lines: [{productId: 'plate', unitPriceFen: 850}],
+    };
+
+    expect(indexLastPrices([serverPrice], [order]).get('plate')).toBe(
+      expectedPrice,
+    );
+  },
+);

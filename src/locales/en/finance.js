@@ -2,7 +2,8 @@ export const finance = {
   title: 'Finance',
   kinds: {sales: 'Receivables', purchase: 'Payables'},
   counterparty: {sales: 'Customer', purchase: 'Supplier'},
-  searchPlaceholder: 'Search by name or order number',
+  searchPlaceholder: 'Name, order or invoice number',
+  byCounterparty: {sales: 'By customer', purchase: 'By supplier'},
   views: {
     overdue: 'Overdue {{count}}',
     deposit: 'Deposits {{count}}',
@@ -31,6 +32,13 @@ export const finance = {
     days61To90: '61–90',
     daysOver90: '90+',
   },
+  bucketTitles: {
+    notDue: 'Not due yet',
+    days1To30: '1–30 days overdue',
+    days31To60: '31–60 days overdue',
+    days61To90: '61–90 days overdue',
+    daysOver90: 'Over 90 days overdue',
+  },
   emptyTitle: {sales: 'Nothing is owed to you', purchase: 'Nothing to pay'},
   emptyMessage: {
     sales: 'Approved sales orders appear here until they are paid.',
@@ -46,6 +54,7 @@ export const finance = {
     refund: 'Refund due',
   },
   orderTotal: 'Order total',
+  ofTotal: 'Total {{total}}',
   payments: {sales: 'Payments', purchase: 'Payments'},
   paid: 'Paid',
   credited: 'Credited',
@@ -62,8 +71,10 @@ export const finance = {
   overdueDays_one: '{{count}} day overdue',
   overdueDays_other: '{{count}} days overdue',
   paidOfTotal: '{{paid}} of {{total}} paid',
-  recordPayment: 'Record payment',
-  recordPaymentFor: 'Record payment for {{orderNo}}',
+  settleOrder: {
+    pay: 'Record payment for {{orderNo}}',
+    refund: 'Record refund for {{orderNo}}',
+  },
   paymentRecorded: 'Payment of {{amount}} recorded',
   useBalance: 'Use {{amount}}',
   amount: 'Amount',
@@ -71,6 +82,80 @@ export const finance = {
   methods: {bank: 'Bank', cash: 'Cash', cheque: 'Cheque', other: 'Other'},
   date: 'Date',
   reference: 'Reference',
+  balanceAmount: '{{amount}} owed',
+  editBilling: 'Due date and invoice',
+  dueDate: 'Due date',
+  invoiceNo: 'Invoice number',
+  invoice: 'Invoice {{invoiceNo}}',
+  entryKinds: {
+    order: 'Order',
+    opening_balance: 'Prior debt',
+    return: 'Return',
+    correction: 'Receipt correction',
+    close: 'Closed short',
+    cancel: 'Cancellation',
+    payment: 'Payment',
+    refund: 'Refund',
+    reversal: 'Reversal',
+  },
+  refund: {
+    record: 'Record refund',
+    recorded: 'Refund of {{amount}} recorded',
+    message: {
+      sales: 'Record the money that you paid back to the customer.',
+      purchase: 'Record the money that the supplier paid back to you.',
+    },
+  },
+  reversal: {
+    title: 'Reverse {{amount}}',
+    message:
+      'An opposite entry dated today cancels this one, and both stay on record. This can’t be undone.',
+    placeholder: 'For example, entered on the wrong order',
+    submit: 'Reverse entry',
+    recorded: 'Entry reversed',
+    reversed: 'Reversed',
+  },
+  transfer: {
+    record: {sales: 'Record transfer', purchase: 'Record transfer'},
+    orders: 'Orders to settle',
+    oldestFirst: 'Oldest first',
+    noOrders: {
+      sales: 'This customer has no unpaid orders.',
+      purchase: 'You have no unpaid orders with this supplier.',
+    },
+    orderLimit:
+      'One transfer settles at most {{limit}} orders. Record another for the rest.',
+    allocated_one: '{{amount}} goes to {{count}} order',
+    allocated_other: '{{amount}} goes to {{count}} orders',
+    unallocated:
+      '{{amount}} isn’t on any order yet. Assign it or lower the amount.',
+    overallocated: 'The orders add up to {{amount}} more than the amount.',
+  },
+  statement: {
+    title: 'Statement',
+    periods: {
+      thisMonth: 'This month',
+      lastMonth: 'Last month',
+      thisYear: 'This year',
+      lastYear: 'Last year',
+      custom: 'Dates',
+    },
+    startOn: 'From',
+    endOn: 'To',
+    show: 'Show statement',
+    openingBalance: 'Opening balance',
+    charged: {sales: 'Charged', purchase: 'Charged'},
+    credited: 'Returns and credits',
+    paid: {sales: 'Net received', purchase: 'Net paid'},
+    closingBalance: 'Closing balance',
+    runningBalance: 'Balance {{amount}}',
+    negativeBalance: {
+      sales: 'The customer has paid more than was charged.',
+      purchase: 'You have paid more than was charged.',
+    },
+    noEntries: 'No orders or payments in this period. Try a longer one.',
+    share: 'Share PDF',
+  },
   sales: {
     title: 'Sales this month',
     approvedOrders: 'Approved orders',
@@ -81,5 +166,14 @@ export const finance = {
   },
   errors: {
     payment_exceeds_balance: 'That is more than the {{balanceFen}} still owed.',
+    refund_exceeds_refund_due:
+      'That is more than the {{refundDueFen}} due back.',
+    payment_already_reversed: 'This entry has already been reversed.',
+    reversal_not_reversible:
+      'A reversal can’t be reversed. Record the payment again instead.',
+    payment_refunded:
+      'Some of this payment was refunded. Reverse the refund first.',
+    statement_too_long:
+      'This period has more than {{maxEntryCount}} entries. Choose a shorter one.',
   },
 };

@@ -22,6 +22,10 @@ export const orders = {
     progress: '{{fulfilledQty}} of {{qty}} shipped',
     stock: '{{qty}} available',
     awaitingGoods: 'Waiting for the warehouse to ship.',
+    documentTitle: 'Sales order',
+    currentBalance: 'Owes now',
+    return: 'Take a return',
+    returned: '{{qty}} returned',
     pay: 'Record payment',
   },
   purchase: {
@@ -36,6 +40,10 @@ export const orders = {
     progress: '{{fulfilledQty}} of {{qty}} received',
     stock: '{{qty}} on hand',
     awaitingGoods: 'Waiting for the goods to arrive.',
+    documentTitle: 'Purchase order',
+    currentBalance: 'You owe now',
+    return: 'Return to supplier',
+    returned: '{{qty}} returned or corrected',
     pay: 'Record payment',
   },
   list: {
@@ -60,6 +68,7 @@ export const orders = {
     quantity: 'Quantity',
     unitPrice: 'Unit price',
     listPrice: 'List price {{price}}',
+    lastPrice: 'Last price {{price}}',
     shortage: 'Only {{qty}} available',
     outOfStock: 'None available',
     lineLimit: 'An order holds at most {{limit}} lines.',
@@ -79,6 +88,8 @@ export const orders = {
     progressLabel: 'Status: {{status}}',
     noLines: 'No products yet. Edit the draft to add some.',
     openingBalance: 'Opening balance',
+    openingBalanceMessage:
+      'Owed from before Lotwise. It counts as neither a sale nor a purchase.',
     createdBy: 'Created by',
     approvedBy: 'Approved by',
     closedAt: 'Closed',
@@ -100,7 +111,26 @@ export const orders = {
     copy: 'Copy to a new draft',
     receive: 'Receive goods',
     ship: 'Ship goods',
+    correct: 'Correct a receipt',
+    history: 'History',
   },
+  approval: {
+    title: 'Approve {{amount}}?',
+    confirm: 'Confirm approval',
+    overdue: 'Overdue',
+    balanceAfter: 'With this order',
+    limit: 'Credit limit {{amount}}',
+    noLimit: 'This customer has no credit limit.',
+    withinLimit: 'Within limit',
+    overLimit: '{{amount}} over',
+    confirmExcess: 'Approve over the credit limit',
+    confirmExcessHint: 'Recorded on the order under your name.',
+    confirmedExcess: 'Approved over limit',
+    atListPrice: 'At list price',
+    belowListPrice: '{{difference}} below list {{price}}',
+    aboveListPrice: '{{difference}} above list {{price}}',
+  },
+  share: {title: 'Share order', submit: 'Share image'},
   done: {
     submit: 'Submitted for approval',
     approve: 'Order approved',
@@ -129,5 +159,7 @@ export const orders = {
   errors: {
     invalid_transition:
       'This order has moved on, so that is no longer possible.',
+    credit_limit_exceeded:
+      'This order takes the customer {{excessFen}} over the credit limit. Confirm that to approve it.',
   },
 };

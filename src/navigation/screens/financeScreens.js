@@ -1,5 +1,8 @@
+import {CounterpartyBalanceScreen} from '../../screens/finance/CounterpartyBalanceScreen';
 import {FinanceScreen} from '../../screens/finance/FinanceScreen';
 import {MonthlySalesScreen} from '../../screens/finance/MonthlySalesScreen';
+import {StatementScreen} from '../../screens/finance/StatementScreen';
+import {TransferFormScreen} from '../../screens/finance/TransferFormScreen';
 import {ROUTES} from '../routeNames';
 
 export const financeScreens = [
@@ -14,5 +17,23 @@ export const financeScreens = [
     path: 'sales',
     permission: 'orders.read',
     component: MonthlySalesScreen,
+  },
+  {
+    name: ROUTES.counterpartyBalance,
+    path: 'balances/:id',
+    permission: 'payments.read',
+    component: CounterpartyBalanceScreen,
+  },
+  {
+    name: ROUTES.statement,
+    path: 'statements/:id',
+    permission: 'payments.read',
+    component: StatementScreen,
+  },
+  {
+    name: ROUTES.transferForm,
+    path: 'finance/transfer',
+    permission: 'payments.write',
+    component: TransferFormScreen,
   },
 ];

@@ -1,6 +1,7 @@
 import {OrderDetailScreen} from '../../screens/orders/OrderDetailScreen';
 import {OrderEditorScreen} from '../../screens/orders/OrderEditorScreen';
 import {OrderListScreen} from '../../screens/orders/OrderListScreen';
+import {ShareOrderScreen} from '../../screens/orders/ShareOrderScreen';
 import {ROUTES} from '../routeNames';
 
 export const orderTab = {
@@ -25,5 +26,11 @@ export const orderScreens = [
     path: 'orders/:id',
     permission: 'orders.read',
     component: OrderDetailScreen,
+  },
+  {
+    name: ROUTES.shareOrder,
+    path: 'orders/:id/share',
+    permission: 'orders.read',
+    component: ShareOrderScreen,
   },
 ];

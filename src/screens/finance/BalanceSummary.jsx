@@ -1,19 +1,26 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-
-import {AppText, Card, Column, Row, StackedBar} from '../../components';
+import {View} from 'react-native';
+import {
+  AppText,
+  Card,
+  Column,
+  Row,
+  StackedBar,
+  Touchable,
+} from '../../components';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
-import {radius, useColors} from '../../theme';
-import {getAgeingBuckets} from '../../utils/balances';
+import {createStyleHook, radius, sizes, spacing, useColors} from '../../theme';
+import {AGEING_BUCKETS, getAgeingBuckets} from '../../utils/balances';
 import {sumBy} from '../../utils/collections';
 import {formatMoney} from '../../utils/money';
 
-function AgeingChart({buckets}) {
+function AgeingChart({buckets, view, onSelectView}) {
   const {t} = useTranslation();
   const {formatCompactMoney} = useFormat();
   const colors = useColors();
+  const styles = useStyles();
   const segments = buckets.map(({name, amountFen}) => ({
     name,
     value: amountFen,
@@ -23,53 +30,79 @@ function AgeingChart({buckets}) {
   return (
     <>
       <StackedBar segments={segments} />
-      <Row wraps gap="xs" justify="space-between">
+      <Row wraps style={styles.legend}>
         {segments.map(({name, value, backgroundColor}) => (
-          <Column key={name} accessible gap="xxs">
-            <Row gap="xs">
+          <Touchable
+            key={name}
+            role="checkbox"
+            aria-checked={name === view}
+            aria-label={`${t(`finance.bucketTitles.${name}`)} ${formatMoney(value)}`}
+            onPress={() => onSelectView(name === view ? undefined : name)}
+            style={[styles.bucket, name === view && styles.selectedBucket]}>
+            <Row gap="xxs">
               <View style={[styles.marker, {backgroundColor}]} />
               <AppText variant="footnote" color="secondary">
                 {t(`finance.ageing.${name}`)}
               </AppText>
             </Row>
-            <AppText variant="label" isNumeric>
+            <AppText variant="label" color="info" isNumeric>
               {formatCompactMoney(value)}
             </AppText>
-          </Column>
+          </Touchable>
         ))}
       </Row>
     </>
   );
 }
 
-/** The total of the listed `orders`, with its ageing where they are owed. */
-export const BalanceSummary = observer(({kind, view, orders}) => {
+/** The total of `view` within the unsettled `orders`. Each ageing bucket selects its view. */
+export const BalanceSummary = observer(({kind, view, orders, onSelectView}) => {
   const {t} = useTranslation();
   const {finance, today} = useStores();
-  const totalFen = sumBy(orders, order => finance.getAmountFen(order, view));
-  const [notDueBucket, ...overdueBuckets] = getAgeingBuckets(orders, today);
+  const listedOrders = finance.filterOrders(orders, view);
+  const totalFen = sumBy(listedOrders, order =>
+    finance.getAmountFen(order, view),
+  );
+  const buckets = getAgeingBuckets(orders, today).filter(
+    ({name}) => view !== 'overdue' || name !== 'notDue',
+  );
 
   return (
     <Card>
       <Column accessible>
-        <Row justify="space-between">
+        <Row wraps justify="space-between">
           <AppText variant="caption" color="secondary">
-            {t(`finance.totals.${kind}.${view}`)}
+            {AGEING_BUCKETS.includes(view)
+              ? t(`finance.bucketTitles.${view}`)
+              : t(`finance.totals.${kind}.${view}`)}
           </AppText>
           <AppText variant="caption" color="secondary">
-            {t('finance.orderCount', {count: orders.length})}
+            {t('finance.orderCount', {count: listedOrders.length})}
           </AppText>
         </Row>
         <AppText variant="display">{formatMoney(totalFen)}</AppText>
       </Column>
-      {view === 'owed' && (
-        <AgeingChart buckets={[notDueBucket, ...overdueBuckets]} />
+      {!['deposit', 'refund'].includes(view) && (
+        <AgeingChart
+          buckets={buckets}
+          view={view}
+          onSelectView={onSelectView}
+        />
       )}
-      {view === 'overdue' && <AgeingChart buckets={overdueBuckets} />}
     </Card>
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
+  legend: {gap: 0, margin: -spacing.xs},
+  bucket: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    gap: spacing.xxs,
+    padding: spacing.xs,
+    borderRadius: radius.badge,
+  },
+  selectedBucket: {backgroundColor: colors.tints.info},
   marker: {width: 6, height: 6, borderRadius: radius.pill},
-});
+}));

@@ -1,126 +1,111 @@
 import {observer} from 'mobx-react-lite';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-
-import {SegmentedControl} from '../../components';
+import {Chip, SegmentedControl} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
-import {formatMoney} from '../../utils/money';
-import {AllChip, ToggleChip} from '../common/FilterChips';
+import {groupByCounterparty, parseView} from '../../utils/balances';
+import {ORDER_KINDS} from '../../utils/orders';
 import {ListScreen} from '../common/ListScreen';
 import {useListFilters} from '../common/useListFilters';
 import {OrderDetailScreen} from '../orders/OrderDetailScreen';
-import {BalanceRow} from './BalanceRow';
+import {BalanceChips} from './BalanceChips';
+import {BalanceRow, CounterpartyBalanceRow} from './BalanceRow';
 import {BalanceSummary} from './BalanceSummary';
-import {DueBadge} from './DueBadge';
-import {PaymentSheet} from './PaymentSheet';
+import {CounterpartyBalanceScreen} from './CounterpartyBalanceScreen';
+import {useBalanceColumns} from './useBalanceColumns';
+import {useSettlementSheet} from './useSettlementSheet';
 
-const FILTERED_VIEWS = ['overdue', 'deposit', 'refund'];
-
-const FinanceChips = observer(({filters, kind}) => {
+export const FinanceScreen = observer(({navigation, route: {params = {}}}) => {
   const {t} = useTranslation();
-  const {finance} = useStores();
-  const countOrders = view => finance.getOrders(kind, view).length;
-  const views = FILTERED_VIEWS.filter(
-    view => countOrders(view) > 0 || view === filters.values.view,
-  );
-
-  return (
-    <>
-      <AllChip filters={filters} count={countOrders('owed')} />
-      {views.map(view => (
-        <ToggleChip
-          key={view}
-          filters={filters}
-          name="view"
-          value={view}
-          label={t(`finance.views.${view}`, {
-            count: countOrders(view),
-          })}
-        />
-      ))}
-    </>
-  );
-});
-
-export const FinanceScreen = observer(({navigation, route}) => {
-  const {t} = useTranslation();
-  const {finance, orders, hasPermission} = useStores();
+  const {finance, orders, today, hasPermission} = useStores();
   const filters = useListFilters(['view']);
-  const [paymentOrderId, setPaymentOrderId] = useState(null);
+  const {sheet, openSheet} = useSettlementSheet();
 
   const canReadPayables = hasPermission('purchaseOrders.read');
   const kind =
-    canReadPayables && route.params?.kind === 'purchase' ? 'purchase' : 'sales';
-  const view = FILTERED_VIEWS.includes(filters.values.view)
-    ? filters.values.view
-    : 'owed';
-  const items = filters.searchRecords(finance.getOrders(kind, view));
-  const paymentOrder = orders.getById(paymentOrderId);
+    canReadPayables && params.kind === 'purchase' ? 'purchase' : 'sales';
+  const view = parseView(filters.values.view);
+  const isGrouped = params.grouping === 'counterparty';
+  const {orderColumns, counterpartyColumns} = useBalanceColumns(kind, view);
+  const unsettledOrders = filters.searchRecords(
+    finance.getUnsettledOrders(kind),
+  );
+  const listedOrders = finance.filterOrders(unsettledOrders, view);
 
-  const columns = [
-    {
-      title: t(`finance.counterparty.${kind}`),
-      flex: 1.8,
-      renderCell: order => order.counterparty.name,
-    },
-    {title: t('finance.order'), flex: 1.1, renderCell: order => order.orderNo},
-    {
-      title: t('finance.status'),
-      flex: 1.1,
-      renderCell: order => <DueBadge order={order} />,
-    },
-    {
-      title: t('finance.orderTotal'),
-      isNumeric: true,
-      renderCell: order => formatMoney(order.totalFen),
-    },
-    {
-      title: t(`finance.amountColumns.${view}`),
-      isNumeric: true,
-      renderCell: order => formatMoney(finance.getAmountFen(order, view)),
-    },
-  ];
+  const listProps = isGrouped
+    ? {
+        items: groupByCounterparty(listedOrders, view, today),
+        renderRow: (balance, rowProps) => (
+          <CounterpartyBalanceRow balance={balance} {...rowProps} />
+        ),
+        columns: counterpartyColumns,
+        detail: {
+          routeName: ROUTES.counterpartyBalance,
+          Component: CounterpartyBalanceScreen,
+        },
+      }
+    : {
+        items: listedOrders,
+        renderRow: (order, rowProps) => (
+          <BalanceRow
+            order={order}
+            amountFen={finance.getAmountFen(order, view)}
+            onSettle={openSheet}
+            {...rowProps}
+          />
+        ),
+        columns: orderColumns,
+        detail: {routeName: ROUTES.orderDetail, Component: OrderDetailScreen},
+      };
+
+  function changeList(listParams) {
+    navigation.setParams({...listParams, selectedId: undefined});
+  }
 
   return (
     <>
       <ListScreen
+        {...listProps}
         title={canReadPayables ? t('finance.title') : t('finance.kinds.sales')}
         toolbar={
           canReadPayables && (
             <SegmentedControl
               label={t('finance.title')}
-              options={['sales', 'purchase'].map(value => ({
+              options={ORDER_KINDS.map(value => ({
                 value,
                 label: t(`finance.kinds.${value}`),
               }))}
               value={kind}
-              onChange={value =>
-                navigation.setParams({kind: value, selectedId: undefined})
-              }
+              onChange={value => changeList({kind: value})}
             />
           )
         }
         filters={filters}
         searchPlaceholder={t('finance.searchPlaceholder')}
-        chips={<FinanceChips filters={filters} kind={kind} />}
+        chips={
+          <>
+            <Chip
+              icon="format-list-group"
+              label={t(`finance.byCounterparty.${kind}`)}
+              isSelected={isGrouped}
+              onPress={() =>
+                changeList({grouping: isGrouped ? undefined : 'counterparty'})
+              }
+            />
+            <BalanceChips filters={filters} orders={unsettledOrders} />
+          </>
+        }
         header={
-          items.length > 0 && (
-            <BalanceSummary kind={kind} view={view} orders={items} />
+          unsettledOrders.length > 0 && (
+            <BalanceSummary
+              kind={kind}
+              view={view}
+              orders={unsettledOrders}
+              onSelectView={value => filters.setFilter('view', value)}
+            />
           )
         }
-        items={items}
         hasLoaded={orders.hasLoaded}
-        renderRow={(order, rowProps) => (
-          <BalanceRow
-            order={order}
-            amountFen={finance.getAmountFen(order, view)}
-            onRecordPayment={() => setPaymentOrderId(order.id)}
-            {...rowProps}
-          />
-        )}
-        columns={columns}
-        detail={{routeName: ROUTES.orderDetail, Component: OrderDetailScreen}}
         emptyState={{
           icon: 'cash-check',
           tone: 'success',
@@ -136,13 +121,14 @@ export const FinanceScreen = observer(({navigation, route}) => {
               }),
           },
         }}
+        createAction={
+          hasPermission('payments.write') && {
+            label: t(`finance.transfer.record.${kind}`),
+            onPress: () => navigation.navigate(ROUTES.transferForm, {kind}),
+          }
+        }
       />
-      {paymentOrder && (
-        <PaymentSheet
-          order={paymentOrder}
-          onClose={() => setPaymentOrderId(null)}
-        />
-      )}
+      {sheet}
     </>
   );
 });

@@ -5,7 +5,6 @@ import {
   AppText,
   Badge,
   Card,
-  ListRow,
   QueryContent,
   Row,
   RowGroup,
@@ -18,14 +17,7 @@ import {useStores} from '../../hooks/useStores';
 import {getOverdueFen} from '../../utils/balances';
 import {sumBy} from '../../utils/collections';
 import {formatMoney} from '../../utils/money';
-import {joinParts} from '../../utils/text';
-
-const ICON_BY_METHOD = {
-  bank: 'bank-outline',
-  cash: 'cash',
-  cheque: 'checkbook',
-  other: 'wallet-outline',
-};
+import {PaymentRow} from './PaymentRow';
 
 const DueDate = observer(({order}) => {
   const {t} = useTranslation();
@@ -52,31 +44,22 @@ const DueDate = observer(({order}) => {
 });
 
 const PaymentList = observer(({order}) => {
-  const {t} = useTranslation();
-  const {formatDate} = useFormat();
   const {payments} = useStores();
   const result = useServerQuery(payments.getOrderPaymentsQuery(order.id));
   const orderPayments = payments.getOrderPayments(order.id);
   const isComplete =
     sumBy(orderPayments, payment => payment.amountFen) === order.paidFen;
+  const reversedIds = new Set(
+    orderPayments.map(payment => payment.reversedPaymentId),
+  );
 
   const rows = (
     <RowGroup>
       {orderPayments.map(payment => (
-        <ListRow
+        <PaymentRow
           key={payment.id}
-          icon={ICON_BY_METHOD[payment.method]}
-          tone="success"
-          title={formatDate(payment.paidOn)}
-          subtitle={joinParts([
-            t(`finance.methods.${payment.method}`),
-            payment.reference,
-          ])}
-          trailing={
-            <AppText variant="bodyStrong" isNumeric>
-              {formatMoney(payment.amountFen)}
-            </AppText>
-          }
+          payment={payment}
+          isReversed={reversedIds.has(payment.id)}
         />
       ))}
     </RowGroup>
@@ -92,7 +75,7 @@ const PaymentList = observer(({order}) => {
 });
 
 /** What has been paid on `order` and what is left. */
-export const OrderPayments = observer(({order}) => {
+export const OrderPayments = observer(({order, onEditBilling}) => {
   const {t} = useTranslation();
   const {hasPermission} = useStores();
   if (order.status === 'draft' || !hasPermission('payments.read')) {
@@ -101,7 +84,14 @@ export const OrderPayments = observer(({order}) => {
 
   const isRefundDue = order.balanceFen < 0;
   return (
-    <Section title={t(`finance.payments.${order.kind}`)}>
+    <Section
+      title={t(`finance.payments.${order.kind}`)}
+      action={
+        order.allowedActions.includes('editBilling') && {
+          label: t('finance.editBilling'),
+          onPress: onEditBilling,
+        }
+      }>
       <Card>
         <StatRow
           stats={[
@@ -120,6 +110,11 @@ export const OrderPayments = observer(({order}) => {
           ]}
         />
         {order.balanceFen > 0 && <DueDate order={order} />}
+        {order.invoiceNo ? (
+          <AppText selectable variant="caption" color="secondary">
+            {t('finance.invoice', {invoiceNo: order.invoiceNo})}
+          </AppText>
+        ) : null}
       </Card>
       <PaymentList order={order} />
     </Section>

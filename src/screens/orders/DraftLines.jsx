@@ -1,4 +1,10 @@
-import {useFieldArray, useFormContext, useFormState} from 'react-hook-form';
+import {observer} from 'mobx-react-lite';
+import {
+  useFieldArray,
+  useFormContext,
+  useFormState,
+  useWatch,
+} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Banner, Button, EmptyCard, Section, showToast} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
@@ -6,11 +12,15 @@ import {formatMoney, MAX_AMOUNT_FEN} from '../../utils/money';
 import {createLine, getTotalFen, MAX_LINE_COUNT} from '../../utils/orders';
 import {ProductPicker} from '../products/ProductPicker';
 import {DraftLineCard} from './DraftLineCard';
+import {useLastPrices} from './useLastPrices';
 
-export function DraftLines({kind}) {
+export const DraftLines = observer(({kind}) => {
   const {t} = useTranslation();
   const form = useFormContext();
   const picker = useDisclosure();
+  const lastPriceByProductId = useLastPrices(
+    useWatch({name: 'counterpartyId'}),
+  );
   const {fields, append, remove} = useFieldArray({
     name: 'lines',
     rules: {
@@ -60,6 +70,8 @@ export function DraftLines({kind}) {
           kind={kind}
           index={index}
           productId={field.productId}
+          isNew={field.isNew}
+          lastPriceFen={lastPriceByProductId.get(field.productId)}
           onRemove={() => remove(index)}
         />
       ))}
@@ -76,4 +88,4 @@ export function DraftLines({kind}) {
       <ProductPicker {...picker.sheetProps} onSelect={addProduct} />
     </Section>
   );
-}
+});

@@ -1,26 +1,34 @@
+import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Card,
+  IconButton,
   MenuButton,
   PropertyList,
   Section,
 } from '../../components';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {ROUTES} from '../../navigation/routeNames';
+import {formatMoney} from '../../utils/money';
 import {isOpenOrder, partitionActions} from '../../utils/orders';
 import {joinParts} from '../../utils/text';
 import {DetailScreen} from '../common/DetailScreen';
 import {RecordLoader} from '../common/RecordLoader';
 import {ComplianceChecklist} from '../compliance/ComplianceChecklist';
 import {useOrderCompliance} from '../compliance/useOrderCompliance';
+import {BillingSheet} from '../finance/BillingSheet';
 import {OrderPayments} from '../finance/OrderPayments';
 import {PaymentSheet} from '../finance/PaymentSheet';
+import {RefundSheet} from '../finance/RefundSheet';
 import {OrderStockDocuments} from '../fulfilment/OrderStockDocuments';
+import {ApprovalSheet} from './ApprovalSheet';
 import {OrderActionBar} from './OrderActionBar';
 import {OrderComplianceBanner} from './OrderComplianceBanner';
+import {OrderCredit} from './OrderCredit';
 import {OrderLinesCard} from './OrderLinesCard';
 import {OrderSummaryCard} from './OrderSummaryCard';
 import {TerminateOrderSheet} from './TerminateOrderSheet';
@@ -50,7 +58,14 @@ const OrderProperties = observer(({order}) => {
           },
           {
             label: t('orders.detail.approvedBy'),
-            value: describeEvent(order.approvedAt, order.approvedBy),
+            value:
+              !order.isOpeningBalance &&
+              describeEvent(order.approvedAt, order.approvedBy),
+          },
+          {
+            label: t('orders.approval.confirmedExcess'),
+            value:
+              order.creditExcessFen > 0 && formatMoney(order.creditExcessFen),
           },
           {
             label: t('orders.detail.closedAt'),
@@ -59,6 +74,30 @@ const OrderProperties = observer(({order}) => {
         ]}
       />
     </Section>
+  );
+});
+
+const OrderHeaderActions = observer(({order, title, menuActions}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {hasPermission} = useStores();
+  const historyAction = hasPermission('audit.read') &&
+    order.orderNo !== null && {
+      label: t('orders.actions.history'),
+      icon: 'history',
+      onPress: () => navigation.push(ROUTES.auditLog, {recordId: order.id}),
+    };
+  return (
+    <>
+      {order.lines.length > 0 && (
+        <IconButton
+          icon="share-variant-outline"
+          label={t('orders.share.title')}
+          onPress={() => navigation.push(ROUTES.shareOrder, {id: order.id})}
+        />
+      )}
+      <MenuButton title={title} actions={[historyAction, ...menuActions]} />
+    </>
   );
 });
 
@@ -89,9 +128,10 @@ const OrderDetail = observer(({order}) => {
       <DetailScreen
         title={title}
         actions={
-          <MenuButton
+          <OrderHeaderActions
+            order={order}
             title={title}
-            actions={menuActions.map(name => actionByName[name])}
+            menuActions={menuActions.map(name => actionByName[name])}
           />
         }
         footer={
@@ -103,6 +143,9 @@ const OrderDetail = observer(({order}) => {
         }>
         <OrderSummaryCard order={order} />
         <OrderComplianceBanner order={order} checks={checks} />
+        {order.allowedActions.includes('approve') && (
+          <OrderCredit order={order} />
+        )}
         <OrderLinesCard order={order} />
         {order.notes ? (
           <Section title={t('orders.notes')}>
@@ -113,12 +156,30 @@ const OrderDetail = observer(({order}) => {
         ) : null}
         <OrderStockDocuments order={order} />
         {!order.approvedAt && checklist}
-        {showsPayments && <OrderPayments order={order} />}
+        {showsPayments && (
+          <OrderPayments
+            order={order}
+            onEditBilling={actionByName.editBilling.onPress}
+          />
+        )}
         {order.approvedAt && checklist}
         <OrderProperties order={order} />
       </DetailScreen>
       {sheetAction === 'pay' && (
         <PaymentSheet order={order} onClose={closeSheet} />
+      )}
+      {sheetAction === 'refund' && (
+        <RefundSheet order={order} onClose={closeSheet} />
+      )}
+      {sheetAction === 'editBilling' && (
+        <BillingSheet order={order} onClose={closeSheet} />
+      )}
+      {sheetAction === 'approve' && (
+        <ApprovalSheet
+          order={order}
+          onCertificateInvalid={compliance.refresh}
+          onClose={closeSheet}
+        />
       )}
       {['cancel', 'close'].includes(sheetAction) && (
         <TerminateOrderSheet

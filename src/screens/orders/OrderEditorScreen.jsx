@@ -18,17 +18,13 @@ import {
   ORDER_KINDS,
 } from '../../utils/orders';
 import {RecordLoader} from '../common/RecordLoader';
-import {RecordField} from '../common/RecordPicker';
-import {CustomerPicker} from '../customers/CustomerPicker';
-import {PartnerPicker} from '../partners/PartnerPicker';
 import {OfflineBanner} from '../sync/OfflineBanner';
+import {CounterpartyField} from './CounterpartyField';
 import {DraftChecklist} from './DraftChecklist';
 import {DraftLines} from './DraftLines';
 import {OrderActionBar} from './OrderActionBar';
 import {OrderTotal} from './OrderTotal';
 import {useDraftActions} from './useDraftActions';
-
-const PICKER_BY_KIND = {sales: CustomerPicker, purchase: PartnerPicker};
 
 function DraftTotal() {
   const lines = useWatch({name: 'lines'});
@@ -37,7 +33,6 @@ function DraftTotal() {
 
 function OrderEditor({kind, order, opportunityId, defaultValues}) {
   const {t} = useTranslation();
-  const {orders} = useStores();
   const form = useForm({defaultValues});
   const {saveDraft, submitDraft} = useDraftActions(form, {
     kind,
@@ -65,13 +60,8 @@ function OrderEditor({kind, order, opportunityId, defaultValues}) {
         <ScrollContent>
           <OfflineBanner />
           <Card>
-            <RecordField
-              name="counterpartyId"
-              label={t(`orders.${kind}.counterparty`)}
-              placeholder={t(`orders.${kind}.chooseCounterparty`)}
-              store={orders.getCounterpartyStore(kind)}
-              Picker={PICKER_BY_KIND[kind]}
-              isRequired
+            <CounterpartyField
+              kind={kind}
               // An opportunity belongs to one customer.
               isDisabled={Boolean(opportunityId)}
             />

@@ -15,6 +15,7 @@ import {formatMoney} from '../../utils/money';
 import {formatNumber} from '../../utils/numbers';
 import {getLineTotalFen} from '../../utils/orders';
 import {LineProduct} from './LineProduct';
+import {LineReview} from './LineReview';
 import {OrderTotal} from './OrderTotal';
 
 function LineProgress({kind, line}) {
@@ -41,6 +42,7 @@ function LineProgress({kind, line}) {
 }
 
 const OrderLineRow = observer(({order, line}) => {
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const {products} = useStores();
   const product = products.getById(line.productId);
@@ -60,6 +62,16 @@ const OrderLineRow = observer(({order, line}) => {
             {formatMoney(getLineTotalFen(line))}
           </AppText>
         </Row>
+        {product && order.allowedActions.includes('approve') && (
+          <LineReview order={order} line={line} product={product} />
+        )}
+        {line.returnedQty > 0 && (
+          <AppText variant="caption" color="accent">
+            {t(`orders.${order.kind}.returned`, {
+              qty: formatNumber(line.returnedQty),
+            })}
+          </AppText>
+        )}
         {order.status === 'approved' && (
           <LineProgress kind={order.kind} line={line} />
         )}
@@ -77,7 +89,7 @@ export function OrderLinesCard({order}) {
           <Column fills>
             <AppText color="secondary">
               {order.isOpeningBalance
-                ? t('orders.detail.openingBalance')
+                ? t('orders.detail.openingBalanceMessage')
                 : t('orders.detail.noLines')}
             </AppText>
           </Column>

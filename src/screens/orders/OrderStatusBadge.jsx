@@ -14,6 +14,9 @@ const TONE_BY_STATUS = {
 
 export function OrderStatusBadge({order}) {
   const {t} = useTranslation();
+  if (order.isOpeningBalance) {
+    return <Badge label={t('orders.detail.openingBalance')} />;
+  }
   const status = getDisplayStatus(order);
   return (
     <SyncBadge record={order}>

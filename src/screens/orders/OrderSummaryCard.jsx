@@ -10,12 +10,36 @@ import {spacing} from '../../theme';
 import {getDisplayStatus, getNextStep, ORDER_STEPS} from '../../utils/orders';
 import {joinParts} from '../../utils/text';
 import {SyncBadge} from '../sync/SyncBadge';
+import {OrderStatusBadge} from './OrderStatusBadge';
 import {OrderSteps} from './OrderSteps';
 
 const COUNTERPARTY_LINKS = {
   sales: {routeName: ROUTES.customerDetail, permission: 'customers.read'},
   purchase: {routeName: ROUTES.partnerDetail, permission: 'partners.read'},
 };
+
+function OrderProgress({order}) {
+  const {t} = useTranslation();
+  const status = getDisplayStatus(order);
+  if (order.isOpeningBalance) {
+    return (
+      <Row>
+        <OrderStatusBadge order={order} />
+      </Row>
+    );
+  }
+  if (ORDER_STEPS.includes(status)) {
+    return <OrderSteps status={status} />;
+  }
+  return (
+    <Banner
+      tone={status === 'cancelled' ? 'danger' : 'accent'}
+      icon="close-circle-outline"
+      title={t(`orders.statuses.${status}`)}
+      message={order.terminationReason}
+    />
+  );
+}
 
 /** Says who acts next, to a user who cannot. */
 function WaitingNote({order}) {
@@ -44,7 +68,6 @@ export const OrderSummaryCard = observer(({order}) => {
   const {hasPermission} = useStores();
   const {name, type, region, paymentTermDays} = order.counterparty;
   const {routeName, permission} = COUNTERPARTY_LINKS[order.kind];
-  const status = getDisplayStatus(order);
 
   return (
     <Card style={styles.card}>
@@ -66,16 +89,7 @@ export const OrderSummaryCard = observer(({order}) => {
         }
       />
       <Column gap="md" style={styles.status}>
-        {ORDER_STEPS.includes(status) ? (
-          <OrderSteps status={status} />
-        ) : (
-          <Banner
-            tone={status === 'cancelled' ? 'danger' : 'accent'}
-            icon="close-circle-outline"
-            title={t(`orders.statuses.${status}`)}
-            message={order.terminationReason}
-          />
-        )}
+        <OrderProgress order={order} />
         <WaitingNote order={order} />
         {order.syncStatus && (
           <Row>

@@ -11,14 +11,14 @@ export function useOrderActions(order, {openSheet, onCertificateInvalid}) {
   const {orders} = useStores();
   const {id} = order;
 
-  async function advanceOrder(action) {
+  async function submitOrder() {
     if (order.lines.length === 0) {
       showToast(t('orders.editor.linesRequired'), 'danger');
       return;
     }
     try {
-      await orders.runAction(order, action);
-      showToast(t(`orders.done.${action}`));
+      await orders.runAction(order, 'submit');
+      showToast(t('orders.done.submit'));
     } catch (error) {
       if (error.code === 'certificate_invalid' && !order.syncStatus) {
         onCertificateInvalid();
@@ -41,11 +41,11 @@ export function useOrderActions(order, {openSheet, onCertificateInvalid}) {
     },
     submit: {
       label: t('orders.actions.submit'),
-      onPress: () => advanceOrder('submit'),
+      onPress: submitOrder,
     },
     approve: {
       label: t('orders.actions.approve'),
-      onPress: () => advanceOrder('approve'),
+      onPress: () => openSheet('approve'),
     },
     receive: {
       label: t('orders.actions.receive'),
@@ -59,6 +59,26 @@ export function useOrderActions(order, {openSheet, onCertificateInvalid}) {
       label: t(`orders.${order.kind}.pay`),
       icon: 'cash-plus',
       onPress: () => openSheet('pay'),
+    },
+    refund: {
+      label: t('finance.refund.record'),
+      icon: 'cash-refund',
+      onPress: () => openSheet('refund'),
+    },
+    editBilling: {
+      label: t('finance.editBilling'),
+      icon: 'receipt-text-outline',
+      onPress: () => openSheet('editBilling'),
+    },
+    return: {
+      label: t(`orders.${order.kind}.return`),
+      icon: 'keyboard-return',
+      onPress: () => navigation.push(ROUTES.returnGoods, {id}),
+    },
+    correct: {
+      label: t('orders.actions.correct'),
+      icon: 'pencil-outline',
+      onPress: () => navigation.push(ROUTES.correctReceipt, {id}),
     },
     close: {
       label: t('orders.actions.close'),

@@ -2,7 +2,15 @@ import {createResourceApi} from './resourceApi';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-/** @returns {import('./resourceApi').ResourceApi<Schemas['Order'], Schemas['OrderCreate'], Schemas['OrderUpdate']>} */
 export function createOrdersApi(client) {
-  return createResourceApi(client, '/orders');
+  /** @type {import('./resourceApi').ResourceApi<Schemas['Order'], Schemas['OrderCreate'], Schemas['OrderUpdate']>} */
+  const resourceApi = createResourceApi(client, '/orders');
+  return {
+    ...resourceApi,
+    /** @returns {Promise<Schemas['OrderCredit']>} */
+    getCredit: id => client.get(`/orders/${id}/credit`),
+    /** @returns {Promise<Schemas['LastPrices']>} */
+    listLastPrices: counterpartyId =>
+      client.get('/last-prices', {counterpartyId}),
+  };
 }

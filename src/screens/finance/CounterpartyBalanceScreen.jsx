@@ -1,0 +1,110 @@
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {Button, CardList, ChipRow, Column, Row, Screen} from '../../components';
+import {useStores} from '../../hooks/useStores';
+import {ROUTES} from '../../navigation/routeNames';
+import {parseView} from '../../utils/balances';
+import {ListPlaceholder} from '../common/ListPlaceholder';
+import {useListFilters} from '../common/useListFilters';
+import {OfflineBanner} from '../sync/OfflineBanner';
+import {BalanceChips} from './BalanceChips';
+import {BalanceRow} from './BalanceRow';
+import {BalanceSummary} from './BalanceSummary';
+import {useSettlementSheet} from './useSettlementSheet';
+
+/** The unsettled orders of one customer or supplier. */
+export const CounterpartyBalanceScreen = observer(({navigation, route}) => {
+  const {t} = useTranslation();
+  const {finance, orders, sync, hasPermission} = useStores();
+  const filters = useListFilters(['view']);
+  const {sheet, openSheet} = useSettlementSheet();
+
+  const {id} = route.params;
+  const kind = orders.getKindForCounterparty(id);
+  const counterparty = orders.getCounterpartyStore(kind).getById(id);
+  const view = parseView(filters.values.view);
+  const unsettledOrders = finance.getCounterpartyOrders(id);
+  const canRecordTransfer =
+    hasPermission('payments.write') &&
+    finance.filterOrders(unsettledOrders, 'owed').length > 0;
+
+  const header = (
+    <>
+      <OfflineBanner />
+      {unsettledOrders.length > 0 && (
+        <>
+          <BalanceSummary
+            kind={kind}
+            view={view}
+            orders={unsettledOrders}
+            onSelectView={value => filters.setFilter('view', value)}
+          />
+          <ChipRow>
+            <BalanceChips filters={filters} orders={unsettledOrders} />
+          </ChipRow>
+        </>
+      )}
+    </>
+  );
+  const footer = (
+    <Row gap="md" align="stretch">
+      <Column fills>
+        <Button
+          fills
+          variant="secondary"
+          label={t('finance.statement.title')}
+          onPress={() => navigation.push(ROUTES.statement, {id})}
+        />
+      </Column>
+      {canRecordTransfer && (
+        <Column fills>
+          <Button
+            fills
+            label={t(`finance.transfer.record.${kind}`)}
+            onPress={() =>
+              navigation.push(ROUTES.transferForm, {kind, counterpartyId: id})
+            }
+          />
+        </Column>
+      )}
+    </Row>
+  );
+
+  return (
+    <>
+      <Screen
+        title={counterparty?.name ?? t(`finance.kinds.${kind}`)}
+        footer={footer}>
+        <CardList
+          items={finance.filterOrders(unsettledOrders, view)}
+          header={header}
+          renderRow={order => (
+            <BalanceRow
+              order={order}
+              amountFen={finance.getAmountFen(order, view)}
+              omitsCounterparty
+              onSettle={openSheet}
+              onPress={() =>
+                navigation.push(ROUTES.orderDetail, {id: order.id})
+              }
+            />
+          )}
+          empty={
+            <ListPlaceholder
+              hasLoaded={orders.hasLoaded}
+              filters={filters}
+              emptyState={{
+                icon: 'cash-check',
+                tone: 'success',
+                title: t(`finance.emptyTitle.${kind}`),
+                message: t(`finance.emptyMessage.${kind}`),
+              }}
+            />
+          }
+          onRefresh={sync.syncNow}
+        />
+      </Screen>
+      {sheet}
+    </>
+  );
+});
