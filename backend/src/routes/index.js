@@ -9,6 +9,7 @@ import {fulfilmentRoutes} from './fulfilment.js';
 import {healthRoutes} from './health.js';
 import {importRoutes} from './imports.js';
 import {mediaRoutes} from './media.js';
+import {operationRoutes} from './operations.js';
 import {opportunityRoutes} from './opportunities.js';
 import {orderRoutes} from './orders.js';
 import {partnerRoutes} from './partners.js';
@@ -23,6 +24,7 @@ import {touchpointRoutes} from './touchpoints.js';
 export const routes = [
   ...healthRoutes,
   ...accountRoutes,
+  ...operationRoutes,
   ...teamRoutes,
   ...customerRoutes,
   ...partnerRoutes,
