@@ -1,6 +1,7 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {describeError} from '../locales/describeError';
+import {useActionRetryScope} from './useActionRetryScope';
 
 /**
  * Returns a submit function for a react-hook-form `form`. It validates, calls
@@ -10,6 +11,7 @@ import {describeError} from '../locales/describeError';
 export function useFormSubmit(form, saveValues) {
   const {t} = useTranslation();
   const isRunning = useRef(false);
+  useActionRetryScope();
 
   function showError(error) {
     const fieldErrors = Object.entries(error.details?.fields ?? {}).filter(

@@ -18,7 +18,7 @@ export function useServerQuery(query) {
     if (key && isFocused) {
       refreshQuery();
     }
-  }, [key, isFocused, sync.isOnline, sync.revision, refreshQuery]);
+  }, [key, isFocused, sync.isDisconnected, sync.revision, refreshQuery]);
 
   const {data, error} = queries.getState(key);
   return {data, error, refresh: () => queries.refresh(query)};

@@ -3,6 +3,14 @@ import {sortBy} from '../utils/collections';
 import {normalizeSearchText} from '../utils/search';
 import {RecordStore} from './RecordStore';
 
+const SEARCHED_FIELD_NAMES = ['name', 'sku', 'spec'];
+
+function getSearchedText(record) {
+  return SEARCHED_FIELD_NAMES.map(name => record[name])
+    .filter(Boolean)
+    .join(' ');
+}
+
 /** Records that have a name and are archived rather than deleted. */
 export class MasterRecordStore extends RecordStore {
   constructor(workspace, resource, defaultFields) {
@@ -15,12 +23,21 @@ export class MasterRecordStore extends RecordStore {
     });
   }
 
+  /** The server's key, which includes pinyin, holds until a searched field changes. */
+  getUnsentSearchKey(record) {
+    const cachedRecord = this.cache.recordById.get(record.id);
+    const searchedText = getSearchedText(record);
+    return cachedRecord && getSearchedText(cachedRecord) === searchedText
+      ? cachedRecord.searchKey
+      : normalizeSearchText(searchedText);
+  }
+
   completeUnsentRecord(record) {
     return {
       ...this.defaultFields,
       archivedAt: null,
-      searchKey: normalizeSearchText(record.name),
       ...record,
+      searchKey: this.getUnsentSearchKey(record),
     };
   }
 

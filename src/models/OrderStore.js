@@ -148,11 +148,6 @@ export class OrderStore extends RecordStore {
 
   /** Compares lines without their server-owned fields, so unchanged lines are not sent. */
   updateDraft(order, fields) {
-    // Sending the queue during the edit changes the version of an unsent draft.
-    const {version} = (order.syncStatus && this.getById(order.id)) || order;
-    return this.updateRecord(
-      {id: order.id, version, ...getDraftFields(order)},
-      fields,
-    );
+    return this.updateRecord({...order, ...getDraftFields(order)}, fields);
   }
 }

@@ -2,7 +2,6 @@ import {computed, makeObservable} from 'mobx';
 import {createProductsApi} from '../services/api/productsApi';
 import {sortBy, sumBy} from '../utils/collections';
 import {isExpired} from '../utils/dates';
-import {normalizeSearchText} from '../utils/search';
 import {MasterRecordStore} from './MasterRecordStore';
 
 export const EMPTY_PRODUCT = {
@@ -43,15 +42,6 @@ export class ProductStore extends MasterRecordStore {
       },
     );
     makeObservable(this, {lowStockRecords: computed, specialties: computed});
-  }
-
-  /** A product created offline is searchable by SKU and specification too. */
-  completeUnsentRecord(record) {
-    const {name, sku, spec = ''} = record;
-    return super.completeUnsentRecord({
-      searchKey: normalizeSearchText(`${name} ${sku} ${spec}`),
-      ...record,
-    });
   }
 
   get lowStockRecords() {

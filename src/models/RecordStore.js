@@ -1,6 +1,9 @@
 import {computed, makeObservable} from 'mobx';
 import {v4 as createUuid} from 'uuid';
+import {ApiError} from '../services/api/ApiError';
 import {isSameJson} from '../utils/collections';
+
+const NO_RECORDS = new Map();
 
 function getChangedFields(record, fields) {
   return Object.fromEntries(
@@ -13,6 +16,7 @@ function getChangedFields(record, fields) {
 /**
  * The records of one resource as the user sees them: the server's, with the
  * queued writes applied. Such a record has `syncStatus` `queued` or `refused`.
+ * After a conflict it has the server's values until the user decides.
  */
 export class RecordStore {
   /** `resource` is the argument of SyncEngine.registerResource. */
@@ -44,36 +48,36 @@ export class RecordStore {
     return record;
   }
 
-  get unsentRecordById() {
-    const recordById = new Map();
-    const writes = this.sync.queue.writes.filter(
-      write => write.resourceName === this.resourceName,
-    );
-    for (const {type, recordId, fields, queuedAt, refusal} of writes) {
-      const newRecord = {
-        id: recordId,
-        version: 0,
-        createdAt: queuedAt,
-        updatedAt: queuedAt,
-      };
-      const baseRecord =
-        recordById.get(recordId) ?? this.cache.recordById.get(recordId);
-      if (baseRecord || type === 'create') {
-        const syncStatus = refusal
-          ? 'refused'
-          : (baseRecord?.syncStatus ?? 'queued');
-        recordById.set(
-          recordId,
-          this.completeUnsentRecord({
-            ...newRecord,
-            ...baseRecord,
-            ...fields,
-            syncStatus,
-          }),
-        );
-      }
+  /** Returns undefined for an update of a record that has left the cache. */
+  applyChange({type, recordId, fields, queuedAt, status, error}) {
+    const cachedRecord = this.cache.recordById.get(recordId);
+    const syncStatus = error ? 'refused' : 'queued';
+    if (!cachedRecord && type === 'update') {
+      return undefined;
     }
-    return recordById;
+    if (status === 'conflict') {
+      return {...cachedRecord, syncStatus};
+    }
+    return this.completeUnsentRecord({
+      id: recordId,
+      version: 0,
+      createdAt: queuedAt,
+      updatedAt: queuedAt,
+      ...cachedRecord,
+      ...fields,
+      syncStatus,
+    });
+  }
+
+  get unsentRecordById() {
+    const records = this.sync.queue.changes
+      .filter(change => change.resourceName === this.resourceName)
+      .map(change => this.applyChange(change))
+      .filter(Boolean);
+    // The shared instance spares `records` a recomputation at other resources' writes.
+    return records.length === 0
+      ? NO_RECORDS
+      : new Map(records.map(record => [record.id, record]));
   }
 
   get records() {
@@ -91,15 +95,18 @@ export class RecordStore {
 
   async fetchById(id) {
     this.sync.assertOnline();
-    this.cache.putRecords([await this.api.getRecord(id)]);
+    await this.cache.restoreRecords();
+    const {scopeVersion} = this.cache;
+    this.cache.putRecords([await this.api.getRecord(id)], scopeVersion);
   }
 
   /** Adds a page of records from outside the cache window, and returns the page. */
   async fetchPage(query) {
     this.sync.assertOnline();
+    await this.cache.restoreRecords();
+    const {scopeVersion} = this.cache;
     const page = await this.api.listRecords({sort: 'newest', ...query});
-    await this.sync.restoreState();
-    this.cache.putRecords(page.items);
+    this.cache.putRecords(page.items, scopeVersion);
     return page;
   }
 
@@ -112,14 +119,20 @@ export class RecordStore {
       baseVersion: 0,
       fields,
     };
-    return {id, ...(await this.sync.saveWrite(write))};
+    return this.sync.saveWrite(write);
   }
 
-  /** Sends those of `fields` that differ from `record`, the version that the user edited. */
+  /**
+   * Sends those of `fields` that differ from `record`, the version that the user
+   * edited, together with the fields of the record's refused write, if any.
+   */
   async updateRecord(record, fields) {
     const {id, version} = record;
     const changedFields = getChangedFields(record, fields);
-    if (Object.keys(changedFields).length === 0) {
+    if (
+      Object.keys(changedFields).length === 0 &&
+      !this.sync.queue.getRefusedWrite(id)
+    ) {
       return {id, isQueued: false};
     }
     const write = {
@@ -129,13 +142,23 @@ export class RecordStore {
       baseVersion: version,
       fields: changedFields,
     };
-    return {id, ...(await this.sync.saveWrite(write))};
+    return this.sync.saveWrite(write);
   }
 
   /** Sends `POST /{resource}/:id/{action}`, which needs a connection. Resolves to the record. */
   async runAction(record, action, fields = {}) {
-    // Sending the queue first changes the version of a record with unsent writes.
-    const version = record.syncStatus ? undefined : record.version;
+    const {queue} = this.sync;
+    await this.sync.sendQueue();
+    if (queue.getChange(record.id)) {
+      throw new ApiError(
+        'unsent_changes',
+        `record ${record.id} has writes that the server has not accepted`,
+      );
+    }
+    const version = queue.completedWrites.resolveVersion(
+      record.id,
+      record.version,
+    );
     const updatedRecord = await this.sync.runAction(
       `${record.id}/${action}`,
       {...fields, version},

@@ -78,13 +78,28 @@ export class RootStore {
     }
     this.workspace?.stopSyncing();
     this.workspace = account && new Workspace(this, account);
-    this.workspace?.startSyncing();
+    if (this.workspace) {
+      this.workspace.startSyncing();
+      // No screen reads another user's keys, so a failure exposes nothing.
+      this.removeOtherCaches(account.user.id).catch(() => {});
+    }
+  }
+
+  /** Of a user whose session has expired, only the unsent work remains. */
+  removeOtherCaches(userId) {
+    return this.storage.createScope('users').removeValues(key => {
+      const [ownerId, scopeName] = key.split('/');
+      return ownerId !== userId && scopeName === 'cache';
+    });
   }
 
   /** Removes the user's data from the device. An expired session keeps it instead. */
   async signOut() {
     const {workspace} = this;
     await this.session.signOut();
-    await workspace.removeStoredData();
+    await this.storage
+      .createScope(`users/${workspace.user.id}`)
+      .removeAllValues();
+    await workspace.deleteQueuedImages();
   }
 }

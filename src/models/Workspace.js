@@ -1,7 +1,9 @@
 import {action, computed, makeObservable, observableRef} from 'mobx';
 import {AppState} from 'react-native';
+import {createOperationsApi} from '../services/api/operationsApi';
 import {ImageUploader} from '../services/sync/ImageUploader';
 import {QueryCache} from '../services/sync/QueryCache';
+import {getLocalImages} from '../services/sync/queuedWrites';
 import {SyncEngine} from '../services/sync/SyncEngine';
 import {getCalendarDate} from '../utils/dates';
 import {createAreaStores} from './createAreaStores';
@@ -26,9 +28,13 @@ export class Workspace {
       refreshIfActive: action,
     });
 
+    const operationsApi = createOperationsApi(this.client);
+    this.imageUploader = new ImageUploader(this.client, this.deviceServices);
     this.sync = new SyncEngine({
       storage: this.storage,
-      imageUploader: new ImageUploader(this.client, this.deviceServices),
+      imageUploader: this.imageUploader,
+      isOperationApplied: async opId =>
+        (await operationsApi.getOperationStatus(opId)).isApplied,
       hasPermission: this.hasPermission,
       onScopeChange: () => this.handleScopeChange(),
     });
@@ -60,14 +66,17 @@ export class Workspace {
   }
 
   refreshIfActive() {
-    if (AppState.currentState !== 'background') {
+    if (AppState.currentState === 'background') {
+      this.sync.caches.persistCaches();
+    } else {
       this.now = new Date();
       this.sync.syncNow();
     }
   }
 
   startSyncing() {
-    this.sync.restoreState();
+    // The first sync reports an unreadable queue as its `lastError`.
+    this.sync.restoreState().catch(() => {});
     const unsubscribeNetwork = this.deviceServices.network.subscribe(
       this.settings.serverUrl,
       isOnline => this.sync.setOnline(isOnline),
@@ -86,13 +95,16 @@ export class Workspace {
     };
   }
 
+  /** A response that arrives later can no longer change what the next session stores. */
   stopSyncing() {
     this.removeListeners();
     this.sync.stopSyncing();
+    this.storage.closeScope();
   }
 
-  async removeStoredData() {
-    await this.sync.stopSyncing();
-    await this.storage.removeAllValues();
+  async deleteQueuedImages() {
+    for (const image of this.sync.queue.writes.flatMap(getLocalImages)) {
+      await this.imageUploader.deleteImage(image);
+    }
   }
 }

@@ -99,11 +99,16 @@ export class ApiClient {
   }
 
   /** `onProgress` receives the uploaded fraction, 0 to 1. */
-  async uploadForm(url, formData, {params, onProgress} = {}) {
+  async uploadForm(
+    url,
+    formData,
+    {params, onProgress, timeout = REQUEST_TIMEOUT_MS} = {},
+  ) {
     const response = await this.sendAuthorizedRequest({
       method: 'post',
       url,
       params,
+      timeout,
       data: formData,
       headers: {'Content-Type': 'multipart/form-data'},
       onUploadProgress:

@@ -21,3 +21,7 @@ export function isRefusal(error) {
     !TEMPORARY_STATUSES.includes(error.status)
   );
 }
+
+export function isConnectionFailure(error) {
+  return ['timeout', 'unreachable'].includes(error.code);
+}

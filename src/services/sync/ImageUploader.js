@@ -1,9 +1,7 @@
 import {v5 as createNamedUuid} from 'uuid';
 
-/** The entries of `fields.imageKeys` that are local files rather than keys. */
-export function getLocalImages({fields}) {
-  return (fields.imageKeys ?? []).filter(image => typeof image !== 'string');
-}
+// No screen waits for the upload, and a weak signal needs more than the default.
+const UPLOAD_TIMEOUT_MS = 60_000;
 
 /** Uploads the local files that a queued write holds in `fields.imageKeys`. */
 export class ImageUploader {
@@ -19,14 +17,14 @@ export class ImageUploader {
     const formData = new FormData();
     formData.append('opId', createNamedUuid(String(imageIndex), write.opId));
     formData.append('file', await this.files.createUploadPart(image));
-    const {key} = await this.client.uploadForm('/media', formData);
+    const {key} = await this.client.uploadForm('/media', formData, {
+      timeout: UPLOAD_TIMEOUT_MS,
+    });
     return key;
   }
 
   /** Never rejects: a file that remains only occupies storage. */
-  deleteImages(images) {
-    return Promise.allSettled(
-      images.map(image => this.images.deleteImage(image)),
-    );
+  deleteImage(image) {
+    return this.images.deleteImage(image).catch(() => {});
   }
 }

@@ -1,5 +1,7 @@
 import {observable, runInAction} from 'mobx';
+import {isSameJson} from '../../utils/collections';
 import {isRefusal} from '../api/ApiError';
+import {QueryStorage} from './QueryStorage';
 
 const EMPTY_STATE = {data: undefined, error: null};
 
@@ -9,7 +11,7 @@ export class QueryCache {
   latestRequestByKey = new Map();
 
   constructor(storage, sync) {
-    this.storage = storage;
+    this.storage = new QueryStorage(storage);
     this.sync = sync;
   }
 
@@ -22,7 +24,7 @@ export class QueryCache {
   }
 
   async restoreResult(key) {
-    const data = await this.storage.readValue(key).catch(() => null);
+    const data = await this.storage.readResult(key).catch(() => null);
     if (!this.stateByKey.has(key)) {
       this.setState(key, {data: data ?? undefined, error: null});
     }
@@ -40,6 +42,16 @@ export class QueryCache {
     }
   }
 
+  async storeResult(key, data, previousData) {
+    const evictedKeys = await this.storage.markUsed(key);
+    runInAction(() =>
+      evictedKeys.forEach(evictedKey => this.stateByKey.delete(evictedKey)),
+    );
+    if (this.stateByKey.has(key) && !isSameJson(data, previousData)) {
+      await this.storage.writeResult(key, data ?? null);
+    }
+  }
+
   /** Never rejects: a failure becomes the `error` of the query's state. */
   async refresh(query) {
     const {key} = query;
@@ -50,15 +62,17 @@ export class QueryCache {
     this.latestRequestByKey.set(key, request);
     const state = await request;
     if (this.latestRequestByKey.get(key) === request) {
+      const previousData = this.getState(key).data;
+      this.latestRequestByKey.delete(key);
       this.setState(key, state);
       // A result that cannot be stored is only missing after a restart.
-      await this.storage.writeValue(key, state.data ?? null).catch(() => {});
+      await this.storeResult(key, state.data, previousData).catch(() => {});
     }
   }
 
   clearResults() {
     this.latestRequestByKey.clear();
     runInAction(() => this.stateByKey.clear());
-    return this.storage.removeAllValues();
+    return this.storage.removeResults();
   }
 }

@@ -5,127 +5,152 @@ import {
   observableRef,
   runInAction,
 } from 'mobx';
-import {isSameJson} from '../../utils/collections';
+import {ChunkStorage} from './ChunkStorage';
 import {coalesceCalls} from './taskScheduling';
 
-const DEFAULT_CHUNK_SIZE = 500;
-
-function isOutdatedBy(cachedRecord, record) {
+/** Ignores the order of keys, which differs in a replayed response. */
+function isSameValue(first, second) {
+  if (!first || !second || typeof first !== 'object') {
+    return first === second;
+  }
+  const keys = Object.keys(first);
   return (
-    !cachedRecord ||
-    record.updatedAt > cachedRecord.updatedAt ||
-    (record.updatedAt === cachedRecord.updatedAt &&
-      !isSameJson(record, cachedRecord))
+    keys.length === Object.keys(second).length &&
+    keys.every(key => isSameValue(first[key], second[key]))
   );
 }
 
-/** The server's records of one resource, in memory and in chunks on the device. */
+function isOutdatedBy(cachedRecord, record) {
+  if (!cachedRecord) {
+    return true;
+  }
+  if (record.version !== cachedRecord.version) {
+    return record.version > cachedRecord.version;
+  }
+  if (record.updatedAt !== cachedRecord.updatedAt) {
+    return record.updatedAt > cachedRecord.updatedAt;
+  }
+  return !isSameValue(record, cachedRecord);
+}
+
+/** The server's records of one resource, in memory and on the device. */
 export class RecordCache {
   recordById = observable.map({}, {deep: false});
   /** `{syncedAt, scopeVersion}` of the last complete pull. */
   checkpoint = null;
+  /** The time of the last full pull, or null if the next pull must be a full one. */
+  replacedAt = null;
   isRestored = false;
   /** Incremented whenever the server's data changes. */
   revision = 0;
+  /** Whether more than derived values changed since the records were stored. */
+  hasUnstoredEdits = false;
+  /** The ids that `putRecords` has received during a full pull. */
+  concurrentIds = null;
 
-  chunkIndexById = new Map();
-  idsByChunk = [];
-  dirtyChunkIndexes = new Set();
-
-  constructor(storage, chunkSize = DEFAULT_CHUNK_SIZE) {
-    this.storage = storage;
-    this.chunkSize = chunkSize;
-    this.persistChanges = coalesceCalls(() => this.writeDirtyChunks());
+  constructor(storage, chunkSize) {
+    this.chunks = new ChunkStorage(storage, chunkSize);
+    /** Never rejects. Resolves to whether the records were stored. */
+    this.persistChanges = coalesceCalls(() => this.writeChunks());
     makeObservable(this, {
       checkpoint: observableRef,
       isRestored: observable,
       revision: observable,
       putRecords: action,
       replaceRecords: action,
+      clearRecords: action,
       setCheckpoint: action,
     });
   }
 
-  async restoreRecords() {
-    const {chunks, checkpoint} = await this.readChunks();
-    runInAction(() => {
-      chunks.flat().forEach(record => this.setRecord(record));
-      this.dirtyChunkIndexes.clear();
-      this.checkpoint = checkpoint;
-      this.isRestored = true;
-    });
+  get scopeVersion() {
+    return this.checkpoint?.scopeVersion ?? null;
   }
 
-  /** An unreadable cache counts as empty; the next pull fills it again. */
-  async readChunks() {
-    const emptyCache = {chunks: [], checkpoint: null};
-    try {
-      const {chunkCount = 0, checkpoint = null} =
-        (await this.storage.readValue('index')) ?? {};
-      const chunks = await this.storage.readValues(
-        Array.from({length: chunkCount}, (_, index) => index),
-      );
-      return chunks.includes(null) ? emptyCache : {chunks, checkpoint};
-    } catch {
-      return emptyCache;
-    }
+  get hasUnstoredChanges() {
+    return this.hasUnstoredEdits || this.chunks.isDirty;
   }
 
-  setRecord(record) {
-    if (!this.chunkIndexById.has(record.id)) {
-      const chunkIndex = Math.floor(this.chunkIndexById.size / this.chunkSize);
-      this.chunkIndexById.set(record.id, chunkIndex);
-      this.idsByChunk[chunkIndex] ??= [];
-      this.idsByChunk[chunkIndex].push(record.id);
-    }
-    this.dirtyChunkIndexes.add(this.chunkIndexById.get(record.id));
-    this.recordById.set(record.id, record);
+  restoreRecords() {
+    this.restoration ??= this.chunks.readContent().then(({records, state}) =>
+      runInAction(() => {
+        const fetchedRecords = [...this.recordById.values()];
+        this.recordById.clear();
+        records.forEach(record => this.recordById.set(record.id, record));
+        this.checkpoint = state?.checkpoint ?? null;
+        this.replacedAt = state?.replacedAt ?? null;
+        this.isRestored = true;
+        this.putRecords(fetchedRecords);
+      }),
+    );
+    return this.restoration;
   }
 
-  /** Ignores a record that is older than the cached one: responses can arrive out of order. */
-  putRecords(records) {
+  /**
+   * Ignores a record that is older than the cached one: responses can arrive out
+   * of order. `scopeVersion` is the cache's when the request began; a new record
+   * from another scope stays until the next pull, which is then a full one.
+   */
+  putRecords(records, scopeVersion = this.scopeVersion) {
     for (const record of records) {
-      if (isOutdatedBy(this.recordById.get(record.id), record)) {
-        this.setRecord(record);
+      const cachedRecord = this.recordById.get(record.id);
+      this.concurrentIds?.add(record.id);
+      if (!cachedRecord && scopeVersion !== this.scopeVersion) {
+        this.replacedAt = null;
+      }
+      if (isOutdatedBy(cachedRecord, record)) {
+        this.recordById.set(record.id, record);
+        this.chunks.markDirty(record.id);
+        this.hasUnstoredEdits ||=
+          !cachedRecord || cachedRecord.version !== record.version;
         this.revision += 1;
       }
     }
   }
 
-  replaceRecords(records) {
+  clearRecords() {
     this.recordById.clear();
-    this.chunkIndexById.clear();
-    this.dirtyChunkIndexes.clear();
-    this.idsByChunk = [];
+    this.chunks.clearChunks();
+    this.checkpoint = null;
+    this.replacedAt = null;
+    this.concurrentIds = null;
+    this.hasUnstoredEdits = true;
     this.revision += 1;
+  }
+
+  beginReplacement() {
+    this.concurrentIds = new Set();
+  }
+
+  /** Keeps what was saved or fetched since `beginReplacement`, which `records` may predate. */
+  replaceRecords(records, checkpoint) {
+    const previousScopeVersion = this.scopeVersion ?? checkpoint.scopeVersion;
+    const concurrentRecords = [...this.concurrentIds].map(id =>
+      this.recordById.get(id),
+    );
+    this.clearRecords();
+    this.checkpoint = checkpoint;
+    this.replacedAt = new Date().toISOString();
     this.putRecords(records);
+    this.putRecords(concurrentRecords, previousScopeVersion);
   }
 
   setCheckpoint(checkpoint) {
     this.checkpoint = checkpoint;
   }
 
-  // The index is written last, so a stored checkpoint never covers records that
-  // were not stored. After a failed write the chunks stay dirty for the next one.
-  async writeDirtyChunks() {
-    const chunkIndexes = [...this.dirtyChunkIndexes].filter(
-      index => this.idsByChunk[index],
-    );
-    this.dirtyChunkIndexes.clear();
-    const chunkEntries = chunkIndexes.map(index => [
-      index,
-      this.idsByChunk[index].map(id => this.recordById.get(id)),
-    ]);
-    const index = {
-      chunkCount: this.idsByChunk.length,
-      checkpoint: this.checkpoint,
-    };
+  async writeChunks() {
+    await this.restoreRecords();
+    this.hasUnstoredEdits = false;
     try {
-      await this.storage.writeValues([...chunkEntries, ['index', index]]);
+      await this.chunks.writeContent(this.recordById, () => ({
+        checkpoint: this.checkpoint,
+        replacedAt: this.replacedAt,
+      }));
+      return true;
     } catch {
-      chunkIndexes.forEach(chunkIndex =>
-        this.dirtyChunkIndexes.add(chunkIndex),
-      );
+      this.hasUnstoredEdits = true;
+      return false;
     }
   }
 }

@@ -7,91 +7,109 @@ import {
   runInAction,
 } from 'mobx';
 import {v4 as createUuid} from 'uuid';
-import {sumBy} from '../../utils/collections';
-import {ApiError} from '../api/ApiError';
+import {ApiError, isConnectionFailure} from '../api/ApiError';
 import {ActionRunner} from './ActionRunner';
-import {getLocalImages} from './ImageUploader';
-import {pullResource} from './pullResource';
-import {RecordCache} from './RecordCache';
-import {coalesceCalls} from './taskScheduling';
+import {ResourceCaches} from './ResourceCaches';
+import {RetryTimer} from './RetryTimer';
+import {coalesceCalls, waitUntilSettled} from './taskScheduling';
 import {WriteQueue} from './WriteQueue';
+import {WriteSender} from './WriteSender';
+
+// On a link that hangs, a form closes after this time and its write stays queued.
+const SAVE_TIMEOUT_MS = 8_000;
 
 /** Keeps one user's caches and write queue in step with the server. */
 export class SyncEngine {
+  /** What the device reports. */
   isOnline = true;
+  /** Whether the server answered the last attempt to sync. */
+  isReachable = true;
   isSyncing = false;
-  lastSyncedAt = null;
   lastError = null;
   /** Changes after a sync or an action that changed any cached record. */
   revision = 0;
 
-  resourceByName = new Map();
-  actionRunner = new ActionRunner();
   isStopped = false;
 
   /** `onScopeChange` resolves once `hasPermission` reflects the user's current role. */
-  constructor({storage, imageUploader, hasPermission, onScopeChange}) {
-    this.imageUploader = imageUploader;
-    this.storage = storage;
-    this.hasPermission = hasPermission;
-    this.onScopeChange = onScopeChange;
-    this.queue = new WriteQueue(storage, write => this.sendWrite(write));
+  constructor({
+    storage,
+    imageUploader,
+    isOperationApplied,
+    hasPermission,
+    onScopeChange,
+  }) {
+    this.caches = new ResourceCaches({
+      storage: storage.createScope('cache'),
+      hasPermission,
+      onScopeChange,
+    });
+    this.queue = new WriteQueue(storage);
+    this.sender = new WriteSender({
+      queue: this.queue,
+      caches: this.caches,
+      imageUploader,
+    });
+    this.actionRunner = new ActionRunner(storage, isOperationApplied);
     /** Sends the queue, then pulls. Never rejects; see `lastError`. */
     this.syncNow = coalesceCalls(() => this.runSync());
+    this.retryTimer = new RetryTimer(this.syncNow);
     makeObservable(this, {
       isOnline: observable,
+      isReachable: observable,
       isSyncing: observable,
-      lastSyncedAt: observable,
       lastError: observableRef,
       revision: observable,
       isDisconnected: computed,
       setOnline: action,
+      setReachable: action,
+      finishSync: action,
     });
-  }
-
-  get resources() {
-    return [...this.resourceByName.values()];
   }
 
   get isDisconnected() {
-    return (
-      !this.isOnline ||
-      ['timeout', 'unreachable'].includes(this.lastError?.code)
-    );
+    return !this.isOnline || !this.isReachable;
   }
 
-  /** Returns the resource's cache. The first resource must be one that every role reads. */
-  registerResource({name, api, readPermission, hasCacheWindow, chunkSize}) {
-    const cache = new RecordCache(
-      this.storage.createScope(`cache/${name}`),
-      chunkSize,
-    );
-    this.resourceByName.set(name, {
-      name,
-      api,
-      readPermission,
-      hasCacheWindow,
-      cache,
-    });
-    return cache;
+  get lastSyncedAt() {
+    return this.caches.lastSyncedAt;
   }
 
+  get isFirstDownload() {
+    return this.isSyncing && !this.isDisconnected && !this.lastSyncedAt;
+  }
+
+  /**
+   * Returns the cache of `{name, api, readPermission, hasCacheWindow?, chunkSize?}`.
+   * The first resource must be one that every role reads.
+   */
+  registerResource(resource) {
+    return this.caches.addResource(resource);
+  }
+
+  /** Rejects if the queue is unreadable; the next call reads it again. */
   restoreState() {
     this.restoration ??= Promise.all([
       this.queue.restoreWrites(),
-      this.storage.readValue('cache/lastSyncedAt').then(
-        action(lastSyncedAt => {
-          this.lastSyncedAt = lastSyncedAt;
-        }),
-      ),
-      ...this.resources.map(resource => resource.cache.restoreRecords()),
-    ]);
+      this.caches.restoreCaches(),
+    ]).catch(error => {
+      this.restoration = null;
+      throw error;
+    });
     return this.restoration;
   }
 
   setOnline(isOnline) {
     this.isOnline = isOnline;
+    this.retryTimer.resetBackoff();
+    if (!isOnline) {
+      this.caches.persistCaches();
+    }
     this.syncNow();
+  }
+
+  setReachable(isReachable) {
+    this.isReachable = isReachable;
   }
 
   assertOnline() {
@@ -100,143 +118,136 @@ export class SyncEngine {
     }
   }
 
-  /** Resolves when the sync in progress, if any, has ended. */
   stopSyncing() {
     this.isStopped = true;
-    return this.syncNow();
+    this.retryTimer.resetBackoff();
   }
 
   async runSync() {
-    if (!this.isOnline || this.isStopped) {
-      return;
-    }
-    runInAction(() => {
-      this.isSyncing = true;
-    });
-    let lastError = null;
     try {
       await this.restoreState();
-      await this.queue.flushWrites();
-      await this.pullResources();
+      if (this.isOnline && !this.isStopped) {
+        runInAction(() => {
+          this.isSyncing = true;
+        });
+        await this.exchangeChanges();
+        this.finishSync(null);
+      }
     } catch (error) {
-      lastError = error;
-    }
-    runInAction(() => {
-      this.isSyncing = false;
-      this.lastError = lastError;
-      this.revision = sumBy(
-        this.resources,
-        resource => resource.cache.revision,
-      );
-    });
-  }
-
-  async pullResources() {
-    // The first resource reveals a changed role before the others are requested.
-    const [firstResource, ...otherResources] = this.resources;
-    await pullResource(firstResource);
-    const {scopeVersion} = firstResource.cache.checkpoint;
-    if (
-      otherResources.some(
-        ({cache}) =>
-          cache.checkpoint && cache.checkpoint.scopeVersion !== scopeVersion,
-      )
-    ) {
-      await this.onScopeChange();
-    }
-
-    const results = await Promise.allSettled(
-      otherResources.map(resource => this.pullOrClear(resource)),
-    );
-    const failure = results.find(result => result.status === 'rejected');
-    if (failure) {
-      throw failure.reason;
-    }
-    runInAction(() => {
-      this.lastSyncedAt = new Date().toISOString();
-    });
-    await this.storage.writeValue('cache/lastSyncedAt', this.lastSyncedAt);
-  }
-
-  async pullOrClear(resource) {
-    const {cache, readPermission} = resource;
-    if (this.hasPermission(readPermission)) {
-      await pullResource(resource);
-    } else if (cache.checkpoint) {
-      cache.replaceRecords([]);
-      cache.setCheckpoint(null);
-      await cache.persistChanges();
+      this.finishSync(error);
     }
   }
 
-  /** Resolves to the write's fields, with a key in place of each local image. */
-  async uploadImages(write) {
-    if (getLocalImages(write).length === 0) {
-      return write.fields;
+  /** Pulls also after a write has failed, so that one write cannot stop all updates. */
+  async exchangeChanges() {
+    const [flushResult] = await Promise.allSettled([this.sender.flushWrites()]);
+    try {
+      await this.caches.pullScope();
+      this.setReachable(true);
+      await this.sender.countLastFailure();
+      await this.caches.pullOtherResources();
+    } catch (error) {
+      this.setReachable(!isConnectionFailure(error));
+      await this.caches.persistCaches();
+      throw error;
     }
-    const imageKeys = [...(write.uploadedKeys ?? [])];
-    for (const image of write.fields.imageKeys.slice(imageKeys.length)) {
-      imageKeys.push(
-        typeof image === 'string'
-          ? image
-          : await this.imageUploader.uploadImage(write, imageKeys.length),
-      );
-      await this.queue.changeWrite(write.opId, {uploadedKeys: [...imageKeys]});
+    if (flushResult.status === 'rejected') {
+      throw flushResult.reason;
     }
-    return {...write.fields, imageKeys};
+    await this.sender.retryStalledWrites();
   }
 
-  async sendWrite(write) {
-    const {resourceName, type, opId, recordId, baseVersion} = write;
-    const fields = await this.uploadImages(write);
-    const {api, cache} = this.resourceByName.get(resourceName);
-    const record =
-      type === 'create'
-        ? await api.createRecord({...fields, opId, id: recordId})
-        : await api.updateRecord(recordId, {
-            ...fields,
-            opId,
-            version: baseVersion,
-          });
-    cache.putRecords([record]);
-    await cache.persistChanges();
-    await this.imageUploader.deleteImages(getLocalImages(write));
-    return record;
+  finishSync(error) {
+    this.isSyncing = false;
+    this.lastError = error;
+    this.revision = this.caches.revision;
+    if (error && !this.isStopped) {
+      this.retryTimer.scheduleRetry();
+    } else {
+      this.retryTimer.resetBackoff();
+    }
   }
 
   /**
-   * Queues a write and, while connected, waits for its result. Rejects with the
-   * refusal, which the form shows; resolves to `{isQueued}` otherwise.
+   * Queues a write and, while connected, waits for its result. Resolves to
+   * `{id, isQueued}`, or rejects with the refusal, whose `write` was refused.
    */
   async saveWrite(write) {
-    const opId = createUuid();
     await this.restoreState();
+    // The refused fields are sent again, so they keep the version that they were based on.
+    const {baseVersion} = this.queue.getRefusedWrite(write.recordId) ?? write;
+    return this.submitWrite({...write, baseVersion});
+  }
+
+  /** Saves the fields of a conflicting write or change on top of the server's `version`. */
+  reapplyChange({resourceName, recordId, fields}, version) {
+    return this.submitWrite({
+      resourceName,
+      recordId,
+      fields,
+      type: 'update',
+      baseVersion: version,
+    });
+  }
+
+  /** Sends a refused change again. Settles like `saveWrite`. */
+  retryChange({resourceName, recordId, type, fields}) {
+    return this.saveWrite({resourceName, recordId, type, fields});
+  }
+
+  /** Also discards the changes that depend on it. */
+  async discardChange({recordId}) {
+    await this.sender.discardWrites(recordId);
+    this.syncNow();
+  }
+
+  async submitWrite(newWrite) {
+    const opId = createUuid();
+    const previousWrites = this.queue.writes;
+    const isReplacement = Boolean(
+      this.queue.getRefusedWrite(newWrite.recordId),
+    );
+    const {cache} = this.caches.getResource(newWrite.resourceName);
     await this.queue.addWrite({
-      ...write,
+      ...newWrite,
       opId,
+      scopeVersion: cache.scopeVersion,
       queuedAt: new Date().toISOString(),
       refusal: null,
     });
+    if (isReplacement) {
+      await this.sender.deleteUnusedImages(previousWrites);
+    }
     if (!this.isDisconnected) {
-      // After a temporary failure the write stays queued.
-      await this.queue.flushWrites().catch(() => {});
+      await waitUntilSettled(this.sender.flushWrites(), SAVE_TIMEOUT_MS);
     }
-    const queuedWrite = this.queue.getWrite(opId);
+    const write = this.queue.getWrite(opId);
     this.syncNow();
-    if (queuedWrite?.refusal) {
-      await this.queue.removeWrite(opId);
-      const {code, message, ...response} = queuedWrite.refusal;
-      throw new ApiError(code, message, response);
+    if (!write?.refusal) {
+      return {id: newWrite.recordId, isQueued: Boolean(write)};
     }
-    return {isQueued: Boolean(queuedWrite)};
+    // The form still holds a new write's values, but not those of earlier writes.
+    if (!isReplacement) {
+      await this.queue.removeWrites([write]);
+    }
+    const {code, message, ...response} = write.refusal;
+    throw Object.assign(new ApiError(code, message, response), {write});
   }
 
-  /** Sends the queue, then calls `sendBody` with `body` and its `opId`. */
-  async runAction(actionName, body, sendBody) {
+  /** Rejects while offline, and if a queued write cannot be sent. */
+  async sendQueue() {
     this.assertOnline();
     await this.restoreState();
-    await this.queue.flushWrites();
+    await this.sender.flushWrites();
+  }
+
+  /**
+   * Sends the queue, then calls `sendBody` with `body` and its `opId`.
+   * `actionName` identifies the action and its subject, such as `<order id>/pay`.
+   */
+  async runAction(actionName, body, sendBody) {
     try {
+      await this.sendQueue();
       return await this.actionRunner.sendAction(actionName, body, sendBody);
     } finally {
       this.syncNow();

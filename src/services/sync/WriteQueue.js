@@ -1,69 +1,77 @@
-import {makeObservable, observableRef, runInAction} from 'mobx';
-import {isRefusal} from '../api/ApiError';
-import {coalesceCalls, createSerialRunner} from './taskScheduling';
-
-/**
- * @typedef {object} Write
- * @property {string} opId Stays the same across retries and restarts.
- * @property {string} resourceName
- * @property {string} recordId
- * @property {'create' | 'update'} type
- * @property {number} baseVersion The version that the user edited; 0 for an unsent record.
- * @property {object} fields
- * @property {string} queuedAt
- * @property {{code: string, message: string, details: object, status: number} | null} refusal
- */
-
-function isDependentOn(write, earlierWrite) {
-  return (
-    write.recordId === earlierWrite.recordId ||
-    (earlierWrite.type === 'create' &&
-      JSON.stringify(write.fields).includes(earlierWrite.recordId))
-  );
-}
-
-/** The first write that is neither refused nor dependent on a refused one. */
-function findNextWrite(writes) {
-  const blockedWrites = [];
-  for (const write of writes) {
-    if (
-      !write.refusal &&
-      !blockedWrites.some(blockedWrite => isDependentOn(write, blockedWrite))
-    ) {
-      return write;
-    }
-    blockedWrites.push(write);
-  }
-  return null;
-}
+import {computed, makeObservable, observableRef, runInAction} from 'mobx';
+import {CompletedWrites} from './CompletedWrites';
+import {
+  getChanges,
+  replaceRecordWrites,
+  selectRecordWithDependants,
+} from './queuedWrites';
+import {createSerialRunner} from './taskScheduling';
 
 /** A persistent first-in, first-out queue of creates and updates. */
 export class WriteQueue {
-  /** @type {Write[]} */
+  /** @type {import('./queuedWrites').Write[]} */
   writes = [];
 
-  /** `sendWrite(write)` resolves to the saved record. */
-  constructor(storage, sendWrite) {
+  completedWrites = new CompletedWrites();
+  runStorageTask = createSerialRunner();
+
+  constructor(storage) {
     this.storage = storage;
-    this.sendWrite = sendWrite;
-    this.runStorageTask = createSerialRunner();
-    this.flushWrites = coalesceCalls(() => this.sendWrites());
-    makeObservable(this, {writes: observableRef});
+    makeObservable(this, {
+      writes: observableRef,
+      changes: computed,
+      failedChanges: computed,
+    });
+  }
+
+  get changes() {
+    return getChanges(this.writes);
+  }
+
+  get failedChanges() {
+    return this.changes.filter(change => change.error);
+  }
+
+  getWrite(opId) {
+    return this.writes.find(write => write.opId === opId);
+  }
+
+  getChange(recordId) {
+    return this.changes.find(change => change.recordId === recordId);
+  }
+
+  getRefusedWrite(recordId) {
+    return this.writes.find(
+      write => write.recordId === recordId && write.refusal,
+    );
+  }
+
+  /** The changes of other records that cannot be saved without that of `recordId`. */
+  getDependantChanges(recordId) {
+    const writes = selectRecordWithDependants(this.writes, recordId);
+    return getChanges(writes).filter(change => change.recordId !== recordId);
+  }
+
+  async readWrites() {
+    return (await this.storage.readValue('queue')) ?? [];
   }
 
   restoreWrites() {
     return this.runStorageTask(async () => {
-      const writes = await this.storage.readValue('queue');
+      const writes = await this.readWrites();
       runInAction(() => {
-        this.writes = writes ?? [];
+        this.writes = writes;
       });
     });
   }
 
-  /** Stores the change before showing it, so what the user sees survives a restart. */
+  /**
+   * Stores the change before showing it, so what the user sees survives a restart.
+   * Starts from the stored writes, to which another browser tab may have added.
+   */
   updateWrites(getWrites) {
     return this.runStorageTask(async () => {
-      const writes = getWrites(this.writes);
+      const writes = getWrites(await this.readWrites());
       await this.storage.writeValue('queue', writes);
       runInAction(() => {
         this.writes = writes;
@@ -71,12 +79,17 @@ export class WriteQueue {
     });
   }
 
-  getWrite(opId) {
-    return this.writes.find(write => write.opId === opId);
-  }
-
-  addWrite(write) {
-    return this.updateWrites(writes => [...writes, write]);
+  /** An edit of a refused record replaces that record's writes. */
+  addWrite(newWrite) {
+    return this.updateWrites(writes => {
+      const write = this.completedWrites.rebaseWrite(newWrite);
+      const isReplacement = writes.some(
+        ({recordId, refusal}) => recordId === write.recordId && refusal,
+      );
+      return isReplacement
+        ? replaceRecordWrites(writes, write)
+        : [...writes, write];
+    });
   }
 
   changeWrite(opId, changes) {
@@ -87,47 +100,24 @@ export class WriteQueue {
     );
   }
 
-  removeWrite(opId) {
+  removeWrites(removedWrites) {
+    const opIds = new Set(removedWrites.map(write => write.opId));
     return this.updateWrites(writes =>
-      writes.filter(write => write.opId !== opId),
+      writes.filter(write => !opIds.has(write.opId)),
     );
   }
 
-  /** Later edits of the record were made on top of `sentWrite`, so they take its version. */
+  /** Later edits of the record were made on top of `sentWrite`, so they continue from it. */
   completeWrite(sentWrite, record) {
+    this.completedWrites.addWrite(sentWrite, record);
     return this.updateWrites(writes =>
       writes
         .filter(write => write.opId !== sentWrite.opId)
         .map(write =>
           write.recordId === record.id
-            ? {...write, baseVersion: record.version}
+            ? this.completedWrites.rebaseWrite(write)
             : write,
         ),
     );
-  }
-
-  refuseWrite(opId, {code, message, details, status}) {
-    const refusal = {code, message, details, status};
-    return this.updateWrites(writes =>
-      writes.map(write => (write.opId === opId ? {...write, refusal} : write)),
-    );
-  }
-
-  /** Rejects at the first temporary failure, which keeps the writes in order. */
-  async sendWrites() {
-    for (
-      let write = findNextWrite(this.writes);
-      write;
-      write = findNextWrite(this.writes)
-    ) {
-      try {
-        await this.completeWrite(write, await this.sendWrite(write));
-      } catch (error) {
-        if (!isRefusal(error)) {
-          throw error;
-        }
-        await this.refuseWrite(write.opId, error);
-      }
-    }
   }
 }

@@ -23,3 +23,14 @@ export function coalesceCalls(task) {
     return nextRun;
   };
 }
+
+/** Resolves when `promise` has settled or `timeoutMs` has elapsed. Never rejects. */
+export function waitUntilSettled(promise, timeoutMs) {
+  return new Promise(resolve => {
+    const timeoutId = setTimeout(resolve, timeoutMs);
+    Promise.allSettled([promise]).then(() => {
+      clearTimeout(timeoutId);
+      resolve();
+    });
+  });
+}
