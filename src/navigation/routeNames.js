@@ -64,6 +64,7 @@ export const ROUTES = {
 
   search: 'Search',
   syncStatus: 'SyncStatus',
+  unsentChange: 'UnsentChange', // id of the record
   auditLog: 'AuditLog', // recordId
   importData: 'ImportData', // resource
   exportData: 'ExportData',

@@ -1,1 +1,18 @@
-export const syncScreens = [];
+import {SyncStatusScreen} from '../../screens/sync/SyncStatusScreen';
+import {UnsentChangeScreen} from '../../screens/sync/UnsentChangeScreen';
+import {ROUTES} from '../routeNames';
+
+export const syncScreens = [
+  {
+    name: ROUTES.syncStatus,
+    path: 'sync',
+    permission: 'company.read',
+    component: SyncStatusScreen,
+  },
+  {
+    name: ROUTES.unsentChange,
+    path: 'sync/:id',
+    permission: 'company.read',
+    component: UnsentChangeScreen,
+  },
+];

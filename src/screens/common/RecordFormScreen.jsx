@@ -1,5 +1,6 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useState} from 'react';
+import {useConflictSheet} from '../sync/useConflictSheet';
 import {FormScreen} from './FormScreen';
 import {showSavedToast} from './showSavedToast';
 
@@ -21,11 +22,12 @@ export function RecordFormScreen({
   const newId = useRoute().params?.newId;
   // A pull may replace `record`; the update refers to the version that was edited.
   const [editedRecord] = useState(record);
+  const {resolveConflicts, conflictSheet} = useConflictSheet();
 
   function saveValues(values) {
     const fields = getFields(values);
     return editedRecord
-      ? store.updateRecord(editedRecord, fields)
+      ? resolveConflicts(store.updateRecord(editedRecord, fields))
       : store.createRecord(fields, newId);
   }
 
@@ -39,10 +41,13 @@ export function RecordFormScreen({
   }
 
   return (
-    <FormScreen
-      onSubmit={saveValues}
-      onSaved={handleSaved}
-      {...formScreenProps}
-    />
+    <>
+      <FormScreen
+        onSubmit={saveValues}
+        onSaved={handleSaved}
+        {...formScreenProps}
+      />
+      {conflictSheet}
+    </>
   );
 }

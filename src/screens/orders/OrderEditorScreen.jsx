@@ -34,7 +34,7 @@ function DraftTotal() {
 function OrderEditor({kind, order, opportunityId, defaultValues}) {
   const {t} = useTranslation();
   const form = useForm({defaultValues});
-  const {saveDraft, submitDraft} = useDraftActions(form, {
+  const {saveDraft, submitDraft, conflictSheet} = useDraftActions(form, {
     kind,
     order,
     opportunityId,
@@ -79,6 +79,7 @@ function OrderEditor({kind, order, opportunityId, defaultValues}) {
           </Card>
         </ScrollContent>
       </Screen>
+      {conflictSheet}
     </Form>
   );
 }

@@ -10,6 +10,7 @@ import {describeError} from '../../locales/describeError';
 import {ROUTES} from '../../navigation/routeNames';
 import {getDraftFields} from '../../utils/orders';
 import {showSavedToast} from '../common/showSavedToast';
+import {useConflictSheet} from '../sync/useConflictSheet';
 
 /**
  * The editor's two actions. Both leave the editor once the draft is saved, so a
@@ -24,6 +25,7 @@ export function useDraftActions(form, {kind, order, opportunityId}) {
   // A pull may replace `order`; the update refers to the version that was edited.
   const [editedOrder] = useState(order);
   const shouldSubmit = useRef(false);
+  const {resolveConflicts, conflictSheet} = useConflictSheet();
 
   async function submitSavedDraft(id) {
     // Without a save, only the edited version reveals a colleague's change.
@@ -40,14 +42,14 @@ export function useDraftActions(form, {kind, order, opportunityId}) {
   const submitForm = useFormSubmit(form, async values => {
     const fields = getDraftFields(values);
     const result = await (editedOrder
-      ? orders.updateDraft(editedOrder, fields)
+      ? resolveConflicts(orders.updateDraft(editedOrder, fields))
       : orders.createRecord({
           kind,
           opportunityId: opportunityId ?? null,
           ...fields,
         }));
     markSaved();
-    if (shouldSubmit.current) {
+    if (shouldSubmit.current && !result.isDiscarded) {
       await submitSavedDraft(result.id);
     } else {
       showSavedToast(result);
@@ -73,5 +75,5 @@ export function useDraftActions(form, {kind, order, opportunityId}) {
     await submitForm();
   }
 
-  return {saveDraft, submitDraft};
+  return {saveDraft, submitDraft, conflictSheet};
 }

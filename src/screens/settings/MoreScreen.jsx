@@ -12,6 +12,8 @@ import {useRootStore, useStores} from '../../hooks/useStores';
 import {BUSINESS_MENU} from '../../navigation/businessMenu';
 import {joinParts} from '../../utils/text';
 import {DetailScreen} from '../common/DetailScreen';
+import {SyncStatusRow} from '../sync/SyncStatusRow';
+import {useSignOutQuestion} from '../sync/useSignOutQuestion';
 import {PreferenceRow} from './PreferenceRow';
 
 export const MoreScreen = observer(({navigation}) => {
@@ -19,15 +21,10 @@ export const MoreScreen = observer(({navigation}) => {
   const rootStore = useRootStore();
   const {user, company, hasPermission} = useStores();
   const requestConfirmation = useConfirm();
+  const signOutQuestion = useSignOutQuestion();
 
   async function signOut() {
-    const isConfirmed = await requestConfirmation({
-      title: t('settings.signOutTitle'),
-      message: t('settings.signOutMessage'),
-      confirmLabel: t('settings.signOut'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await requestConfirmation(signOutQuestion)) {
       await rootStore.signOut();
     }
   }
@@ -68,6 +65,9 @@ export const MoreScreen = observer(({navigation}) => {
           />
         </RowGroup>
       </Section>
+      <RowGroup>
+        <SyncStatusRow />
+      </RowGroup>
       <Button
         variant="danger"
         icon="logout"

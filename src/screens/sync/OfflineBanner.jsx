@@ -1,21 +1,23 @@
+import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {AppText, Banner} from '../../components';
+import {AppText, Banner, Card} from '../../components';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {ROUTES} from '../../navigation/routeNames';
+import {DownloadProgress} from './DownloadProgress';
 
-export const OfflineBanner = observer(() => {
+const DisconnectedBanner = observer(() => {
   const {t} = useTranslation();
   const {formatDateTime} = useFormat();
   const {sync} = useStores();
-  if (!sync.isDisconnected) {
-    return null;
-  }
-  const writeCount = sync.queue.writes.length;
+  const waitingCount = sync.queue.changes.filter(
+    change => change.status === 'waiting',
+  ).length;
   const sentences = [
     sync.lastSyncedAt &&
       t('sync.dataFrom', {time: formatDateTime(sync.lastSyncedAt)}),
-    writeCount > 0 && t('sync.waiting', {count: writeCount}),
+    waitingCount > 0 && t('sync.waiting', {count: waitingCount}),
   ];
   return (
     <Banner tone="neutral" icon="cloud-off-outline">
@@ -26,5 +28,46 @@ export const OfflineBanner = observer(() => {
         {sentences.filter(Boolean).join(' ')}
       </AppText>
     </Banner>
+  );
+});
+
+function FailedChangesBanner({changes}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+
+  function reviewChanges() {
+    if (changes.length === 1) {
+      navigation.navigate(ROUTES.unsentChange, {id: changes[0].recordId});
+    } else {
+      navigation.navigate(ROUTES.syncStatus);
+    }
+  }
+
+  return (
+    <Banner
+      tone="danger"
+      icon="cloud-alert-outline"
+      title={t('sync.states.failed', {count: changes.length})}
+      action={{label: t('sync.review'), onPress: reviewChanges}}
+    />
+  );
+}
+
+/** Says that the device is offline, still downloading, or holds changes that failed. */
+export const OfflineBanner = observer(() => {
+  const {sync} = useStores();
+  const {failedChanges} = sync.queue;
+  return (
+    <>
+      {sync.isDisconnected && <DisconnectedBanner />}
+      {sync.isFirstDownload && (
+        <Card>
+          <DownloadProgress />
+        </Card>
+      )}
+      {failedChanges.length > 0 && (
+        <FailedChangesBanner changes={failedChanges} />
+      )}
+    </>
   );
 });
