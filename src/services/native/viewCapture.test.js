@@ -14,5 +14,6 @@ test('captures the view as a base64 PNG', async () => {
   expect(captureRef).toHaveBeenCalledWith(viewRef, {
     format: 'png',
     result: 'base64',
+    useRenderInContext: true,
   });
 });
