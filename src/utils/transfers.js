@@ -2,13 +2,13 @@ import {sumBy} from './collections';
 
 export const MAX_ALLOCATION_COUNT = 100;
 
-/** Spreads `amountFen` over `balancesFen` in their order. A balance that gets nothing gets null. */
-export function allocateAmount(amountFen, balancesFen) {
+/** Spreads `amountFen` over `orders`, first to last. An order that gets nothing has a null amount. */
+export function allocateAmount(amountFen, orders) {
   let remainingFen = Number.isInteger(amountFen) ? amountFen : 0;
-  return balancesFen.map(balanceFen => {
-    const allocatedFen = Math.max(Math.min(remainingFen, balanceFen), 0);
+  return orders.map(({id, orderNo, balanceFen}) => {
+    const allocatedFen = Math.min(remainingFen, balanceFen);
     remainingFen -= allocatedFen;
-    return allocatedFen || null;
+    return {orderId: id, orderNo, amountFen: allocatedFen || null};
   });
 }
 

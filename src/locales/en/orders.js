@@ -117,7 +117,7 @@ export const orders = {
   approval: {
     title: 'Approve {{amount}}?',
     confirm: 'Confirm approval',
-    overdue: 'Overdue',
+    overdue: 'Of which overdue',
     balanceAfter: 'With this order',
     limit: 'Credit limit {{amount}}',
     noLimit: 'This customer has no credit limit.',

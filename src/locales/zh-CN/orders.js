@@ -111,7 +111,7 @@ export const orders = {
   approval: {
     title: '审批 {{amount}} 的订单？',
     confirm: '确认审批',
-    overdue: '逾期金额',
+    overdue: '其中逾期',
     balanceAfter: '含本单合计',
     limit: '信用额度 {{amount}}',
     noLimit: '该客户未设置信用额度。',

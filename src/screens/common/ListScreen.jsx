@@ -37,7 +37,7 @@ const RecordTableRow = observer(({item, columns, ...rowProps}) => (
  *
  * - `filters`: the result of useListFilters
  * - `renderRow(item, rowProps)`: a ListRow that spreads `rowProps`
- * - `detail`: `{routeName, Component}` of the screen that takes the param `id`
+ * - `detail`: `{routeName, Component, params?}` of the screen that takes the param `id`
  * - `emptyState`: `{icon, title, message}`
  * - `createAction`: `{label, onPress}`, or false if the user may not create
  * - `toolbar` stays above the search input; `header` and `footer` scroll
@@ -81,7 +81,10 @@ export const ListScreen = observer(
         onPress: () =>
           isWide
             ? navigation.setParams({selectedId: item.id})
-            : navigation.navigate(detail.routeName, {id: item.id}),
+            : navigation.navigate(detail.routeName, {
+                ...detail.params,
+                id: item.id,
+              }),
       };
       return isTable ? (
         <RecordTableRow item={item} columns={columns} {...rowProps} />

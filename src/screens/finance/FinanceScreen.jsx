@@ -42,6 +42,7 @@ export const FinanceScreen = observer(({navigation, route: {params = {}}}) => {
         detail: {
           routeName: ROUTES.counterpartyBalance,
           Component: CounterpartyBalanceScreen,
+          params: {view: filters.values.view},
         },
       }
     : {

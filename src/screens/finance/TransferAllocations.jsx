@@ -61,17 +61,7 @@ export const TransferAllocations = observer(({kind, owedOrders}) => {
   });
 
   const proposeAllocations = useLatestCallback(() => {
-    const amountsFen = allocateAmount(
-      amountFen,
-      owedOrders.map(order => order.balanceFen),
-    );
-    replace(
-      owedOrders.map(({id, orderNo}, index) => ({
-        orderId: id,
-        orderNo,
-        amountFen: amountsFen[index],
-      })),
-    );
+    replace(allocateAmount(amountFen, owedOrders));
     form.clearErrors('allocations');
   });
   useEffect(() => {

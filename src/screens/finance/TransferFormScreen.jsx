@@ -5,10 +5,10 @@ import {AppText, Card, showToast} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {sumBy} from '../../utils/collections';
 import {formatMoney} from '../../utils/money';
-import {getAllocatedFen} from '../../utils/transfers';
+import {allocateAmount, getAllocatedFen} from '../../utils/transfers';
 import {FormScreen} from '../common/FormScreen';
-import {OfflineBanner} from '../sync/OfflineBanner';
 import {CounterpartyField} from '../orders/CounterpartyField';
+import {OfflineBanner} from '../sync/OfflineBanner';
 import {AmountField} from './AmountField';
 import {getPaymentDefaults, PaymentFields} from './PaymentFields';
 import {TransferAllocations} from './TransferAllocations';
@@ -47,7 +47,10 @@ export const TransferFormScreen = observer(({route: {params = {}}}) => {
     defaultValues: {
       ...getPaymentDefaults(today),
       counterpartyId: params.counterpartyId ?? null,
-      allocations: [],
+      allocations: allocateAmount(
+        null,
+        finance.getTransferOrders(params.counterpartyId),
+      ),
     },
   });
   const [counterpartyId, amountFen, allocations] = useWatch({
