@@ -3,6 +3,7 @@ import {
   createCustomerBody,
   customerListQuery,
   customerResponse,
+  customerSalesResponse,
   duplicateQuery,
   duplicatesResponse,
   reassignCustomersBody,
@@ -19,6 +20,7 @@ import {
   getCustomer,
   listCustomers,
 } from '../services/customers/customerQueries.js';
+import {getCustomerSales} from '../services/customers/customerSales.js';
 import {contactRoutes} from './contacts.js';
 
 export const customerRoutes = [
@@ -48,6 +50,14 @@ export const customerRoutes = [
     permission: 'customers.read',
     response: customerResponse,
     handler: getCustomer,
+  },
+  {
+    method: 'get',
+    path: '/customers/:id/sales',
+    summary: "Get a customer's sales of the last year",
+    permission: 'payments.read',
+    response: customerSalesResponse,
+    handler: getCustomerSales,
   },
   {
     method: 'post',

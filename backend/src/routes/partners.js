@@ -1,10 +1,12 @@
-import {createPageResponse} from '../schemas/common.js';
+import {actionBody, createPageResponse} from '../schemas/common.js';
+import {customerResponse} from '../schemas/customers.js';
 import {
   createPartnerBody,
   partnerListQuery,
   partnerResponse,
   updatePartnerBody,
 } from '../schemas/partners.js';
+import {copyPartnerToCustomer} from '../services/partners/copyPartnerToCustomer.js';
 import {
   createPartner,
   updatePartner,
@@ -47,5 +49,15 @@ export const partnerRoutes = [
     body: updatePartnerBody,
     response: partnerResponse,
     handler: updatePartner,
+  },
+  {
+    method: 'post',
+    path: '/partners/:id/copy-to-customer',
+    summary: "Create a customer with a partner's profile and certificates",
+    permission: 'partners.copyToCustomer',
+    body: actionBody,
+    status: 201,
+    response: customerResponse,
+    handler: copyPartnerToCustomer,
   },
 ];

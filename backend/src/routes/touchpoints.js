@@ -1,10 +1,12 @@
 import {createPageResponse} from '../schemas/common.js';
 import {
   createTouchpointBody,
+  repActivityResponse,
   touchpointListQuery,
   touchpointResponse,
   updateTouchpointBody,
 } from '../schemas/touchpoints.js';
+import {getRepActivity} from '../services/touchpoints/getRepActivity.js';
 import {
   createTouchpoint,
   updateTouchpoint,
@@ -50,5 +52,13 @@ export const touchpointRoutes = [
     body: updateTouchpointBody,
     response: touchpointResponse,
     handler: updateTouchpoint,
+  },
+  {
+    method: 'get',
+    path: '/rep-activity',
+    summary: "Get each rep's visits, pipeline and sales of the current month",
+    permission: 'repActivity.read',
+    response: repActivityResponse,
+    handler: getRepActivity,
   },
 ];

@@ -17,12 +17,14 @@ const ROLES_BY_PERMISSION = {
   // Touchpoints and opportunities.
   'pipeline.read': ['manager', 'sales'],
   'pipeline.write': ['manager', 'sales'],
+  'repActivity.read': ['manager'],
 
   'products.read': ROLES,
   'products.write': ['manager', 'warehouse'],
   'products.reclassify': ['manager'],
   'partners.read': ['manager', 'warehouse', 'finance'],
   'partners.write': ['manager', 'warehouse'],
+  'partners.copyToCustomer': ['manager'],
 
   'certificates.read': ROLES,
   'certificates.write': ['manager', 'sales', 'warehouse'],

@@ -85,3 +85,13 @@ export const duplicatesResponse = z
     ),
   })
   .meta({id: 'CustomerDuplicates'});
+
+export const customerSalesResponse = z
+  .object({
+    annualSalesFen: z
+      .int()
+      .meta({
+        description: 'Approved orders less credit notes of the last 365 days.',
+      }),
+  })
+  .meta({id: 'CustomerSales'});

@@ -51,3 +51,17 @@ export const touchpointResponse = recordResponse
     userId: id,
   })
   .meta({id: 'Touchpoint'});
+
+const repActivity = z.object({
+  userId: id,
+  displayName: z.string(),
+  visitCount: z.int(),
+  pipelineFen: z.int().meta({description: 'Open opportunities of any month.'}),
+  salesFen: z
+    .int()
+    .meta({description: 'Sales to the customers that the user owns today.'}),
+});
+
+export const repActivityResponse = z
+  .object({items: z.array(repActivity)})
+  .meta({id: 'RepActivity'});

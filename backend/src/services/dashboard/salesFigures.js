@@ -20,7 +20,7 @@ const HIDDEN_FIGURES = {
   salesTrend: null,
 };
 
-function matchChargedSales(context) {
+export function matchChargedSales(context) {
   return and(
     matchCompany(context, orders),
     getOrderScope(context),
