@@ -7,12 +7,13 @@ import {
 } from '../../backend/src/rules/dates.js';
 import {TEST_LOGINS} from '../testLogins.mjs';
 import {createRandom} from './random.mjs';
+import {seedCustomerActivity} from './seedCustomerActivity.mjs';
 import {seedMasterData} from './seedMasterData.mjs';
 import {seedTeam} from './seedTeam.mjs';
 import {seedTrade} from './seedTrade.mjs';
 
 // Each step adds what it creates to `demo`, for the later steps.
-const SEED_STEPS = [seedTeam, seedMasterData, seedTrade];
+const SEED_STEPS = [seedTeam, seedMasterData, seedTrade, seedCustomerActivity];
 
 function createDemo(db) {
   const loadTime = new Date();

@@ -1,6 +1,7 @@
 import {computed, makeObservable} from 'mobx';
 import {createCustomersApi} from '../services/api/customersApi';
 import {MasterRecordStore} from './MasterRecordStore';
+import {TimelineStore} from './TimelineStore';
 
 export const OWNER_ROLES = ['manager', 'sales'];
 
@@ -15,6 +16,14 @@ export const EMPTY_CUSTOMER = {
   paymentTermDays: 30,
   creditLimitFen: null,
 };
+
+function isSameText(first, second) {
+  const normalizeText = text => text.trim().toLowerCase();
+  return (
+    normalizeText(first) !== '' &&
+    normalizeText(first) === normalizeText(second)
+  );
+}
 
 export class CustomerStore extends MasterRecordStore {
   constructor(workspace) {
@@ -36,6 +45,7 @@ export class CustomerStore extends MasterRecordStore {
         ownerChanges: [],
       },
     );
+    this.timeline = new TimelineStore(workspace);
     makeObservable(this, {owners: computed, unassignedRecords: computed});
   }
 
@@ -62,5 +72,43 @@ export class CustomerStore extends MasterRecordStore {
     );
     await this.sync.syncNow();
     return result;
+  }
+
+  /** Needs a connection. Resolves to the new customer. */
+  async createFromPartner(partner) {
+    const customer = await this.sync.runAction(
+      `${partner.id}/copy-to-customer`,
+      {},
+      body => this.api.copyPartner(partner.id, body),
+    );
+    this.cache.putRecords([customer]);
+    await this.sync.syncNow();
+    return customer;
+  }
+
+  /** Only the server knows other reps' customers; without it, this searches the device's. */
+  async findDuplicates({name, socialCreditCode}) {
+    const localDuplicates = this.records.filter(
+      customer =>
+        isSameText(name, customer.name) ||
+        isSameText(socialCreditCode, customer.socialCreditCode),
+    );
+    if (this.sync.isDisconnected) {
+      return localDuplicates;
+    }
+    try {
+      const {items} = await this.api.findDuplicates({name, socialCreditCode});
+      return items.length > 0 ? items : localDuplicates;
+    } catch {
+      return localDuplicates;
+    }
+  }
+
+  /** Null if the role may not read sales, or the server lacks the customer. */
+  getSalesQuery({id, version}) {
+    if (version === 0 || !this.workspace.hasPermission('payments.read')) {
+      return null;
+    }
+    return {key: `customers/${id}/sales`, fetch: () => this.api.getSales(id)};
   }
 }

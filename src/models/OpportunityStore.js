@@ -1,6 +1,7 @@
 import {computed, makeObservable} from 'mobx';
 import {createOpportunitiesApi} from '../services/api/opportunitiesApi';
-import {groupBy} from '../utils/collections';
+import {groupBy, sumBy} from '../utils/collections';
+import {buildBoardColumns, isOpenStage} from '../utils/opportunities';
 import {RecordStore} from './RecordStore';
 
 export const EMPTY_OPPORTUNITY = {
@@ -19,7 +20,10 @@ export class OpportunityStore extends RecordStore {
       readPermission: 'pipeline.read',
       hasCacheWindow: true,
     });
-    makeObservable(this, {opportunitiesByCustomerId: computed});
+    makeObservable(this, {
+      opportunitiesByCustomerId: computed,
+      boardColumns: computed,
+    });
   }
 
   completeUnsentRecord(record) {
@@ -38,5 +42,18 @@ export class OpportunityStore extends RecordStore {
 
   getCustomerOpportunities(customerId) {
     return this.opportunitiesByCustomerId.get(customerId) ?? [];
+  }
+
+  getOpenAmountFen(customerId) {
+    return sumBy(
+      this.getCustomerOpportunities(customerId).filter(({stage}) =>
+        isOpenStage(stage),
+      ),
+      ({amountFen}) => amountFen,
+    );
+  }
+
+  get boardColumns() {
+    return buildBoardColumns(this.records, this.workspace.today);
   }
 }

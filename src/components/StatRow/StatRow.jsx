@@ -1,20 +1,41 @@
 import {StyleSheet} from 'react-native';
+import {sizes} from '../../theme';
 import {AppText} from '../AppText/AppText';
+import {Icon} from '../Icon/Icon';
 import {Column, Row} from '../Layout/Layout';
+import {Touchable} from '../Touchable/Touchable';
 
-/** Figures side by side. `stats` are `{label, value, color?}`; false entries are left out. */
+function Stat({label, value, color, onPress}) {
+  const content = (
+    <>
+      <AppText variant="heading" color={color} isNumeric>
+        {value}
+      </AppText>
+      <Row gap="xxs">
+        <AppText variant="footnote" color={onPress ? 'info' : 'secondary'}>
+          {label}
+        </AppText>
+        {onPress && <Icon name="chevron-right" size={14} color="info" />}
+      </Row>
+    </>
+  );
+  return onPress ? (
+    <Touchable style={[styles.stat, styles.target]} onPress={() => onPress()}>
+      {content}
+    </Touchable>
+  ) : (
+    <Column accessible style={styles.stat}>
+      {content}
+    </Column>
+  );
+}
+
+/** Figures side by side. `stats` are `{label, value, color?, onPress?}`; false entries are left out. */
 export function StatRow({stats}) {
   return (
     <Row wraps gap="md" align="flex-start">
-      {stats.filter(Boolean).map(({label, value, color}) => (
-        <Column key={label} accessible style={styles.stat}>
-          <AppText variant="heading" color={color} isNumeric>
-            {value}
-          </AppText>
-          <AppText variant="footnote" color="secondary">
-            {label}
-          </AppText>
-        </Column>
+      {stats.filter(Boolean).map(stat => (
+        <Stat key={stat.label} {...stat} />
       ))}
     </Row>
   );
@@ -22,4 +43,5 @@ export function StatRow({stats}) {
 
 const styles = StyleSheet.create({
   stat: {flexGrow: 1},
+  target: {minHeight: sizes.touchTarget},
 });

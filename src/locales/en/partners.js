@@ -2,6 +2,8 @@ export const partners = {
   title: 'Partners',
   partner: 'Partner',
   create: 'New partner',
+  addAsCustomer: 'Add as customer',
+  addedAsCustomer: 'Added as a customer, with its certificates',
   edit: 'Edit partner',
   save: 'Save partner',
   searchPlaceholder: 'Search by name or pinyin',

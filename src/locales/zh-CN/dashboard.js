@@ -8,14 +8,9 @@ export const dashboard = {
   expiringCertificates: '证照临期',
   lowStock: '库存不足',
   openOpportunities: '进行中的商机',
-  stages: {
-    lead: '线索',
-    qualified: '已确认',
-    quoted: '已报价',
-    negotiating: '谈判中',
-  },
   refreshFailed: '数据刷新失败，当前显示的可能不是最新数据。',
   shortcuts: {
+    logVisit: '记录拜访',
     newCustomer: '新增客户',
     newSale: '销售开单',
     newPurchase: '采购开单',
@@ -30,6 +25,10 @@ export const dashboard = {
     certificates: '查证照',
   },
   work: {
+    overdueFollowUps_other: '{{count}}家客户跟进已逾期',
+    todayFollowUps_other: '{{count}}家客户今天待跟进',
+    weekFollowUps_other: '{{count}}家客户一周内待跟进',
+    attention_other: '{{count}}家客户需关注',
     salesApproval_other: '{{count}}张销售订单待审批',
     purchaseApproval_other: '{{count}}张采购订单待审批',
     verification_other: '{{count}}份证照待审核',

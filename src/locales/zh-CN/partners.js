@@ -2,6 +2,8 @@ export const partners = {
   title: '供应商与经销商',
   partner: '往来单位',
   create: '新建往来单位',
+  addAsCustomer: '添加为客户',
+  addedAsCustomer: '已添加为客户，证照已一并复制',
   edit: '编辑往来单位',
   save: '保存往来单位',
   searchPlaceholder: '搜索名称或拼音',

@@ -1,6 +1,9 @@
+import {ContactFormScreen} from '../../screens/customers/ContactFormScreen';
 import {CustomerDetailScreen} from '../../screens/customers/CustomerDetailScreen';
 import {CustomerFormScreen} from '../../screens/customers/CustomerFormScreen';
 import {CustomerListScreen} from '../../screens/customers/CustomerListScreen';
+import {FollowUpsScreen} from '../../screens/touchpoints/FollowUpsScreen';
+import {TouchpointFormScreen} from '../../screens/touchpoints/TouchpointFormScreen';
 import {ROUTES} from '../routeNames';
 
 export const customerTab = {
@@ -25,5 +28,23 @@ export const customerScreens = [
     path: 'customers/:id',
     permission: 'customers.read',
     component: CustomerDetailScreen,
+  },
+  {
+    name: ROUTES.contactForm,
+    path: 'contacts/form',
+    permission: 'customers.write',
+    component: ContactFormScreen,
+  },
+  {
+    name: ROUTES.touchpointForm,
+    path: 'touchpoints/form',
+    permission: 'pipeline.write',
+    component: TouchpointFormScreen,
+  },
+  {
+    name: ROUTES.followUps,
+    path: 'follow-ups',
+    permission: 'pipeline.read',
+    component: FollowUpsScreen,
   },
 ];

@@ -1,74 +1,123 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {MenuButton, PropertyList, Section, SummaryCard} from '../../components';
-import {COUNTERPARTY_ICONS} from '../../constants/counterpartyIcons';
+import {
+  Button,
+  PropertyList,
+  Section,
+  SegmentedControl,
+} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {formatMoney} from '../../utils/money';
-import {joinParts} from '../../utils/text';
 import {CertificateSection} from '../certificates/CertificateSection';
-import {CertificateSummaryBadge} from '../certificates/CertificateSummaryBadge';
 import {getCounterpartyProperties} from '../common/counterpartyProfile';
 import {DetailScreen} from '../common/DetailScreen';
 import {RecordLoader} from '../common/RecordLoader';
-import {useArchiveAction} from '../common/useArchiveAction';
-import {CustomerStageBadge} from './CustomerStageBadge';
+import {useMissingCertificateAction} from '../common/useMissingCertificateAction';
+import {OpportunitySection} from '../opportunities/OpportunitySection';
+import {CounterpartyOrders} from '../orders/CounterpartyOrders';
+import {TicketSection} from '../tickets/TicketSection';
+import {ContactSection} from './ContactSection';
+import {CustomerActions} from './CustomerActions';
+import {CustomerMenu} from './CustomerMenu';
+import {CustomerSummary} from './CustomerSummary';
+import {CustomerTimeline} from './CustomerTimeline';
 
-function CustomerMenu({customer}) {
+function CustomerProfile({customer}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {customers} = useStores();
-  const archiveAction = useArchiveAction(customers, customer);
-  const editAction = {
-    label: t('customers.edit'),
-    icon: 'pencil-outline',
-    onPress: () => navigation.navigate(ROUTES.customerForm, {id: customer.id}),
+  const {creditLimitFen} = customer;
+  const creditLimit = {
+    label: t('customers.creditLimit'),
+    value:
+      creditLimitFen === null
+        ? t('customers.noLimit')
+        : formatMoney(creditLimitFen),
   };
   return (
-    <MenuButton title={customer.name} actions={[editAction, archiveAction]} />
+    <>
+      <ContactSection customerId={customer.id} />
+      <Section title={t('customers.profile')}>
+        <PropertyList
+          properties={[...getCounterpartyProperties(t, customer), creditLimit]}
+        />
+      </Section>
+    </>
   );
 }
 
 const CustomerDetail = observer(({customer}) => {
   const {t} = useTranslation();
-  const {users, hasPermission} = useStores();
-  const {balanceFen, creditLimitFen} = customer;
+  const navigation = useNavigation();
+  const {hasPermission} = useStores();
+  const [selectedTabName, setSelectedTabName] = useState(null);
+  // Until the customer can trade, its certificates stay above the tabs.
+  const lacksCertificate =
+    useMissingCertificateAction('customer', customer) !== null &&
+    !customer.archivedAt;
+  const certificates = (
+    <CertificateSection ownerType="customer" owner={customer} />
+  );
+  const tickets = hasPermission('tickets.read') && (
+    <TicketSection customerId={customer.id} />
+  );
+  const readsOrders = hasPermission('orders.read');
+
+  const tabs = [
+    !readsOrders && {name: 'service', content: tickets},
+    {name: 'timeline', content: <CustomerTimeline customer={customer} />},
+    {name: 'profile', content: <CustomerProfile customer={customer} />},
+    hasPermission('pipeline.read') && {
+      name: 'deals',
+      content: <OpportunitySection customer={customer} />,
+    },
+    readsOrders && {
+      name: 'orders',
+      content: (
+        <>
+          <CounterpartyOrders counterpartyId={customer.id} />
+          {tickets}
+        </>
+      ),
+    },
+    hasPermission('customerCertificates.read') &&
+      !lacksCertificate && {name: 'certificates', content: certificates},
+  ].filter(Boolean);
+  const selectedTab = tabs.find(tab => tab.name === selectedTabName) ?? tabs[0];
+
+  function openTouchpointForm() {
+    setSelectedTabName('timeline');
+    navigation.push(ROUTES.touchpointForm, {customerId: customer.id});
+  }
+
   return (
     <DetailScreen
       title={t('customers.customer')}
-      actions={
-        hasPermission('customers.write') && <CustomerMenu customer={customer} />
+      actions={<CustomerMenu customer={customer} />}
+      footer={
+        hasPermission('pipeline.write') &&
+        !customer.archivedAt && (
+          <Button
+            icon="plus"
+            label={t('touchpoints.create')}
+            onPress={openTouchpointForm}
+          />
+        )
       }>
-      <SummaryCard
-        {...COUNTERPARTY_ICONS[customer.type]}
-        title={customer.name}
-        subtitle={joinParts([
-          t(`common.counterpartyTypes.${customer.type}`),
-          customer.region,
-          users.getDisplayName(customer.ownerId),
-        ])}
-        badges={
-          <>
-            <CustomerStageBadge customer={customer} />
-            <CertificateSummaryBadge ownerType="customer" owner={customer} />
-          </>
-        }
-        stats={[
-          balanceFen !== null && {
-            label: t('customers.balanceOwed'),
-            value: formatMoney(balanceFen),
-          },
-          creditLimitFen !== null && {
-            label: t('customers.creditLimit'),
-            value: formatMoney(creditLimitFen),
-          },
-        ]}
+      <CustomerSummary customer={customer} />
+      <CustomerActions customer={customer} />
+      {lacksCertificate && certificates}
+      <SegmentedControl
+        label={t('customers.sections')}
+        options={tabs.map(({name}) => ({
+          value: name,
+          label: t(`customers.tabs.${name}`),
+        }))}
+        value={selectedTab.name}
+        onChange={setSelectedTabName}
       />
-      <CertificateSection ownerType="customer" owner={customer} />
-      <Section title={t('customers.profile')}>
-        <PropertyList properties={getCounterpartyProperties(t, customer)} />
-      </Section>
+      {selectedTab.content}
     </DetailScreen>
   );
 });

@@ -1,3 +1,4 @@
+import {useRoute} from '@react-navigation/native';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
@@ -13,21 +14,36 @@ import {CUSTOMER_STAGES, CUSTOMER_TYPES} from '../../constants/enums';
 import {useStores} from '../../hooks/useStores';
 import {EMPTY_CUSTOMER} from '../../models/CustomerStore';
 import {ROUTES} from '../../navigation/routeNames';
+import {ApiError} from '../../services/api/ApiError';
 import {pickFields} from '../../utils/collections';
 import {ContactFields, PaymentTermsField} from '../common/counterpartyProfile';
 import {CreditCodeField} from '../common/CreditCodeField';
 import {RecordFormScreen} from '../common/RecordFormScreen';
 import {RecordLoader} from '../common/RecordLoader';
+import {useDuplicateConfirmation} from './useDuplicateConfirmation';
 
 function CustomerForm({customer}) {
   const {t} = useTranslation();
   const {customers} = useStores();
+  const newId = useRoute().params?.newId;
+  const confirmNewCustomer = useDuplicateConfirmation();
   const form = useForm({
     defaultValues: pickFields(
       customer ?? EMPTY_CUSTOMER,
       Object.keys(EMPTY_CUSTOMER),
     ),
   });
+
+  async function createCustomer(fields) {
+    if (!(await confirmNewCustomer(fields))) {
+      throw new ApiError(
+        'validation_failed',
+        `customer ${fields.name} duplicates an existing one`,
+        {details: {fields: {name: 'duplicate_customer'}}},
+      );
+    }
+    return customers.createRecord(fields, newId);
+  }
 
   return (
     <RecordFormScreen
@@ -36,7 +52,8 @@ function CustomerForm({customer}) {
       record={customer}
       title={t(customer ? 'customers.edit' : 'customers.create')}
       submitLabel={t('customers.save')}
-      detailRouteName={ROUTES.customerDetail}>
+      detailRouteName={ROUTES.customerDetail}
+      {...(customer ? {} : {onSubmit: createCustomer})}>
       <Card gap="lg">
         <TextField
           name="name"

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {FilterChip} from '../../components';
+import {AppText, Chip, FilterChip} from '../../components';
 import {CUSTOMER_STAGES, CUSTOMER_TYPES} from '../../constants/enums';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
@@ -11,10 +11,20 @@ import {filterByFields, useListFilters} from '../common/useListFilters';
 import {CustomerDetailScreen} from './CustomerDetailScreen';
 import {CustomerRow} from './CustomerRow';
 import {CustomerStageBadge} from './CustomerStageBadge';
+import {useContactSummary} from './useContactSummary';
+
+const ContactSummaryCell = observer(({customer}) => {
+  const {text, color} = useContactSummary(customer);
+  return (
+    <AppText variant="caption" color={color} numberOfLines={2}>
+      {text}
+    </AppText>
+  );
+});
 
 const CustomerChips = observer(({filters}) => {
   const {t} = useTranslation();
-  const {customers} = useStores();
+  const {customers, user} = useStores();
   return (
     <>
       <AllChip filters={filters} count={customers.activeRecords.length} />
@@ -26,6 +36,19 @@ const CustomerChips = observer(({filters}) => {
         }))}
         {...filters.getChipProps('stage')}
       />
+      {user.role !== 'sales' && (
+        <FilterChip
+          label={t('customers.owner')}
+          options={[
+            {value: 'unassigned', label: t('customers.unassigned')},
+            ...customers.owners.map(owner => ({
+              value: owner.id,
+              label: owner.displayName,
+            })),
+          ]}
+          {...filters.getChipProps('ownerId')}
+        />
+      )}
       <FilterChip
         label={t('customers.type')}
         options={CUSTOMER_TYPES.map(value => ({
@@ -48,11 +71,16 @@ const CustomerChips = observer(({filters}) => {
 
 export const CustomerListScreen = observer(({navigation}) => {
   const {t} = useTranslation();
-  const {customers, hasPermission} = useStores();
-  const filters = useListFilters(['view', 'stage', 'type']);
-  const {view, ...fieldFilters} = filters.values;
+  const {customers, users, hasPermission} = useStores();
+  const filters = useListFilters(['view', 'stage', 'ownerId', 'type']);
+  const {view, ownerId, ...fieldFilters} = filters.values;
   const records =
     view === 'archived' ? customers.archivedRecords : customers.activeRecords;
+  const ownerRecords =
+    ownerId === 'unassigned'
+      ? records.filter(customer => customers.isUnassigned(customer))
+      : filterByFields(records, {ownerId});
+  const readsPipeline = hasPermission('pipeline.read');
 
   const columns = [
     {
@@ -69,6 +97,18 @@ export const CustomerListScreen = observer(({navigation}) => {
       renderCell: customer => customer.region,
     },
     {
+      title: t('customers.owner'),
+      renderCell: customer =>
+        customers.isUnassigned(customer)
+          ? t('customers.unassigned')
+          : users.getDisplayName(customer.ownerId),
+    },
+    readsPipeline && {
+      title: t('customers.followUp'),
+      flex: 2,
+      renderCell: customer => <ContactSummaryCell customer={customer} />,
+    },
+    {
       title: t('certificates.title'),
       flex: 2,
       renderCell: customer => (
@@ -79,15 +119,24 @@ export const CustomerListScreen = observer(({navigation}) => {
       title: t('customers.stage'),
       renderCell: customer => <CustomerStageBadge customer={customer} />,
     },
-  ];
+  ].filter(Boolean);
 
   return (
     <ListScreen
       title={t('common.tabs.customers')}
+      actions={
+        readsPipeline && (
+          <Chip
+            icon="view-column-outline"
+            label={t('opportunities.pipeline')}
+            onPress={() => navigation.navigate(ROUTES.opportunityBoard)}
+          />
+        )
+      }
       filters={filters}
       searchPlaceholder={t('customers.searchPlaceholder')}
       chips={<CustomerChips filters={filters} />}
-      items={filters.searchRecords(filterByFields(records, fieldFilters))}
+      items={filters.searchRecords(filterByFields(ownerRecords, fieldFilters))}
       hasLoaded={customers.hasLoaded}
       renderRow={(customer, rowProps) => (
         <CustomerRow customer={customer} {...rowProps} />

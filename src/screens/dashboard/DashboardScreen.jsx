@@ -9,6 +9,7 @@ import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
 import {joinParts} from '../../utils/text';
 import {DetailScreen} from '../common/DetailScreen';
+import {RepActivitySection} from '../touchpoints/RepActivitySection';
 import {DashboardSkeleton} from './DashboardSkeleton';
 import {FigureTiles} from './FigureTiles';
 import {MissingCertificateBanner} from './MissingCertificateBanner';
@@ -46,7 +47,10 @@ function DashboardContent({figures}) {
     <RenewalBanner key={permit.id} permit={permit} />
   ));
   const opportunities = opportunitiesByStage && (
-    <OpportunitiesCard stageTotals={opportunitiesByStage} />
+    <>
+      <OpportunitiesCard stageTotals={opportunitiesByStage} />
+      <RepActivitySection />
+    </>
   );
 
   return isWide ? (

@@ -37,11 +37,11 @@ export function OpportunitiesCard({stageTotals}) {
         {stageTotals.map(({stage, count, amountFen}) => (
           <Row key={stage}>
             <AppText variant="caption" style={styles.stage}>
-              {t(`dashboard.stages.${stage}`)}
+              {t(`opportunities.stages.${stage}`)}
             </AppText>
             <Column fills aria-hidden>
               <ProgressBar
-                label={t(`dashboard.stages.${stage}`)}
+                label={t(`opportunities.stages.${stage}`)}
                 fraction={count / maxCount}
               />
             </Column>

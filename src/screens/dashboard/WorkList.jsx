@@ -10,8 +10,11 @@ import {getWorkItems} from './workItems';
 export const WorkList = observer(({figures}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {user} = useStores();
-  const items = getWorkItems(user.role, figures);
+  const {user, touchpoints} = useStores();
+  const items = getWorkItems(user.role, {
+    ...figures,
+    followUps: touchpoints.customersByFollowUpView,
+  });
 
   if (items.length === 0) {
     return (

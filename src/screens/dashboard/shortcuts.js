@@ -2,6 +2,7 @@ import {ROUTES} from '../../navigation/routeNames';
 
 /** The label of a shortcut is the text `dashboard.shortcuts.<name>`. */
 const SHORTCUT_BY_NAME = {
+  logVisit: {icon: 'map-marker-check', routeName: ROUTES.touchpointForm},
   newCustomer: {icon: 'account-plus', routeName: ROUTES.customerForm},
   newSale: {
     icon: 'file-document-plus',
@@ -41,8 +42,8 @@ const SHORTCUT_BY_NAME = {
 };
 
 const SHORTCUT_NAMES_BY_ROLE = {
-  manager: ['newCustomer', 'newSale', 'newPurchase', 'collect'],
-  sales: ['newCustomer', 'newSale', 'products', 'certificates'],
+  manager: ['logVisit', 'newSale', 'newPurchase', 'collect'],
+  sales: ['logVisit', 'newSale', 'newCustomer', 'products'],
   warehouse: ['receive', 'ship', 'newPurchase', 'newProduct'],
   finance: ['collect', 'pay', 'customers', 'partners'],
   service: ['customers', 'products', 'certificates'],

@@ -26,10 +26,12 @@ import {CounterpartyOrders} from '../orders/CounterpartyOrders';
 import {PARTNER_ICONS} from './partnerIcons';
 import {PartnerProducts} from './PartnerProducts';
 import {PartnerStatusBadge} from './PartnerStatusBadge';
+import {useCopyToCustomerAction} from './useCopyToCustomerAction';
 
 function PartnerSummary({partner}) {
   const {t} = useTranslation();
-  const {balanceFen} = partner;
+  const navigation = useNavigation();
+  const {id, balanceFen} = partner;
   return (
     <SummaryCard
       {...PARTNER_ICONS[partner.kind]}
@@ -44,6 +46,7 @@ function PartnerSummary({partner}) {
         balanceFen !== null && {
           label: t(balanceFen < 0 ? 'partners.refundDue' : 'partners.payable'),
           value: formatMoney(Math.abs(balanceFen)),
+          onPress: () => navigation.push(ROUTES.statement, {id}),
         },
         {
           label: t('partners.products'),
@@ -65,10 +68,16 @@ const PartnerDetail = observer(({partner}) => {
   const canWrite = hasPermission('partners.write');
   const archiveAction = useArchiveAction(partners, partner);
   const certificateAction = useMissingCertificateAction('partner', partner);
+  const copyAction = useCopyToCustomerAction(partner);
   const editAction = canWrite && {
     label: t('partners.edit'),
     icon: 'pencil-outline',
     onPress: () => navigation.push(ROUTES.partnerForm, {id: partner.id}),
+  };
+  const historyAction = hasPermission('audit.read') && {
+    label: t('customers.history'),
+    icon: 'history',
+    onPress: () => navigation.push(ROUTES.auditLog, {recordId: partner.id}),
   };
   const orderAction = hasPermission('purchaseOrders.write') && {
     label: t('partners.createOrder'),
@@ -90,7 +99,7 @@ const PartnerDetail = observer(({partner}) => {
         canWrite && (
           <MenuButton
             title={partner.name}
-            actions={[editAction, archiveAction]}
+            actions={[editAction, historyAction, archiveAction]}
           />
         )
       }
@@ -107,6 +116,7 @@ const PartnerDetail = observer(({partner}) => {
           onPress={() => callPhone(partner.phone)}
         />
       )}
+      {copyAction && <Button isCompact variant="secondary" {...copyAction} />}
       <CertificateSection ownerType="partner" owner={partner} />
       <Section title={t('partners.profile')}>
         <PropertyList

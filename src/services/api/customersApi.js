@@ -11,5 +11,10 @@ export function createCustomersApi(client) {
     findDuplicates: query => client.get('/customers/duplicates', query),
     /** @type {(body: Schemas['CustomerReassign']) => Promise<Schemas['Reassignment']>} */
     reassignCustomers: body => client.post('/customers/reassign', body),
+    /** @returns {Promise<Schemas['CustomerSales']>} */
+    getSales: id => client.get(`/customers/${id}/sales`),
+    /** @returns {Promise<Schemas['Customer']>} */
+    copyPartner: (partnerId, body) =>
+      client.post(`/partners/${partnerId}/copy-to-customer`, body),
   };
 }

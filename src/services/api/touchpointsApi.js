@@ -2,7 +2,12 @@ import {createResourceApi} from './resourceApi';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-/** @returns {import('./resourceApi').ResourceApi<Schemas['Touchpoint'], Schemas['TouchpointCreate'], Schemas['TouchpointUpdate']>} */
 export function createTouchpointsApi(client) {
-  return createResourceApi(client, '/touchpoints');
+  /** @type {import('./resourceApi').ResourceApi<Schemas['Touchpoint'], Schemas['TouchpointCreate'], Schemas['TouchpointUpdate']>} */
+  const resourceApi = createResourceApi(client, '/touchpoints');
+  return {
+    ...resourceApi,
+    /** @returns {Promise<Schemas['RepActivity']>} */
+    getRepActivity: () => client.get('/rep-activity'),
+  };
 }

@@ -1,0 +1,72 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {
+  MenuButton,
+  showErrorToast,
+  showToast,
+  useConfirm,
+  waitForSheetDismissal,
+} from '../../components';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {useStores} from '../../hooks/useStores';
+import {OWNER_ROLES} from '../../models/CustomerStore';
+import {ROUTES} from '../../navigation/routeNames';
+import {useArchiveAction} from '../common/useArchiveAction';
+import {UserPicker} from '../team/UserPicker';
+
+export const CustomerMenu = observer(({customer}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirm();
+  const {customers, hasPermission} = useStores();
+  const ownerPicker = useDisclosure();
+  const archiveAction = useArchiveAction(customers, customer);
+  const canWrite = hasPermission('customers.write');
+
+  async function changeOwner({id: ownerId, displayName: name}) {
+    if (ownerId === customer.ownerId) {
+      return;
+    }
+    await waitForSheetDismissal();
+    const isConfirmed = await requestConfirmation({
+      title: t('customers.ownerChange.title', {name}),
+      message: t('customers.ownerChange.message'),
+      confirmLabel: t('customers.ownerChange.action'),
+    });
+    if (isConfirmed) {
+      await customers.reassignCustomers([customer.id], ownerId);
+      showToast(t('customers.ownerChange.done', {name}));
+    }
+  }
+
+  const actions = [
+    canWrite && {
+      label: t('customers.edit'),
+      icon: 'pencil-outline',
+      onPress: () => navigation.push(ROUTES.customerForm, {id: customer.id}),
+    },
+    hasPermission('customers.reassign') && {
+      label: t('customers.ownerChange.action'),
+      icon: 'account-switch-outline',
+      onPress: ownerPicker.open,
+    },
+    hasPermission('audit.read') && {
+      label: t('customers.history'),
+      icon: 'history',
+      onPress: () => navigation.push(ROUTES.auditLog, {recordId: customer.id}),
+    },
+    canWrite && archiveAction,
+  ];
+  return (
+    <>
+      <MenuButton title={customer.name} actions={actions} />
+      <UserPicker
+        {...ownerPicker.sheetProps}
+        title={t('customers.ownerChange.action')}
+        roles={OWNER_ROLES}
+        onSelect={owner => changeOwner(owner).catch(showErrorToast)}
+      />
+    </>
+  );
+});

@@ -1,0 +1,130 @@
+import {observer} from 'mobx-react-lite';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  Column,
+  IconButton,
+  ReasonSheet,
+  Row,
+  Screen,
+  ScrollContent,
+  showErrorToast,
+  showToast,
+} from '../../components';
+import {useIsWideLayout} from '../../hooks/useIsWideLayout';
+import {useStores} from '../../hooks/useStores';
+import {ROUTES} from '../../navigation/routeNames';
+import {spacing} from '../../theme';
+import {ListPlaceholder} from '../common/ListPlaceholder';
+import {showSavedToast} from '../common/showSavedToast';
+import {OfflineBanner} from '../sync/OfflineBanner';
+import {BoardColumn} from './BoardColumn';
+import {DragPreview} from './DraggableCard';
+import {DropBar} from './DropBar';
+import {PagedColumns} from './PagedColumns';
+import {useCardDrag} from './useCardDrag';
+import {getOrderParams, useOrderOffer} from './useOrderOffer';
+
+export const OpportunityBoardScreen = observer(({navigation, route}) => {
+  const {t} = useTranslation();
+  const {opportunities} = useStores();
+  const isWide = useIsWideLayout();
+  const offerOrder = useOrderOffer();
+  const boardRef = useRef(null);
+  // The card moves to Lost only once its reason is saved.
+  const [opportunityToLose, setOpportunityToLose] = useState(null);
+  const columns = opportunities.boardColumns;
+  const isEmpty = columns.every(column => column.opportunities.length === 0);
+  const createAction = {
+    label: t('opportunities.create'),
+    onPress: () => navigation.push(ROUTES.opportunityForm),
+  };
+
+  async function saveStage(opportunity, stage, lostReason = null) {
+    const result = await opportunities.updateRecord(opportunity, {
+      stage,
+      lostReason,
+    });
+    if (result.isQueued) {
+      showSavedToast(result);
+    } else {
+      showToast(
+        t('opportunities.moved', {stage: t(`opportunities.stages.${stage}`)}),
+      );
+    }
+    if (stage === 'won' && (await offerOrder(opportunity))) {
+      navigation.push(ROUTES.orderEditor, getOrderParams(opportunity));
+    }
+  }
+
+  const drag = useCardDrag(boardRef, (opportunity, stage) => {
+    if (stage === 'lost') {
+      setOpportunityToLose(opportunity);
+    } else {
+      saveStage(opportunity, stage).catch(showErrorToast);
+    }
+  });
+
+  const placeholder = (
+    <ScrollContent>
+      <ListPlaceholder
+        hasLoaded={opportunities.hasLoaded}
+        emptyState={{
+          icon: 'target',
+          title: t('opportunities.emptyTitle'),
+          message: t('opportunities.emptyMessage'),
+        }}
+        createAction={createAction}
+      />
+    </ScrollContent>
+  );
+  const board = isWide ? (
+    <Row fills align="stretch" style={styles.wideColumns}>
+      {columns.map(column => (
+        <BoardColumn key={column.stage} column={column} drag={drag} />
+      ))}
+    </Row>
+  ) : (
+    <PagedColumns
+      columns={columns}
+      initialStage={route.params?.stage}
+      drag={drag}
+    />
+  );
+
+  return (
+    <Screen
+      isFullWidth
+      title={t('opportunities.title')}
+      actions={<IconButton icon="plus" {...createAction} />}
+      footer={drag.draggedCard && !isWide && <DropBar drag={drag} />}>
+      <Column style={styles.banner}>
+        <OfflineBanner />
+      </Column>
+      <View ref={boardRef} collapsable={false} style={styles.board}>
+        {isEmpty ? placeholder : board}
+        {drag.draggedCard && (
+          <DragPreview {...drag.draggedCard} position={drag.cardPosition} />
+        )}
+      </View>
+      {opportunityToLose && (
+        <ReasonSheet
+          title={t('opportunities.lost.title')}
+          subtitle={opportunityToLose.title}
+          placeholder={t('opportunities.lost.placeholder')}
+          submitLabel={t('opportunities.lost.confirm')}
+          submitVariant="danger"
+          onSubmit={({reason}) => saveStage(opportunityToLose, 'lost', reason)}
+          onClose={() => setOpportunityToLose(null)}
+        />
+      )}
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  banner: {paddingHorizontal: spacing.lg, paddingBottom: spacing.xs},
+  board: {flex: 1, overflow: 'hidden'},
+  wideColumns: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+});

@@ -1,0 +1,90 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {AppText, CardList, Chip, ChipRow, Screen} from '../../components';
+import {useStores} from '../../hooks/useStores';
+import {ROUTES} from '../../navigation/routeNames';
+import {ATTENTION_DAYS, FOLLOW_UP_VIEWS} from '../../utils/followUps';
+import {joinParts} from '../../utils/text';
+import {ListPlaceholder} from '../common/ListPlaceholder';
+import {CustomerRow} from '../customers/CustomerRow';
+import {OfflineBanner} from '../sync/OfflineBanner';
+
+const FollowUpRow = observer(({customer}) => {
+  const navigation = useNavigation();
+  const {touchpoints, users, user} = useStores();
+  return (
+    <CustomerRow
+      customer={customer}
+      note={joinParts([
+        customer.ownerId !== user.id && users.getDisplayName(customer.ownerId),
+        touchpoints.getLatestTouchpoint(customer)?.notes,
+      ])}
+      onPress={() => navigation.push(ROUTES.customerDetail, {id: customer.id})}
+    />
+  );
+});
+
+export const FollowUpsScreen = observer(({navigation, route}) => {
+  const {t} = useTranslation();
+  const {customers, touchpoints, sync} = useStores();
+  const view =
+    FOLLOW_UP_VIEWS.find(name => name === route.params?.view) ?? 'today';
+  const customersByView = touchpoints.customersByFollowUpView;
+
+  const header = (
+    <>
+      <OfflineBanner />
+      <ChipRow>
+        {FOLLOW_UP_VIEWS.map(name => (
+          <Chip
+            key={name}
+            label={t(`touchpoints.followUps.views.${name}`, {
+              count: customersByView[name].length,
+            })}
+            isSelected={name === view}
+            onPress={() => navigation.setParams({view: name})}
+          />
+        ))}
+      </ChipRow>
+      {view === 'attention' && (
+        <AppText variant="caption" color="secondary">
+          {t('touchpoints.followUps.attentionHint', {dayCount: ATTENTION_DAYS})}
+        </AppText>
+      )}
+    </>
+  );
+  const emptyState = {
+    icon: 'calendar-check-outline',
+    tone: 'success',
+    title: t(`touchpoints.followUps.emptyTitles.${view}`),
+    message: t('touchpoints.followUps.emptyMessage'),
+  };
+  const createAction = {
+    label: t('touchpoints.create'),
+    onPress: () => navigation.push(ROUTES.touchpointForm),
+  };
+
+  return (
+    <Screen
+      title={t(
+        view === 'attention'
+          ? 'touchpoints.followUps.attention'
+          : 'touchpoints.followUps.title',
+      )}>
+      <CardList
+        items={customersByView[view]}
+        renderRow={customer => <FollowUpRow customer={customer} />}
+        header={header}
+        empty={
+          <ListPlaceholder
+            hasLoaded={customers.hasLoaded}
+            emptyState={emptyState}
+            createAction={createAction}
+          />
+        }
+        onRefresh={sync.syncNow}
+      />
+    </Screen>
+  );
+});
