@@ -1,0 +1,176 @@
+import {and, isNotNull, isNull} from 'drizzle-orm';
+import {contacts} from '../../models/contacts.js';
+import {customers} from '../../models/customers.js';
+import {partners} from '../../models/partners.js';
+import {products} from '../../models/products.js';
+import {users} from '../../models/users.js';
+import {groupBy} from '../../rules/collections.js';
+import {selectRegistration} from '../../rules/compliance.js';
+import {
+  customerLayout,
+  partnerLayout,
+} from '../../spreadsheets/layouts/counterpartyLayouts.js';
+import {productLayout} from '../../spreadsheets/layouts/productLayout.js';
+import {NO_EXPIRY} from '../../spreadsheets/layouts/tradeCells.js';
+import {matchFields, matchFlag, matchSearch} from '../common/lists.js';
+import {matchCompany} from '../common/records.js';
+import {matchOwner} from '../customers/customerOwners.js';
+import {
+  getCustomerChildScope,
+  getCustomerScope,
+} from '../customers/customerScope.js';
+import {selectCertificates} from '../imports/CertificatePlanner.js';
+import {indexProductCertificates} from '../imports/productLookups.js';
+import {
+  contactGroup,
+  filingGroup,
+  licenceGroup,
+  permitGroup,
+  registrationGroup,
+} from '../imports/rowGroups.js';
+import {matchLowStock} from '../products/productQueries.js';
+import {createExportFile} from './createExportFile.js';
+
+const GROUP_BY_CERTIFICATE_TYPE = {
+  business_licence: licenceGroup,
+  device_trading_filing: filingGroup,
+};
+
+function selectList(context, table, conditions) {
+  const {q, isArchived = false} = context.query;
+  return context.db
+    .select()
+    .from(table)
+    .where(
+      and(
+        matchCompany(context, table),
+        matchSearch(table, q),
+        matchFlag(isArchived, isNotNull(table.archivedAt)),
+        ...conditions,
+      ),
+    )
+    .orderBy(table.searchKey, table.id);
+}
+
+function markNoExpiry(certificate) {
+  return (
+    certificate && {...certificate, validTo: certificate.validTo ?? NO_EXPIRY}
+  );
+}
+
+/** A record takes a further row for each further contact or certificate of a group. */
+function buildCounterpartyRows(
+  counterparty,
+  certificates = [],
+  ownContacts = [],
+) {
+  const recordsByGroup = groupBy(
+    certificates
+      .filter(({isCurrent}) => isCurrent || counterparty.archivedAt)
+      .map(markNoExpiry),
+    ({type}) => GROUP_BY_CERTIFICATE_TYPE[type] ?? permitGroup,
+  ).set(contactGroup, ownContacts);
+
+  const rows = [{...counterparty}];
+  for (const [group, records] of recordsByGroup) {
+    for (const [index, record] of records.entries()) {
+      rows[index] = {
+        ...(rows[index] ?? counterparty),
+        ...group.writeValues(record),
+      };
+    }
+  }
+  return rows;
+}
+
+async function loadCertificatesByOwnerId(context, ownerType) {
+  return groupBy(
+    await selectCertificates(context, ownerType),
+    ({ownerId}) => ownerId,
+  );
+}
+
+async function loadContactsByCustomerId(context) {
+  const rows = await context.db
+    .select()
+    .from(contacts)
+    .where(
+      and(
+        matchCompany(context, contacts),
+        getCustomerChildScope(context, contacts.customerId),
+        isNull(contacts.archivedAt),
+      ),
+    )
+    .orderBy(contacts.createdAt, contacts.searchKey);
+  return groupBy(rows, contact => contact.customerId);
+}
+
+async function loadUserNamesById(context) {
+  const team = await context.db
+    .select()
+    .from(users)
+    .where(matchCompany(context, users));
+  return new Map(team.map(user => [user.id, user.displayName]));
+}
+
+export async function exportProducts(context) {
+  const {sku, specialty, deviceClass, certificateId, isLowStock} =
+    context.query;
+  const records = await selectList(context, products, [
+    matchFields(products, {sku, specialty, deviceClass, certificateId}),
+    matchFlag(isLowStock, matchLowStock()),
+  ]);
+  const getCertificates = indexProductCertificates(
+    await selectCertificates(context, 'product'),
+  );
+  const rows = records.map(product => {
+    const {certificate} = selectRegistration(
+      product,
+      getCertificates(product),
+      context.today,
+    );
+    return {
+      ...product,
+      ...registrationGroup.writeValues(markNoExpiry(certificate)),
+    };
+  });
+  return createExportFile(context, productLayout, rows);
+}
+
+export async function exportCustomers(context) {
+  const {type, stage, ownerId} = context.query;
+  const records = await selectList(context, customers, [
+    getCustomerScope(context),
+    matchFields(customers, {type, stage}),
+    matchOwner(context, customers.ownerId, ownerId),
+  ]);
+  const certificatesByOwnerId = await loadCertificatesByOwnerId(
+    context,
+    'customer',
+  );
+  const contactsByCustomerId = await loadContactsByCustomerId(context);
+  const userNamesById = await loadUserNamesById(context);
+  const rows = records.flatMap(customer =>
+    buildCounterpartyRows(
+      {...customer, owner: userNamesById.get(customer.ownerId)},
+      certificatesByOwnerId.get(customer.id),
+      contactsByCustomerId.get(customer.id),
+    ),
+  );
+  return createExportFile(context, customerLayout, rows);
+}
+
+export async function exportPartners(context) {
+  const {kind, category, region} = context.query;
+  const records = await selectList(context, partners, [
+    matchFields(partners, {kind, category, region}),
+  ]);
+  const certificatesByOwnerId = await loadCertificatesByOwnerId(
+    context,
+    'partner',
+  );
+  const rows = records.flatMap(partner =>
+    buildCounterpartyRows(partner, certificatesByOwnerId.get(partner.id)),
+  );
+  return createExportFile(context, partnerLayout, rows);
+}

@@ -1,0 +1,115 @@
+import {randomUUID} from 'node:crypto';
+import {insertRows, updateRows} from '../../database/insertRows.js';
+import {getUniqueValues, groupBy} from '../../rules/collections.js';
+import {normalizeText} from '../../spreadsheets/cellText.js';
+import {addAuditEntry} from '../common/audit.js';
+import {iterateWithYield} from './iterateWithYield.js';
+
+function getComparableValue(value) {
+  if (Array.isArray(value)) {
+    return getUniqueValues(value).sort().join();
+  }
+  return typeof value === 'string' ? normalizeText(value) : value;
+}
+
+function isSameValue(first, second) {
+  return (
+    first === second || getComparableValue(first) === getComparableValue(second)
+  );
+}
+
+export function hasSameValues(record, values) {
+  return Object.entries(values).every(([name, value]) =>
+    isSameValue(record[name], value),
+  );
+}
+
+/** What a file says about one record, which `previous` holds unless it is new. */
+export class RecordPlan {
+  values = {};
+
+  /** `row` is the first row that names the record. */
+  constructor(row, previous) {
+    this.row = row;
+    this.previous = previous;
+    this.isNew = !previous;
+    this.id = previous?.id ?? randomUUID();
+  }
+
+  /** Adds defined `values`, and returns the names of those that contradict an earlier row. */
+  mergeValues(values) {
+    const conflictingNames = [];
+    for (const [name, value] of Object.entries(values)) {
+      if (value === undefined) {
+        continue;
+      }
+      if (this.values[name] === undefined) {
+        this.values[name] = value;
+      } else if (!isSameValue(this.values[name], value)) {
+        conflictingNames.push(name);
+      }
+    }
+    return conflictingNames;
+  }
+
+  getChanges() {
+    return Object.fromEntries(
+      Object.entries(this.values).filter(
+        ([name, value]) => !isSameValue(this.previous?.[name], value),
+      ),
+    );
+  }
+
+  getChangedNames() {
+    return Object.keys(this.isNew ? this.values : this.getChanges());
+  }
+
+  /** The record as it will be, without the defaults of a new one. */
+  getRecord() {
+    return {...this.previous, ...this.values, id: this.id};
+  }
+}
+
+/** Inserts and updates in bulk, with the versions and audit entries of a form's save. */
+export async function saveRecordPlans(context, table, plans, buildSearchKey) {
+  const {db, company, now} = context;
+  const newRows = [];
+  const changedRows = [];
+  for await (const plan of iterateWithYield(plans)) {
+    const {id, isNew, previous} = plan;
+    const values = isNew ? plan.values : plan.getChanges();
+    if (Object.keys(values).length === 0) {
+      continue;
+    }
+    const searchKey = buildSearchKey(plan.getRecord());
+    if (isNew) {
+      newRows.push({
+        id,
+        searchKey,
+        companyId: company.id,
+        createdAt: now,
+        ...values,
+      });
+    } else {
+      changedRows.push({
+        id,
+        searchKey,
+        version: previous.version + 1,
+        ...values,
+      });
+    }
+    addAuditEntry(context, {
+      table,
+      recordId: id,
+      action: isNew ? 'create' : 'update',
+      previousValues: previous,
+      values,
+    });
+  }
+
+  await insertRows(db, table, newRows);
+  const rowsByKeys = groupBy(changedRows, row => Object.keys(row).join());
+  for (const rows of rowsByKeys.values()) {
+    await updateRows(db, table, company.id, rows);
+  }
+}

@@ -1,0 +1,247 @@
+import {and, eq} from 'drizzle-orm';
+import {updateRows} from '../../database/insertRows.js';
+import {orders} from '../../models/orders.js';
+import {groupBy, sumBy} from '../../rules/collections.js';
+import {addDays} from '../../rules/dates.js';
+import {openingBalanceRowShape} from '../../schemas/importRows.js';
+import {openingBalanceLayout} from '../../spreadsheets/layouts/openingLayouts.js';
+import {allocateDocumentNos} from '../common/documentNumbers.js';
+import {matchCompany} from '../common/records.js';
+import {
+  getCounterpartyProfile,
+  getCounterpartyTable,
+} from '../orders/counterparties.js';
+import {iterateWithYield} from './iterateWithYield.js';
+import {lockCounterparties, narrowCandidates} from './matchCounterparties.js';
+import {RecordPlan, saveRecordPlans} from './RecordPlan.js';
+import {runImport} from './runImport.js';
+
+const ORDER_NO_PREFIX = 'OB';
+
+const LEDGERS = [
+  {
+    kind: 'sales',
+    amountField: 'receivableFen',
+    idField: 'customerId',
+    unknownCode: 'unknown_customer',
+  },
+  {
+    kind: 'purchase',
+    amountField: 'payableFen',
+    idField: 'partnerId',
+    unknownCode: 'unknown_supplier',
+  },
+];
+
+function findMatchError(matches, {unknownCode}) {
+  if (matches.length !== 1) {
+    return matches.length === 0 ? unknownCode : 'ambiguous_name';
+  }
+  return matches[0].archivedAt ? 'record_archived' : null;
+}
+
+/** Returns `{row, counterparty, values}` for each row with an amount in `ledger`. */
+async function collectEntries(context, rows, report, ledger) {
+  const ledgerRows = rows.filter(row => row.values[ledger.amountField] > 0);
+  const table = getCounterpartyTable(ledger.kind);
+  const findCandidates = await lockCounterparties(context, table, ledgerRows);
+
+  const entryByKey = new Map();
+  for await (const row of iterateWithYield(ledgerRows)) {
+    const matches = narrowCandidates(findCandidates(row), [
+      record => !record.archivedAt,
+    ]);
+    const errorCode = findMatchError(matches, ledger);
+    if (errorCode) {
+      report.addError(row, 'name', errorCode);
+      continue;
+    }
+    const [counterparty] = matches;
+    const {
+      [ledger.amountField]: totalFen,
+      invoiceNo = '',
+      dueOn,
+      notes,
+    } = row.values;
+    const values = {totalFen, invoiceNo, dueOn, notes};
+    const key = JSON.stringify([counterparty.id, values]);
+    if (entryByKey.has(key)) {
+      report.addError(row, 'name', 'duplicate_row', entryByKey.get(key).row);
+    } else {
+      entryByKey.set(key, {row, counterparty, values});
+    }
+  }
+  return [...entryByKey.values()];
+}
+
+function lockOpeningOrders(context) {
+  return context.db
+    .select()
+    .from(orders)
+    .where(
+      and(matchCompany(context, orders), eq(orders.isOpeningBalance, true)),
+    )
+    .orderBy(orders.id)
+    .for('no key update');
+}
+
+// The closest match first. Finance may have changed a due date or added an
+// invoice number since the first import.
+const MATCH_KEYS = [
+  ({invoiceNo, totalFen, dueOn, notes = ''}) => [
+    invoiceNo,
+    totalFen,
+    dueOn,
+    notes,
+  ],
+  ({invoiceNo, totalFen, notes = ''}) => [invoiceNo, totalFen, notes],
+  ({invoiceNo, totalFen}) => [invoiceNo, totalFen],
+  ({invoiceNo, dueOn}) => [invoiceNo, dueOn],
+  ({invoiceNo}) => [invoiceNo],
+];
+
+/** Returns a Map from each entry to the stored opening balance that it repeats or corrects. */
+function matchOrders(entries, storedOrders) {
+  const orderByEntry = new Map();
+  const freeOrders = new Set(storedOrders);
+
+  function matchBy(getKey, candidateEntries) {
+    const ordersByKey = groupBy(freeOrders, order =>
+      JSON.stringify([order.counterpartyId, getKey(order)]),
+    );
+    for (const entry of candidateEntries.filter(
+      item => !orderByEntry.has(item),
+    )) {
+      const key = JSON.stringify([entry.counterparty.id, getKey(entry.values)]);
+      const order = ordersByKey.get(key)?.pop();
+      if (order) {
+        orderByEntry.set(entry, order);
+        freeOrders.delete(order);
+      }
+    }
+  }
+
+  MATCH_KEYS.forEach(getKey => matchBy(getKey, entries));
+  matchBy(
+    ({totalFen}) => totalFen,
+    entries.filter(entry => !entry.values.invoiceNo),
+  );
+  return orderByEntry;
+}
+
+function planOrder(
+  {user, now, today},
+  {row, counterparty, values},
+  previous,
+  ledger,
+) {
+  const plan = Object.assign(new RecordPlan(row, previous), {counterparty});
+  plan.mergeValues({...values, invoiceNo: values.invoiceNo || undefined});
+  if (plan.getChangedNames().includes('totalFen')) {
+    plan.mergeValues({fulfilledFen: values.totalFen});
+  }
+  if (plan.isNew) {
+    plan.mergeValues({
+      kind: ledger.kind,
+      [ledger.idField]: counterparty.id,
+      counterparty: getCounterpartyProfile(counterparty),
+      isOpeningBalance: true,
+      status: 'fulfilled',
+      dueOn: values.dueOn ?? addDays(today, counterparty.paymentTermDays),
+      createdBy: user.id,
+      approvedBy: user.id,
+      approvedAt: now,
+      approvedOn: today,
+    });
+  }
+  return plan;
+}
+
+function reportOrder(plan, report, {amountField}) {
+  const {row, previous, isNew, counterparty, values} = plan;
+  const changedFields = plan
+    .getChangedNames()
+    .map(name => (name.endsWith('Fen') ? amountField : name));
+  const isPartlySettled = previous && previous.balanceFen !== previous.totalFen;
+  if (isPartlySettled && changedFields.includes(amountField)) {
+    report.addError(row, amountField, 'balance_has_payments');
+  }
+  report.addOutcome(row, {
+    name: counterparty.name,
+    amountFen: values.totalFen,
+    isNew,
+    changedFields,
+  });
+}
+
+async function saveLedger(context, {kind, idField}, plans) {
+  const newPlans = plans.filter(plan => plan.isNew);
+  const orderNos = await allocateDocumentNos(
+    context,
+    ORDER_NO_PREFIX,
+    newPlans.length,
+  );
+  newPlans.forEach((plan, index) =>
+    plan.mergeValues({orderNo: orderNos[index]}),
+  );
+
+  const plansByCounterpartyId = groupBy(plans, plan => plan.counterparty.id);
+  await saveRecordPlans(context, orders, plans, order => {
+    const [{counterparty}] = plansByCounterpartyId.get(order[idField]);
+    return `${order.orderNo.toLowerCase()} ${counterparty.searchKey}`;
+  });
+
+  const balances = [...plansByCounterpartyId].flatMap(([id, group]) => {
+    const deltaFen = sumBy(
+      group,
+      ({values, previous}) => values.totalFen - (previous?.totalFen ?? 0),
+    );
+    return deltaFen === 0
+      ? []
+      : [{id, balanceFen: group[0].counterparty.balanceFen + deltaFen}];
+  });
+  await updateRows(
+    context.db,
+    getCounterpartyTable(kind),
+    context.company.id,
+    balances,
+  );
+}
+
+async function planImport(context, rows, report) {
+  if (!LEDGERS.some(ledger => report.getColumnName(ledger.amountField))) {
+    report.addMissingColumn('receivableFen');
+  }
+  report.unchangedCount += rows.filter(
+    ({values}) => !values.receivableFen && !values.payableFen,
+  ).length;
+
+  const storedOrders = await lockOpeningOrders(context);
+  const plansByLedger = new Map(LEDGERS.map(ledger => [ledger, []]));
+  for (const [ledger, plans] of plansByLedger) {
+    const entries = await collectEntries(context, rows, report, ledger);
+    const orderByEntry = matchOrders(
+      entries,
+      storedOrders.filter(order => order.kind === ledger.kind),
+    );
+    for await (const entry of iterateWithYield(entries)) {
+      const plan = planOrder(context, entry, orderByEntry.get(entry), ledger);
+      reportOrder(plan, report, ledger);
+      plans.push(plan);
+    }
+  }
+
+  return async function saveOpeningBalances() {
+    for (const [ledger, plans] of plansByLedger) {
+      await saveLedger(context, ledger, plans);
+    }
+  };
+}
+
+export function importOpeningBalances(context) {
+  return runImport(context, {
+    layout: openingBalanceLayout,
+    rowShape: openingBalanceRowShape,
+    planImport,
+  });
+}

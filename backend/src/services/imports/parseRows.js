@@ -1,0 +1,66 @@
+import {CellError} from '../../spreadsheets/CellError.js';
+import {iterateWithYield} from './iterateWithYield.js';
+
+const PLACEHOLDER = /^([-–—－/／]+|无|暂无|n\/?a|null|none)$/i;
+const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|#{3,})$/;
+
+function getIssueCode({code, origin}) {
+  if (code === 'too_big') {
+    return origin === 'string' ? 'too_long' : 'too_large';
+  }
+  return code === 'too_small' ? 'negative' : 'invalid';
+}
+
+/** Returns the value, a CellError, or undefined for a blank cell. */
+function parseCell(cell, {type, isRequired}, schema) {
+  if (!cell || (!type.keepsPlaceholder && PLACEHOLDER.test(cell))) {
+    return isRequired ? new CellError('required') : undefined;
+  }
+  if (FORMULA_ERROR.test(cell)) {
+    return new CellError('formula_error');
+  }
+  const value = type.parse(cell);
+  if (value instanceof CellError) {
+    return value;
+  }
+  const {success, data, error} = schema.safeParse(value);
+  return success ? data : new CellError(getIssueCode(error.issues[0]));
+}
+
+/** Returns the valid rows, each with the `values` of its cells that are not blank. */
+export async function parseRows(table, {layout, rowShape}, report) {
+  const {columnIndexByField} = report;
+  const isMapped = column => columnIndexByField.has(column.field);
+  const missingColumns = layout.columns.filter(
+    column => column.isRequired && !isMapped(column),
+  );
+  for (const {field} of missingColumns) {
+    report.addMissingColumn(field);
+  }
+  if (missingColumns.length > 0) {
+    return [];
+  }
+
+  const mappedColumns = layout.columns.filter(isMapped);
+  const rows = [];
+  for await (const row of iterateWithYield(table.rows)) {
+    if (row.cells.length > table.columnNames.length) {
+      report.addError(row, null, 'extra_cells');
+      continue;
+    }
+    const values = {};
+    for (const column of mappedColumns) {
+      const cell = row.cells[columnIndexByField.get(column.field)];
+      const value = parseCell(cell, column, rowShape[column.field]);
+      if (value instanceof CellError) {
+        report.addError(row, column.field, value.code);
+      } else if (value !== undefined) {
+        values[column.field] = value;
+      }
+    }
+    if (!report.hasError(row)) {
+      rows.push({...row, values});
+    }
+  }
+  return rows;
+}

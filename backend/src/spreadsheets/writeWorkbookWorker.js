@@ -1,0 +1,49 @@
+import writeExcelFile from 'write-excel-file/node';
+import {serveWorkerTask} from './workerTasks.js';
+
+const HEADER_STYLE = {fontWeight: 'bold', backgroundColor: '#E5F0FF'};
+const MEASURED_ROW_COUNT = 200;
+const MIN_COLUMN_WIDTH = 12;
+const MAX_COLUMN_WIDTH = 60;
+
+// The text format keeps 00123 and =A1 as they are, also when the cell is edited.
+function buildCell(value, numberFormat) {
+  if (typeof value === 'string' || !numberFormat) {
+    return {value: value ?? '', type: String, format: '@'};
+  }
+  return value === null ? null : {value, format: numberFormat};
+}
+
+/** A Chinese character is two units wide. */
+function measureText(text) {
+  return text.replaceAll(/\p{Script=Han}/gu, '__').length + 2;
+}
+
+function measureColumn(rows, index) {
+  const widths = rows
+    .map(row => row[index])
+    .filter(value => typeof value === 'string')
+    .map(measureText);
+  return Math.min(Math.max(MIN_COLUMN_WIDTH, ...widths), MAX_COLUMN_WIDTH);
+}
+
+function buildSheet({name, headers, numberFormats, rows}) {
+  const measuredRows = [headers, ...rows.slice(0, MEASURED_ROW_COUNT)];
+  return {
+    sheet: name,
+    stickyRowsCount: 1,
+    columns: headers.map((_, index) => ({
+      width: measureColumn(measuredRows, index),
+    })),
+    data: [
+      headers.map(value => ({value, ...HEADER_STYLE})),
+      ...rows.map(row =>
+        row.map((value, index) => buildCell(value, numberFormats[index])),
+      ),
+    ],
+  };
+}
+
+await serveWorkerTask(sheets =>
+  writeExcelFile(sheets.map(buildSheet)).toBuffer(),
+);
