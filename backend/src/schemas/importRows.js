@@ -58,5 +58,5 @@ export const openingBalanceRowShape = {
   payableFen: amountFen,
   dueOn: calendarDate,
   invoiceNo: text(100),
-  notes: text(1000),
+  notes: text(2000),
 };

@@ -40,6 +40,8 @@ export const importQuery = z.object({dryRun: queryBoolean.optional()});
 
 export const templateParams = z.object({resource: z.enum(IMPORT_RESOURCES)});
 
+const textByLanguage = z.object({en: z.string(), 'zh-CN': z.string()});
+
 const rowProblem = z
   .object({
     rowNumber: z.int(),
@@ -105,7 +107,8 @@ export const importResponse = z
     fields: z.array(
       z.object({
         field: z.string(),
-        labels: z.object({en: z.string(), 'zh-CN': z.string()}),
+        labels: textByLanguage,
+        hints: textByLanguage.optional(),
         isRequired: z.boolean(),
       }),
     ),

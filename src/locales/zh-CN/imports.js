@@ -1,1 +1,159 @@
-export const imports = {};
+export const imports = {
+  title: '从 Excel 导入',
+  setupHint: '批量导入产品、客户、库存和往来余额',
+  introduction: '把 Excel 或原系统里的资料导入进来，请按从上到下的顺序操作。',
+  assurance: '保存前可先预览；同一文件重复导入，不会产生重复记录。',
+  kinds: {
+    products: {
+      name: '产品',
+      title: '导入产品',
+      contents: '含价格、管理类别和注册证',
+      advice:
+        '每个商品编号一行。填好管理类别、注册证号和有效期（或“长期”），导入后即可开单。编号已存在的产品会被更新。',
+      ready: '文件中的产品均可开单。',
+    },
+    customers: {
+      name: '客户',
+      title: '导入客户',
+      contents: '含联系人、营业执照和许可证',
+      advice:
+        '每个客户一行。填好营业执照、许可证及其有效期（或“长期”），导入后即可开单。有多个联系人或许可证时，另起一行并重复客户名称。',
+      ready: '文件中的客户均有有效的营业执照和许可证。',
+    },
+    partners: {
+      name: '合作伙伴',
+      title: '导入合作伙伴',
+      contents: '供应商、经销商及其证照',
+      advice:
+        '每个供应商或经销商一行。填好营业执照、许可证、有效期（或“长期”）和许可类别。有多个许可证时，另起一行并重复名称。',
+      ready: '文件中的合作伙伴均有有效的营业执照和许可证。',
+    },
+    'opening-stock': {
+      name: '期初库存',
+      title: '导入期初库存',
+      contents: '当前在库的各个批次',
+      advice: '每个批号或序列号一行，填写商品编号、效期和数量。请先导入产品。',
+      ready: '批次已入库，相关产品均可开单。',
+    },
+    'opening-balances': {
+      name: '期初余额',
+      title: '导入期初余额',
+      contents: '期初应收和期初应付',
+      advice:
+        '每笔余额或未结发票一行，填写往来单位、金额和到期日期。请先导入客户和合作伙伴。',
+      ready: '余额已计入应收应付，不计入销售额。',
+    },
+  },
+  steps: {
+    prepare: '1. 整理表格',
+    choose: '2. 选择文件',
+    chooseText:
+      '模板或自己的表格均可，支持 .xlsx 和 CSV，最多 20,000 行、20 MB。',
+    review: '3. 核对后导入',
+    reviewText:
+      '查看将新增和更新的记录，并可调整列的对应关系。整个文件要么全部导入，要么都不导入。',
+  },
+  getTemplate: '获取模板',
+  templateFileName: '{{name}}导入模板.xlsx',
+  chooseFile: '选择文件',
+  chooseAnotherFile: '重新选择文件',
+  pickerUnavailable: '无法打开文件。请先保存到本机后重试。',
+  fileTooLarge: '文件超过 20 MB。请删除其中的图片，或拆分成多个文件。',
+  uploading: '正在上传… {{percent}}%',
+  checking: '正在逐行检查…',
+  saving: '正在导入…',
+  readAs: {gb18030: '按 GBK 读取', 'utf-8': '按 UTF-8 读取'},
+  readAsGbk: '已按 GBK 编码读取。中文显示为乱码？',
+  notGbk: '该文件不是上次选择的 GBK 编码，可能是 UTF-8 编码。',
+  notSavedYet: '尚未保存',
+  sheet: '工作表“{{name}}”',
+  skippedRows: '已跳过合计或备注行：第 {{rowNumbers}} 行',
+  count: '{{count, number}}',
+  counts: {created: '新增', updated: '更新', unchanged: '无变化'},
+  actions: {create: '新增', update: '更新'},
+  lists: {
+    errors: '错误 {{count, number}}',
+    warnings: '提醒 {{count, number}}',
+    changes: '变更 {{count, number}}',
+    blocked: '暂不能交易 {{count, number}}',
+    columns: '列对应 {{count, number}}',
+  },
+  truncated: '仅显示前 {{count, number}} 条。',
+  row: '第 {{rowNumber}} 行',
+  errorTitle: '有 {{count, number}} 处错误需要修改',
+  errorAdvice: '请修改文件后重新选择，或调整列的对应关系。',
+  nothingToImport: '文件中的内容已全部在系统中，无需导入。',
+  ignoredColumns: '以下列不会导入：{{names}}',
+  matchColumns: '调整列对应',
+  mappingTitle: '“{{name}}”导入为',
+  ignoreColumn: '不导入',
+  required: '必填',
+  readFrom: '取自“{{name}}”列',
+  importRecords: '导入 {{count, number}} 条记录',
+  imported: '已导入 {{count, number}} 条记录',
+  complete: '导入完成',
+  next: '下一步：{{name}}',
+  blockedTitle: '{{count, number}} 条记录暂不能交易',
+  blockedPreviewAdvice: '可以先导入，之后再补全。',
+  blockedAdvice: '可打开记录补全，也可补全文件后再次导入。',
+  requirements: {
+    licence: '营业执照',
+    permit: '许可证',
+    registration: '注册证',
+    classification: '管理类别',
+  },
+  reasons: {
+    missing: '缺少{{requirement}}',
+    expired: '{{requirement}}已过期',
+    not_yet_valid: '{{requirement}}尚未生效',
+    unverified: '{{requirement}}待管理员核验',
+    class_not_covered: '{{requirement}}未覆盖任何类别',
+  },
+  problems: {
+    missing_column: '未找到这一列。请在“列对应”中指定，或在文件中补上。',
+    extra_cells:
+      '这一行的单元格比表头多。含逗号的内容请加引号，或将文件另存为 .xlsx。',
+    formula_error: '这是公式错误值，请直接填写内容。',
+    damaged_code:
+      '该编码被 Excel 当作数字舍入了。请将该列设为文本格式后重新填写。',
+    not_date: '请填写完整日期，如 2027-03-01。',
+    ambiguous_date:
+      '无法确定年、月、日的顺序。请以四位年份开头，如 2027-03-01。',
+    negative: '不能为负数。',
+    unknown_choice: '无法识别。可填写：{{choices}}',
+    expiry_required: '请填写有效期，没有期限的填“长期”。',
+    conflicting_value: '与第 {{otherRowNumber}} 行中同一记录的内容不一致。',
+    duplicate_sku: '与第 {{otherRowNumber}} 行的商品编号重复。',
+    duplicate_row: '与第 {{otherRowNumber}} 行重复。',
+    ambiguous_name: '有多条记录与该名称匹配，请先将其中一条改名或归档。',
+    other_owner: '只能导入自己负责的客户。如需负责该客户，请联系管理员分配。',
+    unknown_owner:
+      '未找到唯一的同名业务员。新客户暂归你负责，已有客户的负责人不变。可等对方加入后再次导入，或改填其邮箱。',
+    certificate_locked: '该证照已核验，只有管理员可以修改。',
+    classification_locked:
+      '该产品已用于审批通过的订单，只有管理员可以修改此项。',
+    record_archived: '该记录已归档，请先恢复。',
+    unknown_sku: '没有该编号的产品，请先导入产品。',
+    unknown_customer: '没有该名称的客户，请先导入客户。',
+    unknown_supplier: '没有该名称的供应商，请先导入合作伙伴。',
+    expired: '已过期的货品不能入库。',
+    duplicate_serial_no: '该序列号已登记在其他批号下。',
+    batch_dates_mismatch: '该批号已存在，且日期不同。',
+    batch_exists: '该批号已存在，且数量不同。请通过盘点调整。',
+    balance_has_payments: '这笔期初余额已有收付款记录，金额不能修改。',
+  },
+  errors: {
+    too_many_rows: '文件超过 {{maxRowCount, number}} 行，请拆分成多个文件。',
+    workbook_too_large:
+      '工作簿的数据超过 {{maxMegabytes}} MB。请把表格复制到新工作簿，或拆分后导入。',
+    legacy_workbook:
+      '这是旧版 .xls 文件或加密文件。请在 Excel 或 WPS 中另存为不带密码的 .xlsx。',
+    unreadable_spreadsheet:
+      '这不是 .xlsx 或 CSV 文件，或文件已损坏。请用 Excel 或 WPS 打开后另存为 .xlsx。',
+    empty_spreadsheet: '表头下方没有数据。',
+    unclosed_quote:
+      '第 {{rowNumber}} 行的引号没有闭合。请修改，或将文件另存为 .xlsx。',
+    wrong_encoding:
+      '文件中的中文不是 UTF-8 编码。中文版 Windows 上的 Excel 会把 CSV 存为 GBK 编码。',
+  },
+};

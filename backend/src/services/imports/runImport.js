@@ -61,9 +61,10 @@ export async function runImport(context, {layout, rowShape, planImport}) {
     sheetName: table.sheetName,
     skippedRowNumbers: table.skippedRowNumbers,
     columns: describeColumns(table, columnIndexByField),
-    fields: layout.columns.map(({field, labels, isRequired}) => ({
+    fields: layout.columns.map(({field, labels, type, isRequired}) => ({
       field,
       labels,
+      hints: type.hint,
       isRequired,
     })),
   };
