@@ -21,12 +21,12 @@ export const imports = {
       ready: '文件中的客户均有有效的营业执照和许可证。',
     },
     partners: {
-      name: '合作伙伴',
-      title: '导入合作伙伴',
+      name: '供应商与经销商',
+      title: '导入供应商与经销商',
       contents: '供应商、经销商及其证照',
       advice:
         '每个供应商或经销商一行。填好营业执照、许可证、有效期（或“长期”）和许可类别。有多个许可证时，另起一行并重复名称。',
-      ready: '文件中的合作伙伴均有有效的营业执照和许可证。',
+      ready: '文件中的供应商与经销商均有有效的营业执照和许可证。',
     },
     'opening-stock': {
       name: '期初库存',
@@ -40,7 +40,7 @@ export const imports = {
       title: '导入期初余额',
       contents: '期初应收和期初应付',
       advice:
-        '每笔余额或未结发票一行，填写往来单位、金额和到期日期。请先导入客户和合作伙伴。',
+        '每笔余额或未结发票一行，填写往来单位、金额和到期日期。请先导入客户和供应商。',
       ready: '余额已计入应收应付，不计入销售额。',
     },
   },
@@ -106,7 +106,7 @@ export const imports = {
     missing: '缺少{{requirement}}',
     expired: '{{requirement}}已过期',
     not_yet_valid: '{{requirement}}尚未生效',
-    unverified: '{{requirement}}待管理员核验',
+    unverified: '{{requirement}}待管理员审核',
     class_not_covered: '{{requirement}}未覆盖任何类别',
   },
   problems: {
@@ -129,13 +129,13 @@ export const imports = {
     other_owner: '只能导入自己负责的客户。如需负责该客户，请联系管理员分配。',
     unknown_owner:
       '未找到唯一的同名业务员。新客户暂归你负责，已有客户的负责人不变。可等对方加入后再次导入，或改填其邮箱。',
-    certificate_locked: '该证照已核验，只有管理员可以修改。',
+    certificate_locked: '该证照已审核，只有管理员可以修改。',
     classification_locked:
       '该产品已用于审批通过的订单，只有管理员可以修改此项。',
     record_archived: '该记录已归档，请先恢复。',
     unknown_sku: '没有该编号的产品，请先导入产品。',
     unknown_customer: '没有该名称的客户，请先导入客户。',
-    unknown_supplier: '没有该名称的供应商，请先导入合作伙伴。',
+    unknown_supplier: '没有该名称的供应商，请先导入供应商。',
     expired: '已过期的货品不能入库。',
     duplicate_serial_no: '该序列号已登记在其他批号下。',
     batch_dates_mismatch: '该批号已存在，且日期不同。',

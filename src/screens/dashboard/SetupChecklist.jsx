@@ -83,6 +83,13 @@ export const SetupChecklist = observer(({figures}) => {
           />
         </Column>
       </RowContainer>
+      <ListRow
+        icon="file-excel-outline"
+        tone="success"
+        title={t('imports.title')}
+        subtitle={t('imports.setupHint')}
+        onPress={() => navigation.navigate(ROUTES.importData)}
+      />
       {steps.map(({name, icon, isDone, routeName, params}) =>
         isDone ? (
           <ListRow

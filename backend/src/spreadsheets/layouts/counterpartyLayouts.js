@@ -153,7 +153,7 @@ export const customerLayout = {
 };
 
 export const partnerLayout = {
-  titles: defineLabels('Partners', '合作伙伴'),
+  titles: defineLabels('Partners', '供应商与经销商'),
   columns: [
     defineRequiredColumn(
       'name',
