@@ -1,7 +1,7 @@
 import {createFulfilmentApi} from '../services/api/fulfilmentApi';
 import {createStockDocumentsApi} from '../services/api/stockApi';
 
-/** Receipts and shipments, and the documents that record them. */
+/** Receipts, shipments and returns, and the documents that record them. */
 export class FulfilmentStore {
   constructor(workspace) {
     this.workspace = workspace;
@@ -13,6 +13,19 @@ export class FulfilmentStore {
   async fetchShipmentProposal(orderId) {
     this.workspace.sync.assertOnline();
     return this.api.getShipmentProposal(orderId);
+  }
+
+  async fetchReturnableBatches(orderId) {
+    this.workspace.sync.assertOnline();
+    return this.api.listReturnableBatches(orderId);
+  }
+
+  /** Resolves to undefined on failure: the shipment itself is already saved. */
+  async findLatestShipment(orderId) {
+    const page = await this.documentsApi
+      .listRecords({orderId, reason: 'ship', sort: 'newest', limit: 1})
+      .catch(() => null);
+    return page?.items[0];
   }
 
   async fetchOrderDocuments(orderId) {

@@ -7,7 +7,7 @@ export function buildShipmentValues(proposal) {
     orderLineId,
     Object.fromEntries(allocations.map(({batchId, qty}) => [batchId, qty])),
   ]);
-  return {lines: Object.fromEntries(lines)};
+  return {lines: Object.fromEntries(lines), delivery: proposal.delivery};
 }
 
 export function listShipmentEntries(lines) {
@@ -23,12 +23,15 @@ export function getLineQty(qtyByBatchId) {
 }
 
 /** Several lines of one product may take from the same batch. */
-export function isOverAllocated(batch, lines) {
-  const qty = sumBy(
+export function getBatchQty(batch, lines) {
+  return sumBy(
     Object.values(lines),
     qtyByBatchId => qtyByBatchId[batch.id] ?? 0,
   );
-  return qty > batch.saleableQty;
+}
+
+export function isOverAllocated(batch, lines) {
+  return getBatchQty(batch, lines) > batch.saleableQty;
 }
 
 /** Updates a proposal's `batches` from the `details.batches` of a refusal. */

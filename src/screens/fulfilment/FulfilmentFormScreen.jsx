@@ -9,7 +9,7 @@ import {FormScreen} from '../common/FormScreen';
 import {ComplianceProblems} from '../compliance/ComplianceProblems';
 import {OrderStatusBadge} from '../orders/OrderStatusBadge';
 
-const FooterNote = observer(({action}) => {
+const FooterNote = observer(({action, note}) => {
   const {t} = useTranslation();
   const {sync} = useStores();
   return (
@@ -17,25 +17,31 @@ const FooterNote = observer(({action}) => {
       variant="caption"
       color={sync.isOnline ? 'secondary' : 'warning'}
       align="center">
-      {t(`fulfilment.${action}.${sync.isOnline ? 'note' : 'offlineNote'}`)}
+      {sync.isOnline ? note : t(`fulfilment.${action}.offlineNote`)}
     </AppText>
   );
 });
 
-/** The frame of the receive and ship forms. `qty` is the number of units entered. */
+/** The frame of the forms that move goods. `qty` is the number of units that move. */
 export function FulfilmentFormScreen({
   form,
   action,
   order,
   problems,
   qty,
+  refusedQty = 0,
+  note,
   actions,
   onSubmit,
+  onSaved,
   children,
 }) {
   const {t} = useTranslation();
   const scrollRef = useRef(null);
-  const units = t('fulfilment.unitCount', {count: qty, qty: formatNumber(qty)});
+  const isWhollyRefused = qty === 0 && refusedQty > 0;
+  const outcome = isWhollyRefused ? 'refusal' : action;
+  const count = isWhollyRefused ? refusedQty : qty;
+  const units = t('fulfilment.unitCount', {count, qty: formatNumber(count)});
 
   useEffect(() => {
     if (problems) {
@@ -45,7 +51,7 @@ export function FulfilmentFormScreen({
 
   async function submitValues(values) {
     await onSubmit(values);
-    showToast(t(`fulfilment.${action}.done`, {units}));
+    showToast(t(`fulfilment.${outcome}.done`, {units}));
   }
 
   return (
@@ -54,9 +60,10 @@ export function FulfilmentFormScreen({
       title={t(`fulfilment.${action}.title`)}
       actions={actions}
       scrollRef={scrollRef}
-      footerNote={<FooterNote action={action} />}
-      submitLabel={t(`fulfilment.${action}.confirm`, {units})}
-      isSubmitDisabled={qty === 0}
+      footerNote={<FooterNote action={action} note={note} />}
+      submitLabel={t(`fulfilment.${outcome}.confirm`, {units})}
+      isSubmitDisabled={count === 0}
+      onSaved={onSaved}
       onSubmit={submitValues}>
       <RowGroup>
         <ListRow

@@ -30,7 +30,9 @@ function StockDocumentRow({stockDocument}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatShortDate} = useFormat();
-  const {id, documentNo, reason, postedOn, userName, lines} = stockDocument;
+  const {id, documentNo, reason, postedOn, userName, lines, refusals} =
+    stockDocument;
+  const refusedQty = sumBy(refusals, refusal => refusal.qty);
   return (
     <ListRow
       {...MOVE_REASON_ICONS[reason]}
@@ -42,21 +44,29 @@ function StockDocumentRow({stockDocument}) {
       ])}
       onPress={() => navigation.navigate(ROUTES.stockDocument, {id})}>
       <AppText variant="caption" color="secondary" numberOfLines={2}>
-        {describeBatches(lines)}
+        {joinParts([
+          describeBatches(lines),
+          refusedQty > 0 &&
+            t('fulfilment.refusal.refusedQty', {qty: formatNumber(refusedQty)}),
+        ])}
       </AppText>
     </ListRow>
   );
 }
 
-/** The receipts or shipments of `order`; nothing before goods have moved. */
+/** The receipts, shipments and returns of `order`; nothing before the first one. */
 export const OrderStockDocuments = observer(({order}) => {
   const {t} = useTranslation();
   const {fulfilment} = useStores();
   const hasStockMoves = order.lines.some(line => line.fulfilledQty > 0);
+  // A wholly refused delivery has a document but no stock moves.
+  const canHaveRefusals = order.kind === 'purchase' && order.approvedAt;
   const result = useServerQuery(
-    hasStockMoves ? fulfilment.getOrderDocumentsQuery(order.id) : null,
+    hasStockMoves || canHaveRefusals
+      ? fulfilment.getOrderDocumentsQuery(order.id)
+      : null,
   );
-  if (!hasStockMoves) {
+  if (!hasStockMoves && !result.data?.length) {
     return null;
   }
   return (

@@ -97,6 +97,8 @@ export function ReceiptBatchFields({
   validateLineQty,
 }) {
   const {t} = useTranslation();
+  // A scanned label can carry an expiry date that the product does not require.
+  const expiresOn = useWatch({name: `${name}.expiresOn`});
   return (
     <>
       <FieldRow>
@@ -122,11 +124,11 @@ export function ReceiptBatchFields({
       <ExistingBatchHint name={name} product={product} />
       <FieldRow>
         <DateField name={`${name}.producedOn`} label={t('stock.producedOn')} />
-        {product.hasExpiry && (
+        {(product.hasExpiry || Boolean(expiresOn)) && (
           <DateField
             name={`${name}.expiresOn`}
             label={t('stock.expiresOn')}
-            isRequired
+            isRequired={product.hasExpiry}
           />
         )}
       </FieldRow>

@@ -2,13 +2,28 @@ import {observer} from 'mobx-react-lite';
 import {Fragment} from 'react';
 import {useFieldArray, useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AppText, Button, Card, Divider, Row, TextLink} from '../../components';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  Divider,
+  Row,
+  TextLink,
+} from '../../components';
+import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
 import {formatNumber} from '../../utils/numbers';
 import {getOpenQty} from '../../utils/orderLines';
-import {buildReceiptBatch, getReceiptQty} from '../../utils/receipts';
+import {
+  buildReceiptBatch,
+  getReceiptQty,
+  subtractRefusedQty,
+} from '../../utils/receipts';
+import {joinParts} from '../../utils/text';
 import {LineHeader} from './LineHeader';
 import {ReceiptBatchFields} from './ReceiptBatchFields';
+import {RefusalSheet} from './RefusalSheet';
 
 function BatchHeader({number, onRemove}) {
   const {t} = useTranslation();
@@ -27,12 +42,35 @@ function BatchHeader({number, onRemove}) {
   );
 }
 
+function RefusalBanner({refusal, onRemove}) {
+  const {t} = useTranslation();
+  const {qty, batchNo, reason, disposition} = refusal;
+  return (
+    <Banner
+      tone="warning"
+      icon="package-variant-remove"
+      title={joinParts([
+        t('fulfilment.refusal.refusedQty', {qty: formatNumber(qty)}),
+        batchNo,
+      ])}
+      message={joinParts([
+        reason,
+        t(`fulfilment.refusal.dispositions.${disposition}`),
+      ])}
+      action={{label: t('fulfilment.refusal.remove'), onPress: onRemove}}
+    />
+  );
+}
+
 /** The batches that arrived for one order line; `name` is the line's form path. */
 export const ReceiptLineCard = observer(({name, orderLine, canSkip}) => {
   const {t} = useTranslation();
   const {products} = useStores();
   const form = useFormContext();
-  const {fields, append, remove} = useFieldArray({name: `${name}.batches`});
+  const refusalSheet = useDisclosure();
+  const {fields, append, remove, replace} = useFieldArray({
+    name: `${name}.batches`,
+  });
   const line = useWatch({name});
   const product = products.getById(orderLine.productId);
   const openQty = getOpenQty(orderLine);
@@ -47,6 +85,16 @@ export const ReceiptLineCard = observer(({name, orderLine, canSkip}) => {
   function setIsSkipped(isSkipped) {
     form.setValue(`${name}.isSkipped`, isSkipped, {shouldDirty: true});
     form.clearErrors(name);
+  }
+
+  function setRefusals(refusals) {
+    form.setValue(`${name}.refusals`, refusals, {shouldDirty: true});
+  }
+
+  function addRefusal(refusal) {
+    replace(subtractRefusedQty(line, refusal.qty, openQty));
+    setRefusals([...line.refusals, refusal]);
+    form.clearErrors();
   }
 
   if (line.isSkipped) {
@@ -71,7 +119,7 @@ export const ReceiptLineCard = observer(({name, orderLine, canSkip}) => {
       {fields.map((field, index) => (
         <Fragment key={field.id}>
           <Divider />
-          {fields.length > 1 && (
+          {(fields.length > 1 || line.refusals.length > 0) && (
             <BatchHeader number={index + 1} onRemove={() => remove(index)} />
           )}
           <ReceiptBatchFields
@@ -84,12 +132,21 @@ export const ReceiptLineCard = observer(({name, orderLine, canSkip}) => {
           />
         </Fragment>
       ))}
+      {line.refusals.map((refusal, index) => (
+        <RefusalBanner
+          key={index}
+          refusal={refusal}
+          onRemove={() =>
+            setRefusals(line.refusals.filter(other => other !== refusal))
+          }
+        />
+      ))}
       {qty > 0 && qty < openQty && (
         <AppText variant="caption" color="secondary">
           {t('fulfilment.remainder', {qty: formatNumber(openQty - qty)})}
         </AppText>
       )}
-      <Row>
+      <Row wraps>
         <Button
           fills
           isCompact
@@ -97,6 +154,13 @@ export const ReceiptLineCard = observer(({name, orderLine, canSkip}) => {
           icon="plus"
           label={t('fulfilment.receive.addBatch')}
           onPress={() => append(buildReceiptBatch(product, openQty - qty))}
+        />
+        <Button
+          fills
+          isCompact
+          variant="neutral"
+          label={t('fulfilment.refusal.refuse')}
+          onPress={refusalSheet.open}
         />
         {canSkip && (
           <Button
@@ -108,6 +172,14 @@ export const ReceiptLineCard = observer(({name, orderLine, canSkip}) => {
           />
         )}
       </Row>
+      {refusalSheet.isOpen && (
+        <RefusalSheet
+          product={product}
+          batchNo={line.batches[0]?.batchNo ?? ''}
+          onSubmit={addRefusal}
+          onClose={refusalSheet.close}
+        />
+      )}
     </Card>
   );
 });

@@ -1,20 +1,30 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {useStores} from '../../hooks/useStores';
 import {getOpenQty} from '../../utils/orderLines';
 import {
   buildReceiptBatch,
   getReceiptQty,
+  getRefusedQty,
   listReceiptEntries,
+  listRefusals,
   mapReceiptFields,
 } from '../../utils/receipts';
+import {
+  buildTransportRequest,
+  buildTransportValues,
+  hasTemperatures,
+} from '../../utils/transport';
 import {FulfilmentFormScreen} from './FulfilmentFormScreen';
 import {FulfilmentLoader} from './FulfilmentLoader';
 import {ReceiptLineCard} from './ReceiptLineCard';
+import {ReceiptScanButton} from './ReceiptScanButton';
+import {TransportCard} from './TransportCard';
 import {useFulfilmentAction} from './useFulfilmentAction';
 
-function buildDefaultValues(order, products) {
+function buildDefaultValues(order, products, today) {
   const openLines = order.lines.filter(line => getOpenQty(line) > 0);
   return {
     lines: openLines.map(line => ({
@@ -23,22 +33,47 @@ function buildDefaultValues(order, products) {
       batches: [
         buildReceiptBatch(products.getById(line.productId), getOpenQty(line)),
       ],
+      refusals: [],
     })),
+    transport: buildTransportValues(today),
+  };
+}
+
+function summarizeLines(lines) {
+  return {
+    qty: getReceiptQty(lines),
+    refusedQty: getRefusedQty(lines),
+    deliveredLines: lines
+      .filter(line => !line.isSkipped)
+      .map(({orderLineId, batches}) => ({
+        orderLineId,
+        isAccepted: batches.length > 0,
+      })),
   };
 }
 
 const ReceiptForm = observer(({initialOrder, onEdit}) => {
-  const {products} = useStores();
-  const {order, problems, sendLines} = useFulfilmentAction(
+  const {t} = useTranslation();
+  const {products, today} = useStores();
+  const {order, problems, sendAction} = useFulfilmentAction(
     initialOrder,
     'receive',
   );
-  const form = useForm({defaultValues: buildDefaultValues(order, products)});
-  const qty = useWatch({
+  const form = useForm({
+    defaultValues: buildDefaultValues(order, products, today),
+  });
+  const {qty, refusedQty, deliveredLines} = useWatch({
     control: form.control,
     name: 'lines',
-    compute: getReceiptQty,
+    compute: summarizeLines,
   });
+  const orderLineById = new Map(order.lines.map(line => [line.id, line]));
+  const getProduct = line =>
+    products.getById(orderLineById.get(line.orderLineId).productId);
+  const coldChainLines = deliveredLines.filter(
+    line => getProduct(line).isColdChain,
+  );
+  const hasColdChain = coldChainLines.length > 0;
 
   const {isDirty} = form.formState;
   useEffect(() => {
@@ -47,10 +82,17 @@ const ReceiptForm = observer(({initialOrder, onEdit}) => {
     }
   }, [isDirty, onEdit]);
 
-  async function receiveGoods({lines}) {
+  async function receiveGoods({lines, transport}) {
     const entries = listReceiptEntries(lines);
     try {
-      await sendLines(entries.map(entry => entry.requestLine));
+      await sendAction({
+        lines: entries.map(entry => entry.requestLine),
+        refusals: listRefusals(lines),
+        transport:
+          hasColdChain && hasTemperatures(transport)
+            ? buildTransportRequest(transport)
+            : undefined,
+      });
     } catch (error) {
       if (error.details?.fields) {
         error.details.fields = mapReceiptFields(error.details.fields, entries);
@@ -66,15 +108,28 @@ const ReceiptForm = observer(({initialOrder, onEdit}) => {
       order={order}
       problems={problems}
       qty={qty}
+      refusedQty={refusedQty}
+      note={t(
+        qty === 0 && refusedQty > 0
+          ? 'fulfilment.refusal.note'
+          : 'fulfilment.receive.note',
+      )}
+      actions={<ReceiptScanButton order={order} />}
       onSubmit={receiveGoods}>
       {form.getValues('lines').map(({orderLineId}, index) => (
         <ReceiptLineCard
           key={orderLineId}
           name={`lines.${index}`}
-          orderLine={order.lines.find(line => line.id === orderLineId)}
+          orderLine={orderLineById.get(orderLineId)}
           canSkip={order.lines.length > 1}
         />
       ))}
+      {hasColdChain && (
+        <TransportCard
+          products={coldChainLines.map(getProduct)}
+          hasAcceptedGoods={coldChainLines.some(line => line.isAccepted)}
+        />
+      )}
     </FulfilmentFormScreen>
   );
 });

@@ -1,17 +1,10 @@
-import {observer} from 'mobx-react-lite';
+import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {
-  ErrorState,
-  IconButton,
-  Screen,
-  ScrollContent,
-  showToast,
-  SkeletonRows,
-  useConfirmDiscard,
-} from '../../components';
+import {IconButton, showToast, useConfirmDiscard} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {ROUTES} from '../../navigation/routeNames';
 import {groupBy, sumBy} from '../../utils/collections';
 import {getOpenQty} from '../../utils/orderLines';
 import {
@@ -20,17 +13,20 @@ import {
   getLineQty,
   listShipmentEntries,
 } from '../../utils/shipments';
+import {DeliveryCard} from './DeliveryCard';
 import {FulfilmentFormScreen} from './FulfilmentFormScreen';
 import {FulfilmentLoader} from './FulfilmentLoader';
 import {ShipmentLineCard} from './ShipmentLineCard';
+import {ShipmentScanButton} from './ShipmentScanButton';
+import {SnapshotLoader} from './SnapshotLoader';
 import {useFulfilmentAction} from './useFulfilmentAction';
-import {useShipmentProposal} from './useShipmentProposal';
 
 function ShipmentForm({proposal}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {fulfilment} = useStores();
   const confirmDiscard = useConfirmDiscard();
-  const {order, setOrder, problems, sendLines} = useFulfilmentAction(
+  const {order, setOrder, problems, sendAction} = useFulfilmentAction(
     proposal.order,
     'ship',
   );
@@ -44,14 +40,23 @@ function ShipmentForm({proposal}) {
     [batches],
   );
 
-  async function shipGoods() {
+  async function shipGoods({delivery}) {
     try {
-      await sendLines(entries);
+      await sendAction({lines: entries, delivery});
     } catch (error) {
       if (error.details?.batches) {
         setBatches(applyRefusedBatches(batches, error.details.batches));
       }
       throw error;
+    }
+  }
+
+  async function openDeliveryNote() {
+    const shipment = await fulfilment.findLatestShipment(order.id);
+    if (shipment) {
+      navigation.replace(ROUTES.stockDocument, {id: shipment.id});
+    } else {
+      navigation.goBack();
     }
   }
 
@@ -73,14 +78,19 @@ function ShipmentForm({proposal}) {
       order={order}
       problems={problems}
       qty={sumBy(entries, entry => entry.qty)}
+      note={t('fulfilment.ship.note')}
       actions={
-        <IconButton
-          icon="refresh"
-          label={t('fulfilment.ship.refreshProposal')}
-          onPress={refreshProposal}
-        />
+        <>
+          <IconButton
+            icon="refresh"
+            label={t('fulfilment.ship.refreshProposal')}
+            onPress={refreshProposal}
+          />
+          <ShipmentScanButton order={order} batches={batches} />
+        </>
       }
-      onSubmit={shipGoods}>
+      onSubmit={shipGoods}
+      onSaved={openDeliveryNote}>
       {order.lines
         .filter(line => getOpenQty(line) > 0 || getLineQty(lines[line.id]) > 0)
         .map(line => (
@@ -91,33 +101,23 @@ function ShipmentForm({proposal}) {
             lines={lines}
           />
         ))}
+      <DeliveryCard />
     </FulfilmentFormScreen>
   );
 }
 
-const ProposalLoader = observer(({orderId}) => {
-  const {t} = useTranslation();
-  const {proposal, error, retry} = useShipmentProposal(orderId);
-  if (proposal) {
-    return <ShipmentForm proposal={proposal} />;
-  }
-  return (
-    <Screen title={t('fulfilment.ship.title')}>
-      <ScrollContent>
-        {error ? (
-          <ErrorState error={error} onRetry={retry} />
-        ) : (
-          <SkeletonRows />
-        )}
-      </ScrollContent>
-    </Screen>
-  );
-});
-
 export function ShipGoodsScreen({route}) {
+  const {t} = useTranslation();
+  const {fulfilment} = useStores();
   return (
     <FulfilmentLoader orderId={route.params.id} action="ship">
-      {order => <ProposalLoader orderId={order.id} />}
+      {order => (
+        <SnapshotLoader
+          title={t('fulfilment.ship.title')}
+          fetchData={() => fulfilment.fetchShipmentProposal(order.id)}>
+          {proposal => <ShipmentForm proposal={proposal} />}
+        </SnapshotLoader>
+      )}
     </FulfilmentLoader>
   );
 }

@@ -3,10 +3,12 @@ import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {
   AppText,
+  Badge,
   CardList,
   ErrorState,
   ListRow,
   PropertyList,
+  Row,
   Screen,
   ScrollContent,
   Section,
@@ -23,6 +25,14 @@ import {MOVE_REASON_ICONS} from '../stock/moveReasonIcons';
 import {Quantity} from '../stock/Quantity';
 import {useBatchDates} from '../stock/useBatchDates';
 import {OfflineBanner} from '../sync/OfflineBanner';
+import {DeliveryNoteButton} from './DeliveryNoteButton';
+import {RefusalSection, TransportSection} from './DocumentDetails';
+
+const TONE_BY_QUALITY_STATUS = {
+  uninspected: 'warning',
+  conforming: 'success',
+  nonconforming: 'danger',
+};
 
 const DocumentLineRow = observer(({line}) => {
   const {t} = useTranslation();
@@ -36,6 +46,11 @@ const DocumentLineRow = observer(({line}) => {
     expiryText,
     line.registrationNo,
     line.manufacturer,
+    line.sourceDocumentNos.length > 0 &&
+      t('fulfilment.document.source', {
+        documentNo: joinParts(line.sourceDocumentNos),
+      }),
+    line.note && t('fulfilment.document.reason', {reason: line.note}),
   ];
   return (
     <ListRow
@@ -43,9 +58,17 @@ const DocumentLineRow = observer(({line}) => {
       subtitle={joinParts([line.sku, line.spec])}
       trailing={<Quantity qty={Math.abs(line.delta)} unit={line.unit} />}
       onPress={hasPermission('stock.read') ? openBatch : undefined}>
-      <AppText variant="label">
-        {t('stock.batchTitle', {batchNo: getBatchLabel(line)})}
-      </AppText>
+      <Row wraps gap="xs">
+        <AppText variant="label">
+          {t('stock.batchTitle', {batchNo: getBatchLabel(line)})}
+        </AppText>
+        {line.qualityStatus && (
+          <Badge
+            tone={TONE_BY_QUALITY_STATUS[line.qualityStatus]}
+            label={t(`fulfilment.qualityStatuses.${line.qualityStatus}`)}
+          />
+        )}
+      </Row>
       <AppText variant="caption" color="secondary">
         {details.filter(Boolean).join('\n')}
       </AppText>
@@ -65,6 +88,10 @@ function DocumentHeader({stockDocument}) {
     orderId,
     orderNo,
     counterparty,
+    delivery,
+    transport,
+    refusals,
+    lines,
   } = stockDocument;
   return (
     <>
@@ -89,11 +116,20 @@ function DocumentHeader({stockDocument}) {
           {label: t('fulfilment.document.user'), value: userName},
           {
             label: t('common.counterpartyFields.address'),
-            value: counterparty?.address,
+            value: delivery?.address ?? counterparty?.address,
+          },
+          {
+            label: t('fulfilment.delivery.contactName'),
+            value: delivery?.contactName ?? counterparty?.contactName,
           },
           {
             label: t('common.counterpartyFields.phone'),
-            value: counterparty?.phone,
+            value: delivery?.contactPhone ?? counterparty?.phone,
+          },
+          {label: t('fulfilment.delivery.carrier'), value: delivery?.carrier},
+          {
+            label: t('fulfilment.delivery.transportConditions'),
+            value: delivery?.transportConditions,
           },
           {
             label: t('fulfilment.document.licenceNo'),
@@ -105,7 +141,9 @@ function DocumentHeader({stockDocument}) {
           },
         ]}
       />
-      <Section title={t('fulfilment.document.goods')} />
+      {transport && <TransportSection transport={transport} />}
+      {refusals.length > 0 && <RefusalSection refusals={refusals} />}
+      {lines.length > 0 && <Section title={t('fulfilment.document.goods')} />}
     </>
   );
 }
@@ -133,7 +171,13 @@ export const StockDocumentScreen = observer(({route}) => {
     );
   }
   return (
-    <Screen title={t(`fulfilment.documentTitles.${stockDocument.reason}`)}>
+    <Screen
+      title={t(`fulfilment.documentTitles.${stockDocument.reason}`)}
+      footer={
+        stockDocument.reason === 'ship' && (
+          <DeliveryNoteButton stockDocument={stockDocument} />
+        )
+      }>
       <CardList
         items={stockDocument.lines}
         keyExtractor={(line, index) => String(index)}

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useStores} from '../../hooks/useStores';
 
 /**
- * Sends `action`, receive or ship, for the order as the form showed it, so that
+ * Sends `action` for the order as the form showed it, so that
  * goods a colleague has just recorded are not recorded twice. After a version
  * conflict, `order` is the server's.
  */
@@ -11,10 +11,10 @@ export function useFulfilmentAction(initialOrder, action) {
   const [order, setOrder] = useState(initialOrder);
   const [problems, setProblems] = useState(null);
 
-  async function sendLines(lines) {
+  async function sendAction(fields) {
     setProblems(null);
     try {
-      return await orders.runAction(order, action, {lines});
+      return await orders.runAction(order, action, fields);
     } catch (error) {
       if (error.code === 'version_conflict') {
         setOrder(error.details.current);
@@ -25,5 +25,5 @@ export function useFulfilmentAction(initialOrder, action) {
     }
   }
 
-  return {order, setOrder, problems, sendLines};
+  return {order, setOrder, problems, sendAction};
 }

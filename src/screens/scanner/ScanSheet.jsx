@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Banner,
+  Button,
   Column,
   Field,
   IconButton,
@@ -103,6 +104,7 @@ function PendingLabel({scan, expectedProducts}) {
 }
 
 const ScanPanel = observer(({expectedProducts, onScan, onClose}) => {
+  const {t} = useTranslation();
   const {barcodeScanner} = useDeviceServices();
   const scan = useLabelScan({expectedProducts, onScan, onClose});
   return (
@@ -115,6 +117,9 @@ const ScanPanel = observer(({expectedProducts, onScan, onClose}) => {
         )}
       </Column>
       <CodeInput autoFocus={!barcodeScanner} onSubmit={scan.readBarcode} />
+      {scan.notice?.tone === 'success' && (
+        <Button label={t('common.done')} onPress={onClose} />
+      )}
     </SheetContent>
   );
 });

@@ -5,5 +5,8 @@ export function createFulfilmentApi(client) {
     /** @returns {Promise<Schemas['ShipmentProposal']>} */
     getShipmentProposal: orderId =>
       client.get(`/orders/${orderId}/shipment-proposal`),
+    /** @returns {Promise<Schemas['ReturnableBatches']>} */
+    listReturnableBatches: orderId =>
+      client.get(`/orders/${orderId}/returnable-batches`),
   };
 }

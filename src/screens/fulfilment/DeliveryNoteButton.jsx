@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components';
+import {useShareFile} from '../../hooks/useShareFile';
+
+export function DeliveryNoteButton({stockDocument: {id, documentNo}}) {
+  const {t} = useTranslation();
+  const shareFile = useShareFile();
+  return (
+    <Button
+      icon="printer-outline"
+      label={t('fulfilment.delivery.share')}
+      onPress={() =>
+        shareFile({
+          url: `/stock-documents/${id}/delivery-note`,
+          fileName: `${t('fulfilment.delivery.title')}-${documentNo}.pdf`,
+        })
+      }
+    />
+  );
+}
