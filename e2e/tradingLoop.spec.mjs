@@ -112,6 +112,8 @@ async function sellAndCollect(page) {
   await approveNewOrder(page, HOSPITAL_NAME, {Quantity: '10'});
   await pressButton(page, 'Ship goods');
   await pressButton(page, 'Confirm shipment · 10 units');
+  await findText(page, 'Share or print delivery note').waitFor();
+  await pressButton(page, 'Back');
   await pressButton(page, 'Record payment');
   await fillFields(page, {Amount: '23800'});
   await pressButton(page, 'Record payment');

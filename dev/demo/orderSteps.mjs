@@ -1,4 +1,5 @@
 const LINE_VALUE_FEN = 900_000;
+const TRANSIT_DURATION_MS = 5 * 3_600_000;
 
 /** A quantity worth about LINE_VALUE_FEN, rounded as buyers order. */
 export function getUsualQty(product) {
@@ -77,11 +78,29 @@ function buildReceiptEntries(demo, line, day) {
   }));
 }
 
+export function buildTransport(demo) {
+  const departedAt = new Date(demo.dependencies.getNow() - TRANSIT_DURATION_MS);
+  return {
+    mode: 'refrigerated_vehicle',
+    departedAt: departedAt.toISOString(),
+    minCelsius: 3.2,
+    maxCelsius: 5.8,
+    arrivalCelsius: 4.5,
+  };
+}
+
 export function receiveOrder(demo, order, day) {
   const lines = order.lines.flatMap(line =>
     buildReceiptEntries(demo, line, day),
   );
-  return demo.warehouse.create(`/orders/${order.id}/receive`, {lines});
+  const hasColdChain = demo.products.some(
+    ({id, isColdChain}) =>
+      isColdChain && order.lines.some(line => line.productId === id),
+  );
+  return demo.warehouse.create(`/orders/${order.id}/receive`, {
+    lines,
+    transport: hasColdChain ? buildTransport(demo) : undefined,
+  });
 }
 
 /** Ships what the server proposes for the first `lineCount` lines. */
@@ -94,7 +113,10 @@ export async function shipOrder(demo, order, lineCount = order.lines.length) {
     .flatMap(({orderLineId, allocations}) =>
       allocations.map(allocation => ({orderLineId, ...allocation})),
     );
-  return demo.warehouse.create(`/orders/${order.id}/ship`, {lines});
+  return demo.warehouse.create(`/orders/${order.id}/ship`, {
+    lines,
+    delivery: {carrier: '顺丰医药供应链', contactName: '王老师'},
+  });
 }
 
 export function payOrder(demo, order, amountFen = order.totalFen) {

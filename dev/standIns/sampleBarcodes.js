@@ -22,6 +22,12 @@ export function buildSampleBarcodes() {
       label: 'Expired batch',
       text: `010697123450001417${formatGs1Date(-10)}10L2103C`,
     },
+    {label: 'Batch in stock', text: '010697123450001410L2311B'},
     {label: 'Product code only', text: '0106971234500038'},
+    {label: 'Second barcode', text: `17${formatGs1Date(900)}10G2409K`},
+    {
+      label: 'Unknown product',
+      text: `010697123450004517${formatGs1Date(500)}10U2410`,
+    },
   ];
 }

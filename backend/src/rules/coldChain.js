@@ -80,8 +80,13 @@ export function assertColdChain(products, transport, now) {
     );
   }
   for (const product of products.filter(({isColdChain}) => isColdChain)) {
-    if (transport) {
-      assertTemperatures(product, transport);
+    if (!transport) {
+      throw createFieldError(
+        'transport',
+        'required',
+        `transport is required for cold-chain sku ${product.sku}`,
+      );
     }
+    assertTemperatures(product, transport);
   }
 }

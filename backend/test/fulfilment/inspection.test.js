@@ -88,6 +88,15 @@ test('refuses a receipt with neither lines nor refusals', async () => {
   expect(response.body.error.code).toBe('validation_failed');
 });
 
+test('requires transport for a cold-chain product', async () => {
+  const response = await receiveGoods(
+    await createPurchase({isColdChain: true}),
+    {qty: 10},
+  );
+
+  expect(response.body.error.details.fields).toEqual({transport: 'required'});
+});
+
 test('records the transport of cold-chain goods', async () => {
   const order = await createPurchase({isColdChain: true});
 

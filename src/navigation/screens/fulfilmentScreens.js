@@ -1,4 +1,8 @@
 import {ReceiveGoodsScreen} from '../../screens/fulfilment/ReceiveGoodsScreen';
+import {
+  CorrectReceiptScreen,
+  ReturnGoodsScreen,
+} from '../../screens/fulfilment/ReturnGoodsScreen';
 import {ShipGoodsScreen} from '../../screens/fulfilment/ShipGoodsScreen';
 import {StockDocumentScreen} from '../../screens/fulfilment/StockDocumentScreen';
 import {ROUTES} from '../routeNames';
@@ -15,6 +19,18 @@ export const fulfilmentScreens = [
     path: 'orders/:id/ship',
     permission: 'stock.write',
     component: ShipGoodsScreen,
+  },
+  {
+    name: ROUTES.returnGoods,
+    path: 'orders/:id/return',
+    permission: 'stock.write',
+    component: ReturnGoodsScreen,
+  },
+  {
+    name: ROUTES.correctReceipt,
+    path: 'orders/:id/correct',
+    permission: 'stock.write',
+    component: CorrectReceiptScreen,
   },
   {
     name: ROUTES.stockDocument,
