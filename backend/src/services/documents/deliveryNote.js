@@ -33,7 +33,7 @@ function buildLineRow(line, index) {
     line.registrant || '–',
     line.manufacturer || '–',
     joinValues([line.batchNo, line.serialNo], '\n'),
-    `${line.producedOn ?? '–'}\n${line.expiresOn ?? '无效期 No expiry'}`,
+    `${line.producedOn ?? '–'}\n${line.expiresOn ?? '不适用 No expiry'}`,
     line.storageConditions || '–',
     {text: `${-line.delta} ${line.unit}`, bold: true},
   ];
@@ -110,13 +110,13 @@ function buildSignatures({userName, lines}) {
         layout: TABLE_LAYOUT,
         table: {
           widths: [160, 170, 170, 235],
-          heights: 84,
+          heights: 112,
           body: [
             [
               buildField('出库复核人 Checked and shipped by', userName),
               buildBlankField('收货人签字 Received by'),
               buildBlankField('到货时间、温度 Arrival time and temperature'),
-              buildBlankField('供货单位出库印章 Seller’s dispatch seal'),
+              buildBlankField('供货单位出库印章 Dispatch seal'),
             ],
           ],
         },
