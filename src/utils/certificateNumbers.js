@@ -24,13 +24,43 @@ const PATTERNS_BY_TYPE = {
   production_permit: [/药监械生产[许备]\d{8}$/],
 };
 
-/** For a hint only: older formats are still in use. */
-export function hasUnusualFormat(type, number) {
-  const normalizedNumber = number
+const CLASS_BY_DIGIT = {1: 'I', 2: 'II', 3: 'III'};
+const FIRST_SUB_CATALOG_YEAR = 2019;
+const SUB_CATALOG_CODE = /^(0[1-9]|1\d|2[0-2])$/;
+
+function normalizeNumber(number) {
+  return number
     .normalize('NFKC')
     .replace(/\s/g, '')
     .replace(/号$/, '')
     .toUpperCase();
+}
+
+/** The `deviceClass` and the sub-catalogue, as `catalogCode`, where the number states them. */
+export function parseRegistrationNumber(number) {
+  const normalizedNumber = normalizeNumber(number);
+  if (/^国药准字[A-Z]{1,2}\d{8}$/.test(normalizedNumber)) {
+    return {deviceClass: 'drug'};
+  }
+  if (/械备\d{8}$/.test(normalizedNumber)) {
+    return {deviceClass: 'I'};
+  }
+  const [, year, classDigit, category] =
+    normalizedNumber.match(
+      /械(?:注[准进许]|\([准进许]\)字)(\d{4})第?([123])(\d\d)\d{4}$/,
+    ) ?? [];
+  // In earlier years the category digits may be a code of the 2002 catalogue.
+  const isSubCatalog =
+    Number(year) >= FIRST_SUB_CATALOG_YEAR && SUB_CATALOG_CODE.test(category);
+  return {
+    deviceClass: CLASS_BY_DIGIT[classDigit],
+    catalogCode: isSubCatalog ? category : undefined,
+  };
+}
+
+/** For a hint only: older formats are still in use. */
+export function hasUnusualFormat(type, number) {
+  const normalizedNumber = normalizeNumber(number);
   if (type === 'business_licence') {
     return !isValidCreditCode(normalizedNumber);
   }

@@ -1,6 +1,7 @@
 import {
   EXAMPLE_NUMBER_BY_TYPE,
   hasUnusualFormat,
+  parseRegistrationNumber,
   parseScopeCodes,
 } from './certificateNumbers';
 
@@ -28,4 +29,16 @@ test('parses scope codes typed on a Chinese keyboard', () => {
 
 test.each(['13-01', '131', '骨科'])('refuses the scope code %s', text => {
   expect(parseScopeCodes(text)).toBeNull();
+});
+
+test.each([
+  ['国械注准20233130482', {deviceClass: 'III', catalogCode: '13'}],
+  ['苏械注准20172150123', {deviceClass: 'II'}],
+  ['国械注进20213400123', {deviceClass: 'III'}],
+  ['国食药监械（进）字2013第3400287号', {deviceClass: 'III'}],
+  ['浙杭械备20190123号', {deviceClass: 'I'}],
+  ['国药准字H20231234', {deviceClass: 'drug'}],
+  ['REG-1', {}],
+])('parseRegistrationNumber reads %s as %j', (number, expected) => {
+  expect(parseRegistrationNumber(number)).toEqual(expected);
 });
