@@ -2,6 +2,7 @@ import {
   certificateListQuery,
   certificateResponse,
   createCertificateBody,
+  packContentsResponse,
   updateCertificateBody,
   verifyCertificateBody,
 } from '../schemas/certificates.js';
@@ -10,6 +11,10 @@ import {
   complianceResponse,
   draftComplianceQuery,
 } from '../schemas/compliance.js';
+import {
+  getCertificatePack,
+  getCertificatePackContents,
+} from '../services/certificates/certificatePack.js';
 import {
   getCertificate,
   listCertificates,
@@ -73,5 +78,22 @@ export const certificateRoutes = [
     query: draftComplianceQuery,
     response: complianceResponse,
     handler: getDraftCompliance,
+  },
+  {
+    method: 'get',
+    path: '/orders/:id/certificate-pack',
+    summary:
+      "Get the scans of the company's licences and an order's registrations",
+    permission: 'orders.read',
+    fileType: 'application/pdf',
+    handler: getCertificatePack,
+  },
+  {
+    method: 'get',
+    path: '/orders/:id/certificate-pack/contents',
+    summary: "List the certificates of an order's pack",
+    permission: 'orders.read',
+    response: packContentsResponse,
+    handler: getCertificatePackContents,
   },
 ];

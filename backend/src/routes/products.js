@@ -1,10 +1,13 @@
 import {createPageResponse} from '../schemas/common.js';
 import {
+  classificationQuery,
+  classificationResponse,
   createProductBody,
   productListQuery,
   productResponse,
   updateProductBody,
 } from '../schemas/products.js';
+import {classifyProduct} from '../services/products/classifyProduct.js';
 import {
   createProduct,
   updateProduct,
@@ -20,6 +23,16 @@ export const productRoutes = [
     query: productListQuery,
     response: createPageResponse(productResponse),
     handler: listProducts,
+  },
+  // Before /products/:id, which also matches this path.
+  {
+    method: 'get',
+    path: '/products/classify',
+    summary: 'Look up a product name in the classification table',
+    permission: 'products.read',
+    query: classificationQuery,
+    response: classificationResponse,
+    handler: classifyProduct,
   },
   {
     method: 'get',

@@ -41,7 +41,7 @@ function compareByLatestExpiry(first, second) {
   );
 }
 
-function selectCertificate(candidates, today) {
+export function selectCertificate(candidates, today) {
   const sortedCandidates = candidates.toSorted(compareByLatestExpiry);
   for (const status of CERTIFICATE_STATUSES) {
     const certificate = sortedCandidates.find(

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {PACK_ENTRY_STATUSES} from '../rules/certificatePack.js';
 import {
   CERTIFICATE_OWNER_TYPES,
   CERTIFICATE_TYPES,
@@ -79,3 +80,17 @@ export const certificateResponse = recordResponse
     }),
   })
   .meta({id: 'Certificate'});
+
+const packEntry = z.object({
+  status: z.enum(PACK_ENTRY_STATUSES),
+  type: z.enum(CERTIFICATE_TYPES),
+  ownerName: z.string(),
+  certificateId: id.nullable(),
+  number: z.string().nullable(),
+  validTo: calendarDate.nullable(),
+  imageKeys,
+});
+
+export const packContentsResponse = z
+  .object({orderNo: z.string(), entries: z.array(packEntry)})
+  .meta({id: 'CertificatePackContents'});

@@ -74,3 +74,22 @@ export const productResponse = recordResponse
       }),
   })
   .meta({id: 'Product'});
+
+export const classificationQuery = z.object({q: text(200)});
+
+const classificationCandidate = z.object({
+  name: z.string(),
+  englishName: z.string(),
+  specialty: z.string(),
+  deviceClass: z.enum(DEVICE_CLASSES),
+  catalogCode: z.string().nullable().meta({description: 'null for a drug.'}),
+});
+
+export const classificationResponse = z
+  .object({
+    specialty: z.string().nullable(),
+    deviceClass: z.enum(DEVICE_CLASSES).nullable(),
+    catalogCode: z.string().nullable(),
+    candidates: z.array(classificationCandidate),
+  })
+  .meta({id: 'Classification'});
