@@ -188,6 +188,19 @@ export class CertificateStore extends RecordStore {
     );
   }
 
+  /** The unverified certificates among compliance `checks`, if the user may verify. */
+  getCertificatesToVerify(checks) {
+    if (!this.workspace.hasPermission('certificates.verify')) {
+      return [];
+    }
+    const ids = checks
+      .filter(check => check.status === 'unverified')
+      .map(check => check.certificateId);
+    return [...new Set(ids)]
+      .map(id => this.getById(id))
+      .filter(certificate => certificate && !certificate.verifiedAt);
+  }
+
   verifyCertificate(certificate) {
     return this.runAction(certificate, 'verify');
   }

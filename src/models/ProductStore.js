@@ -22,6 +22,7 @@ export const EMPTY_PRODUCT = {
   isColdChain: false,
   isSerialized: false,
   hasExpiry: true,
+  imageKeys: [],
 };
 
 export class ProductStore extends MasterRecordStore {
@@ -35,7 +36,6 @@ export class ProductStore extends MasterRecordStore {
       },
       {
         ...EMPTY_PRODUCT,
-        imageKeys: [],
         qtyOnHand: 0,
         claimedQty: 0,
         saleableByExpiry: [],
@@ -58,6 +58,11 @@ export class ProductStore extends MasterRecordStore {
   getByIds(ids) {
     const products = ids.map(id => this.getById(id)).filter(Boolean);
     return sortBy(products, product => product.searchKey);
+  }
+
+  async classifyName(name) {
+    this.sync.assertOnline();
+    return this.api.classifyName(name);
   }
 
   getSaleableQty(product) {

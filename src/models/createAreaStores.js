@@ -5,6 +5,7 @@ import {CustomerStore} from './CustomerStore';
 import {DashboardStore} from './DashboardStore';
 import {FinanceStore} from './FinanceStore';
 import {FulfilmentStore} from './FulfilmentStore';
+import {MediaStore} from './MediaStore';
 import {OpportunityStore} from './OpportunityStore';
 import {OrderStore} from './OrderStore';
 import {PartnerStore} from './PartnerStore';
@@ -26,6 +27,7 @@ export function createAreaStores(workspace) {
     partners: new PartnerStore(workspace),
     products: new ProductStore(workspace),
     certificates: new CertificateStore(workspace),
+    media: new MediaStore(workspace),
     orders: new OrderStore(workspace),
     batches: new BatchStore(workspace),
     stock: new StockStore(workspace),

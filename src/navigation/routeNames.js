@@ -29,6 +29,7 @@ export const ROUTES = {
 
   certificateList: 'CertificateList', // ownerType, validity: expiring | unverified | …
   certificateDetail: 'CertificateDetail', // id
+  certificatePack: 'CertificatePack', // id of the order
   certificateForm: 'CertificateForm', // id | previousCertificateId | ownerType, ownerId, type
 
   orderDetail: 'OrderDetail', // id

@@ -52,6 +52,34 @@ export const certificates = {
   coveredProducts: 'SKUs covered',
   showMore: 'Show more',
   listSeparator: ', ',
+  noExpiryProposed: 'The certificate seems to have no end date. Check that.',
+  scanHint:
+    'Lotwise reads the number and dates on this phone, and fills them in for you to check.',
+  paste: {
+    title: 'Paste its text',
+    label: 'Certificate text',
+    hint: 'Copy it from the electronic certificate, or from a photo in WeChat.',
+    submit: 'Fill in the form',
+  },
+  readings: {
+    proposed: {
+      title: 'Read from the certificate',
+      message: 'Check the highlighted fields before you save.',
+    },
+    unchanged: {
+      title: 'Nothing new to fill in',
+      message: 'What is already in the form was kept.',
+    },
+    unreadable: {
+      title: 'No number or dates could be read',
+      message: 'Try a sharper, complete copy, or type the details below.',
+    },
+    otherType: {
+      title: 'This looks like another type: {{type}}',
+      message:
+        'Check that it is the right document, and check the fields before you save.',
+    },
+  },
   ownerTypes: {
     customer: 'Customer',
     partner: 'Partner',

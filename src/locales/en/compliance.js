@@ -3,6 +3,24 @@ export const compliance = {
   registrations: 'Product registrations',
   validCount: '{{validCount}} of {{totalCount}} valid',
   notBlocking: 'Doesn’t block this order',
+  details: 'Details',
+  noScanToCompare: 'No scan is attached. Compare it with the original.',
+  pack: {
+    title: 'Certificate pack',
+    summary: 'Licences and registrations in one PDF',
+    description:
+      'One PDF with the current scans of our licences and of the registrations on {{orderNo}}.',
+    omitted_one:
+      '{{count}} certificate has no current scan. The PDF names it on its first page.',
+    omitted_other:
+      '{{count}} certificates have no current scan. The PDF names them on its first page.',
+    share: 'Share PDF',
+    statuses: {
+      included_one: '{{count}} page',
+      included_other: '{{count}} pages',
+      no_scan: 'No scan',
+    },
+  },
   goods: {
     I: 'class I devices',
     II: 'class II devices',
@@ -48,6 +66,8 @@ export const compliance = {
     product: 'Ask purchasing or a manager to update it.',
   },
   errors: {
+    certificate_pack_too_large:
+      'These certificates have {{scanCount}} scans, and a pack holds {{maxScanCount}}.',
     certificate_invalid:
       'A certificate for this order is missing or not valid.',
   },

@@ -58,6 +58,18 @@ export const products = {
   needsClass:
     'This product has no class, so orders with it can’t be submitted.',
   setClass: 'Set the class',
+  classMismatch:
+    'Registration {{number}} says “{{statedClass}}”, but the product is set to “{{deviceClass}}”. Check both.',
+  photosHint: 'Photos of the label and pack help to check deliveries.',
+  lookup: {
+    action: 'Look up by name',
+    choose: 'Which kind is it?',
+    chooseOther: 'Choose another match',
+    filled:
+      'Class, specialty and code are filled in. Check them: the product’s registration decides.',
+    noMatch:
+      'Nothing matches “{{name}}”. Try its generic name, or enter the values from its registration.',
+  },
   errors: {
     classification_locked:
       'This product has been traded. Only a manager can change its class, catalogue code or registration.',

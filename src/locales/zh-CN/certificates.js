@@ -48,6 +48,26 @@ export const certificates = {
   coveredProducts: '涵盖的产品',
   showMore: '显示更多',
   listSeparator: '、',
+  noExpiryProposed: '识别为长期有效，请核对。',
+  scanHint: '在本机识别证照编号和日期，自动填入后由你核对。',
+  paste: {
+    title: '粘贴证照文字',
+    label: '证照文字',
+    hint: '可从电子证照中复制，或用微信提取图片中的文字。',
+    submit: '填入表单',
+  },
+  readings: {
+    proposed: {title: '已识别证照内容', message: '保存前请核对高亮的字段。'},
+    unchanged: {title: '没有新的内容可填入', message: '已填写的内容保持不变。'},
+    unreadable: {
+      title: '未能识别编号和日期',
+      message: '请换一份清晰完整的证照，或在下方手动填写。',
+    },
+    otherType: {
+      title: '识别为其他类型：{{type}}',
+      message: '请确认证照无误，并在保存前核对各字段。',
+    },
+  },
   ownerTypes: {
     customer: '客户',
     partner: '合作伙伴',

@@ -53,6 +53,16 @@ export const products = {
   buy: '采购此产品',
   needsClass: '此产品尚未设置管理类别，含此产品的订单无法提交。',
   setClass: '设置管理类别',
+  classMismatch:
+    '注册证 {{number}} 对应“{{statedClass}}”，而产品设为“{{deviceClass}}”，请核对。',
+  photosHint: '拍下标签和包装，便于收货时核对。',
+  lookup: {
+    action: '按名称查询分类',
+    choose: '请选择产品种类',
+    chooseOther: '选择其他结果',
+    filled: '已填入管理类别、专科和分类编码，请以产品注册证为准。',
+    noMatch: '未找到“{{name}}”。请改用通用名称，或按注册证手动填写。',
+  },
   errors: {
     classification_locked:
       '此产品已有交易，只有管理员可以修改管理类别、分类编码或注册证。',

@@ -1,6 +1,7 @@
 import {CertificateDetailScreen} from '../../screens/certificates/CertificateDetailScreen';
 import {CertificateFormScreen} from '../../screens/certificates/CertificateFormScreen';
 import {CertificateListScreen} from '../../screens/certificates/CertificateListScreen';
+import {CertificatePackScreen} from '../../screens/compliance/CertificatePackScreen';
 import {ROUTES} from '../routeNames';
 
 export const certificateScreens = [
@@ -21,5 +22,11 @@ export const certificateScreens = [
     path: 'certificates/:id',
     permission: 'certificates.read',
     component: CertificateDetailScreen,
+  },
+  {
+    name: ROUTES.certificatePack,
+    path: 'orders/:id/certificate-pack',
+    permission: 'orders.read',
+    component: CertificatePackScreen,
   },
 ];

@@ -17,6 +17,7 @@ import {isExpiring} from '../../utils/certificates';
 import {DetailScreen} from '../common/DetailScreen';
 import {RecordLoader} from '../common/RecordLoader';
 import {useArchiveAction} from '../common/useArchiveAction';
+import {RecordImages} from '../media/RecordImages';
 import {SyncBadge} from '../sync/SyncBadge';
 import {getCertificateIcon} from './certificateIcons';
 import {CertificateProperties} from './CertificateProperties';
@@ -159,6 +160,12 @@ const CertificateDetail = observer(({certificate}) => {
         />
       )}
       <CertificateProperties certificate={certificate} />
+      <RecordImages
+        kind="scan"
+        store={certificates}
+        record={certificate}
+        canAdd={!archivedAt && certificates.canWrite(ownerType)}
+      />
       <CoveredProducts certificate={certificate} />
       <RenewalHistory certificate={certificate} />
     </DetailScreen>

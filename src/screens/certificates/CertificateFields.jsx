@@ -1,3 +1,4 @@
+import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
 import {useFormContext, useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -11,20 +12,24 @@ import {
   TextField,
 } from '../../components';
 import {DEVICE_CLASSES} from '../../constants/enums';
+import {useStores} from '../../hooks/useStores';
 import {
   EXAMPLE_NUMBER_BY_TYPE,
   hasUnusualFormat,
   parseScopeCodes,
 } from '../../utils/certificateNumbers';
+import {ClassMismatchBanner} from '../products/ClassMismatchBanner';
 import {
   getOwnerCertificateTypes,
   TYPES_WITH_CHOSEN_CLASSES,
   TYPES_WITH_SCOPE,
 } from './certificateFormValues';
 import {getCertificateIcon} from './certificateIcons';
+import {useIsProposed} from './useTextProposals';
 
-export function CertificateTypeField({isDisabled}) {
+export function CertificateTypeField({isDisabled, proposals}) {
   const {t} = useTranslation();
+  const isProposed = useIsProposed('type', proposals);
   const ownerType = useWatch({name: 'ownerType'});
   return (
     <SelectField
@@ -37,13 +42,15 @@ export function CertificateTypeField({isDisabled}) {
         description: t(`certificates.typeHints.${type}`, {defaultValue: ''}),
       }))}
       isDisabled={isDisabled}
+      isHighlighted={isProposed}
       isRequired
     />
   );
 }
 
-export function CertificateNumberField() {
+export function CertificateNumberField({proposals}) {
   const {t} = useTranslation();
+  const isProposed = useIsProposed('number', proposals);
   const [type, number] = useWatch({name: ['type', 'number']});
   const {touchedFields} = useFormState({name: 'number'});
   const example = EXAMPLE_NUMBER_BY_TYPE[type];
@@ -57,6 +64,7 @@ export function CertificateNumberField() {
       label={t('certificates.number')}
       hint={
         example &&
+        !isProposed &&
         t(
           isUnusual
             ? 'certificates.numberFormatHint'
@@ -65,6 +73,7 @@ export function CertificateNumberField() {
         )
       }
       maxLength={100}
+      isHighlighted={isProposed}
       autoCapitalize="characters"
       autoCorrect={false}
       isRequired
@@ -72,8 +81,39 @@ export function CertificateNumberField() {
   );
 }
 
-export function ValidityFields() {
+export const RegistrationClassHint = observer(() => {
+  const {products} = useStores();
+  const [type, ownerId, number] = useWatch({
+    name: ['type', 'ownerId', 'number'],
+  });
+  return (
+    type === 'registration' && (
+      <ClassMismatchBanner
+        deviceClass={products.getById(ownerId)?.deviceClass}
+        registrationNumber={number}
+      />
+    )
+  );
+});
+
+export function IssuerField({proposals}) {
   const {t} = useTranslation();
+  const isProposed = useIsProposed('issuer', proposals);
+  return (
+    <TextField
+      name="issuer"
+      label={t('certificates.issuer')}
+      maxLength={200}
+      isHighlighted={isProposed}
+    />
+  );
+}
+
+export function ValidityFields({proposals}) {
+  const {t} = useTranslation();
+  const isStartProposed = useIsProposed('validFrom', proposals);
+  const isEndProposed = useIsProposed('validTo', proposals);
+  const isNoExpiryProposed = useIsProposed('hasNoExpiry', proposals);
   const {clearErrors} = useFormContext();
   const hasNoExpiry = useWatch({name: 'hasNoExpiry'});
 
@@ -95,11 +135,16 @@ export function ValidityFields() {
   return (
     <>
       <FieldRow>
-        <DateField name="validFrom" label={t('certificates.validFrom')} />
+        <DateField
+          name="validFrom"
+          label={t('certificates.validFrom')}
+          isHighlighted={isStartProposed}
+        />
         {!hasNoExpiry && (
           <DateField
             name="validTo"
             label={t('certificates.validTo')}
+            isHighlighted={isEndProposed}
             validate={validateValidTo}
           />
         )}
@@ -107,7 +152,11 @@ export function ValidityFields() {
       <SwitchField
         name="hasNoExpiry"
         label={t('certificates.noExpiry')}
-        hint={t('certificates.noExpiryHint')}
+        hint={t(
+          isNoExpiryProposed
+            ? 'certificates.noExpiryProposed'
+            : 'certificates.noExpiryHint',
+        )}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Banner, Card, TextField} from '../../components';
+import {Banner, Card} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {OWNER_TYPES} from '../../utils/certificates';
@@ -11,10 +11,14 @@ import {
   CertificateNumberField,
   CertificateTypeField,
   CoverageCard,
+  IssuerField,
+  RegistrationClassHint,
   ValidityFields,
 } from './CertificateFields';
 import {getCertificateFields, getFormValues} from './certificateFormValues';
 import {OwnerFields} from './OwnerFields';
+import {ScanFields} from './ScanFields';
+import {useTextProposals} from './useTextProposals';
 
 const CertificateForm = observer(
   ({title, initialFields, certificate, previous}) => {
@@ -26,6 +30,10 @@ const CertificateForm = observer(
       previous ||
       (certificate && certificates.getChain(certificate).length > 1),
     );
+    const {proposals, reading, applyText} = useTextProposals(form, {
+      isSaved: Boolean(certificate),
+      isTypeFixed: isInChain,
+    });
 
     return (
       <RecordFormScreen
@@ -45,16 +53,14 @@ const CertificateForm = observer(
             message={t('certificates.renewMessage', {number: previous.number})}
           />
         )}
+        <ScanFields reading={reading} onText={applyText} />
         <Card gap="lg">
           <OwnerFields isFixed={hasOwner} />
-          <CertificateTypeField isDisabled={isInChain} />
-          <CertificateNumberField />
-          <ValidityFields />
-          <TextField
-            name="issuer"
-            label={t('certificates.issuer')}
-            maxLength={200}
-          />
+          <CertificateTypeField isDisabled={isInChain} proposals={proposals} />
+          <CertificateNumberField proposals={proposals} />
+          <RegistrationClassHint />
+          <ValidityFields proposals={proposals} />
+          <IssuerField proposals={proposals} />
         </Card>
         <CoverageCard />
       </RecordFormScreen>
@@ -99,7 +105,12 @@ export function CertificateFormScreen({route}) {
       return (
         <CertificateForm
           title={t('certificates.renewTitle')}
-          initialFields={{...record, validFrom: undefined, validTo: undefined}}
+          initialFields={{
+            ...record,
+            validFrom: undefined,
+            validTo: undefined,
+            imageKeys: [],
+          }}
           previous={record}
         />
       );

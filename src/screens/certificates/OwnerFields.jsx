@@ -8,6 +8,7 @@ import {RecordField} from '../common/RecordPicker';
 import {CustomerPicker} from '../customers/CustomerPicker';
 import {PartnerPicker} from '../partners/PartnerPicker';
 import {ProductPicker} from '../products/ProductPicker';
+import {getOwnerCertificateTypes} from './certificateFormValues';
 
 const PICKER_BY_OWNER_TYPE = {
   customer: CustomerPicker,
@@ -18,7 +19,7 @@ const PICKER_BY_OWNER_TYPE = {
 export const OwnerFields = observer(({isFixed}) => {
   const {t} = useTranslation();
   const {certificates, company} = useStores();
-  const {setValue, clearErrors} = useFormContext();
+  const {getValues, setValue, clearErrors} = useFormContext();
   const [ownerType, ownerId] = useWatch({name: ['ownerType', 'ownerId']});
   const label = t('certificates.ownerType');
   const ownerTypeName = t(`certificates.ownerTypes.${ownerType}`);
@@ -27,7 +28,9 @@ export const OwnerFields = observer(({isFixed}) => {
   function resetDependentFields(newOwnerType) {
     if (newOwnerType !== ownerType) {
       setValue('ownerId', newOwnerType === 'company' ? company.id : null);
-      setValue('type', newOwnerType === 'product' ? 'registration' : null);
+      if (!getOwnerCertificateTypes(newOwnerType).includes(getValues('type'))) {
+        setValue('type', newOwnerType === 'product' ? 'registration' : null);
+      }
       clearErrors(['ownerId', 'type']);
     }
   }

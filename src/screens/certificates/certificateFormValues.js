@@ -37,6 +37,7 @@ export function getFormValues(fields) {
     validTo,
     coveredClasses = [],
     scopeCodes = [],
+    imageKeys = [],
   } = fields;
   return {
     ownerType,
@@ -51,6 +52,7 @@ export function getFormValues(fields) {
       ? coveredClasses
       : [],
     scopeCodes: scopeCodes.join(', '),
+    imageKeys,
   };
 }
 

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -7,7 +7,9 @@ import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {joinParts} from '../../utils/text';
+import {CertificatePackRow} from './CertificatePackRow';
 import {getCheckFix, getCheckKey} from './checkFixes';
+import {VerificationCard} from './VerificationCard';
 
 const ICON_BY_TONE = {
   success: 'check-circle',
@@ -89,7 +91,7 @@ const CheckRow = observer(({check}) => {
 });
 
 /** One row per check; several valid registrations share a row. */
-export function ComplianceChecklist({checks = []}) {
+function CheckRows({checks}) {
   const {t} = useTranslation();
   const registrations = checks.filter(
     check => check.requirement === 'registration',
@@ -124,5 +126,27 @@ export function ComplianceChecklist({checks = []}) {
     </RowGroup>
   );
 }
+
+/** On an order's own screen, adds what the manager must verify and the certificate pack. */
+export const ComplianceChecklist = observer(({checks = []}) => {
+  const {name, params} = useRoute();
+  const {certificates, orders} = useStores();
+  // The wide layout shows an order beside the list, under the list's route.
+  const order = orders.getById(
+    name === ROUTES.orderDetail ? params.id : params?.selectedId,
+  );
+  if (!order) {
+    return <CheckRows checks={checks} />;
+  }
+  return (
+    <Column gap="md">
+      {certificates.getCertificatesToVerify(checks).map(certificate => (
+        <VerificationCard key={certificate.id} certificate={certificate} />
+      ))}
+      <CheckRows checks={checks} />
+      <CertificatePackRow order={order} />
+    </Column>
+  );
+});
 
 const styles = StyleSheet.create({status: {maxWidth: '35%'}});

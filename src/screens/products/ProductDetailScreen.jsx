@@ -9,6 +9,8 @@ import {DetailScreen} from '../common/DetailScreen';
 import {RecordLoader} from '../common/RecordLoader';
 import {useArchiveAction} from '../common/useArchiveAction';
 import {useMissingCertificateAction} from '../common/useMissingCertificateAction';
+import {RecordImages} from '../media/RecordImages';
+import {ClassMismatchBanner} from './ClassMismatchBanner';
 import {
   ProductProperties,
   ProductSummary,
@@ -18,7 +20,7 @@ import {
 const ProductDetail = observer(({product}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {products, partners, hasPermission} = useStores();
+  const {products, partners, certificates, hasPermission} = useStores();
   const canWrite = hasPermission('products.write');
   const archiveAction = useArchiveAction(products, product);
   const certificateAction = useMissingCertificateAction('product', product);
@@ -72,6 +74,11 @@ const ProductDetail = observer(({product}) => {
           }
         />
       )}
+      <ClassMismatchBanner
+        deviceClass={product.deviceClass}
+        registrationNumber={certificates.getById(product.certificateId)?.number}
+        action={canWrite && {label: t('products.edit'), onPress: openForm}}
+      />
       {hasPermission('stock.read') && (
         <RowGroup>
           <ListRow
@@ -86,6 +93,12 @@ const ProductDetail = observer(({product}) => {
       )}
       <CertificateSection ownerType="product" owner={product} />
       <ProductProperties product={product} />
+      <RecordImages
+        kind="photo"
+        store={products}
+        record={product}
+        canAdd={canWrite && !product.archivedAt}
+      />
       <ProductSuppliers product={product} />
     </DetailScreen>
   );

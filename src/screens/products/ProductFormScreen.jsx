@@ -20,6 +20,8 @@ import {ROUTES} from '../../navigation/routeNames';
 import {pickFields} from '../../utils/collections';
 import {RecordFormScreen} from '../common/RecordFormScreen';
 import {RecordLoader} from '../common/RecordLoader';
+import {ImagesField} from '../media/ImagesCard';
+import {ClassificationLookup} from './ClassificationLookup';
 import {getSpecialtyOptions} from './getSpecialtyOptions';
 import {RegistrationField} from './RegistrationField';
 
@@ -88,6 +90,7 @@ const ClassificationFields = observer(({productId}) => {
   const specialties = [...SPECIALTIES, ...products.specialties];
   return (
     <Card gap="lg">
+      <ClassificationLookup />
       <ChipField
         name="deviceClass"
         label={t('products.deviceClass')}
@@ -191,6 +194,9 @@ function ProductForm({product}) {
       </Section>
       <Section title={t('products.storageSection')}>
         <StorageFields />
+      </Section>
+      <Section title={t('media.photo.title')}>
+        <ImagesField kind="photo" emptyNote={t('products.photosHint')} />
       </Section>
     </RecordFormScreen>
   );

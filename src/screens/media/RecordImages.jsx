@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import {Section} from '../../components';
+import {showSavedToast} from '../common/showSavedToast';
+import {ImagesCard} from './ImagesCard';
+
+/** The images of a saved `record`. With `canAdd`, a new one is saved at once. */
+export function RecordImages({kind, store, record, canAdd}) {
+  const {t} = useTranslation();
+  const {imageKeys} = record;
+
+  async function addImage(file) {
+    showSavedToast(
+      await store.updateRecord(record, {imageKeys: [...imageKeys, file]}),
+    );
+  }
+
+  if (imageKeys.length === 0 && !canAdd) {
+    return null;
+  }
+  return (
+    <Section title={t(`media.${kind}.title`)}>
+      <ImagesCard
+        kind={kind}
+        images={imageKeys}
+        onAdd={canAdd ? addImage : undefined}
+      />
+    </Section>
+  );
+}
