@@ -1,5 +1,5 @@
 import {createMediaApi} from '../services/api/mediaApi';
-import {getLocalImages} from '../services/sync/ImageUploader';
+import {getLocalImages} from '../services/sync/queuedWrites';
 
 /** Scans and photos. An image is a server key, or a LocalFile until its upload. */
 export class MediaStore {
