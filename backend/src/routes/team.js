@@ -1,5 +1,6 @@
 import {actionBody, createPageResponse, listQuery} from '../schemas/common.js';
 import {companyResponse, updateCompanyBody} from '../schemas/company.js';
+import {handOverBody} from '../schemas/handOvers.js';
 import {
   createInviteBody,
   inviteListQuery,
@@ -18,6 +19,7 @@ import {
 } from '../services/accounts/passwordResets.js';
 import {getCompany} from '../services/company/getCompany.js';
 import {updateCompany} from '../services/company/updateCompany.js';
+import {handOverRecords} from '../services/team/handOverRecords.js';
 import {
   addInviteCode,
   createInvite,
@@ -150,5 +152,14 @@ export const teamRoutes = [
     body: actionBody,
     response: inviteResponse,
     handler: revokeInvite,
+  },
+  {
+    method: 'post',
+    path: '/hand-overs',
+    summary: 'Reassign customers, opportunities and tickets in one transaction',
+    permission: 'team.write',
+    body: handOverBody,
+    status: 204,
+    handler: handOverRecords,
   },
 ];

@@ -1,5 +1,6 @@
 export const team = {
   title: 'Team',
+  menuLabel: 'Team and invites',
   member: 'Team member',
   name: 'Name',
   role: 'Role',
@@ -22,7 +23,6 @@ export const team = {
   changeRoleMessage:
     'Their access changes at once. Work that the new role can’t hold appears under Unassigned.',
   deactivate: 'Deactivate',
-  deactivateHint: 'Ends their access and keeps their records',
   deactivateTitle: 'Deactivate {{name}}?',
   deactivateMessage:
     'They are signed out everywhere at once. Their customers, opportunities and tickets stay in the company, under Unassigned.',
@@ -79,10 +79,10 @@ export const team = {
     selectAll: 'Select all',
     selectNone: 'Select none',
     selectedCount: '{{count}} of {{total}} selected',
-    formerOwner: 'was with {{name}}',
+    formerOwner: 'Was with {{name}}',
     reassignCount: 'Reassign {{count}}',
-    newOwner: 'Customers go to',
-    newAssignee: 'Tickets go to',
+    newOwner: 'New owner',
+    newAssignee: 'New assignee of the tickets',
     doneToast: 'Reassigned',
     emptyTitle: 'Everything has an owner',
     emptyMessage:
@@ -97,7 +97,6 @@ export const team = {
     passwordChanged: 'Your password is changed',
   },
   company: {
-    section: 'Company',
     title: 'Company profile',
     edit: 'Edit company',
     datesSection: 'Dates and expiry',

@@ -1,5 +1,6 @@
 export const team = {
   title: '团队',
+  menuLabel: '团队与邀请',
   member: '团队成员',
   name: '姓名',
   role: '角色',
@@ -21,7 +22,6 @@ export const team = {
   changeRoleTitle: '将{{name}}改为{{role}}？',
   changeRoleMessage: '权限立即生效。新角色不能负责的业务将转入“待分配”。',
   deactivate: '停用',
-  deactivateHint: '禁止登录，业务记录全部保留',
   deactivateTitle: '停用{{name}}？',
   deactivateMessage:
     '该成员将立即在所有设备上退出登录，其客户、商机和工单留在企业，转入“待分配”。',
@@ -69,8 +69,8 @@ export const team = {
     selectedCount: '已选{{count}}项，共{{total}}项',
     formerOwner: '原负责人{{name}}',
     reassignCount: '分配{{count}}项',
-    newOwner: '客户移交给',
-    newAssignee: '工单移交给',
+    newOwner: '新负责人',
+    newAssignee: '工单新处理人',
     doneToast: '已重新分配',
     emptyTitle: '所有业务都有负责人',
     emptyMessage: '同事离职或调岗后，其客户、商机和工单会出现在这里。',
@@ -84,7 +84,6 @@ export const team = {
     passwordChanged: '密码已修改',
   },
   company: {
-    section: '企业',
     title: '企业资料',
     edit: '编辑企业资料',
     datesSection: '日期与效期',

@@ -1,4 +1,6 @@
 import {CreateCompanyScreen} from '../../screens/auth/CreateCompanyScreen';
+import {JoinTeamScreen} from '../../screens/auth/JoinTeamScreen';
+import {ResetPasswordScreen} from '../../screens/auth/ResetPasswordScreen';
 import {SignInScreen} from '../../screens/auth/SignInScreen';
 import {ROUTES} from '../routeNames';
 
@@ -8,5 +10,11 @@ export const authScreens = [
     name: ROUTES.createCompany,
     path: 'create-company',
     component: CreateCompanyScreen,
+  },
+  {name: ROUTES.joinTeam, path: 'join', component: JoinTeamScreen},
+  {
+    name: ROUTES.resetPassword,
+    path: 'reset-password',
+    component: ResetPasswordScreen,
   },
 ];

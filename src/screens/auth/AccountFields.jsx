@@ -51,3 +51,19 @@ export function DisplayNameField() {
     />
   );
 }
+
+/** An invite or reset code. The server ignores its case and separators. */
+export function CodeField(fieldProps) {
+  return (
+    <TextField
+      name="code"
+      placeholder="XXXXX-XXXXX"
+      maxLength={50}
+      autoComplete="one-time-code"
+      autoCapitalize="characters"
+      autoCorrect={false}
+      isRequired
+      {...fieldProps}
+    />
+  );
+}

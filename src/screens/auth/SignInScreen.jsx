@@ -40,6 +40,8 @@ export const SignInScreen = observer(({navigation}) => {
 
   /** Until the address is set, every action asks for it. */
   const requireServer = action => (serverUrl ? action : serverSheet.open);
+  const createLink = routeName =>
+    requireServer(() => navigation.navigate(routeName));
 
   return (
     <Screen>
@@ -75,16 +77,27 @@ export const SignInScreen = observer(({navigation}) => {
               isLoading={form.formState.isSubmitting}
               onPress={requireServer(submitForm)}
             />
+            <Column align="center">
+              <TextLink
+                label={t('auth.forgotPassword')}
+                onPress={createLink(ROUTES.resetPassword)}
+              />
+            </Column>
           </Card>
         </Form>
         <RowGroup>
           <ListRow
+            icon="ticket-confirmation-outline"
+            tone="success"
+            title={t('auth.joinTeam')}
+            subtitle={t('auth.joinTeamHint')}
+            onPress={createLink(ROUTES.joinTeam)}
+          />
+          <ListRow
             icon="domain"
             title={t('auth.createCompany')}
             subtitle={t('auth.createCompanyHint')}
-            onPress={requireServer(() =>
-              navigation.navigate(ROUTES.createCompany),
-            )}
+            onPress={createLink(ROUTES.createCompany)}
           />
         </RowGroup>
         {isServerUrlEditable && serverUrl && (

@@ -99,6 +99,12 @@ export async function reassignTickets(context, {ticketIds, assigneeId}) {
   });
   await assertEligibleAssignee(context, assigneeId);
   for (const ticket of ticketById.values()) {
-    await updateRecord(context, serviceTickets, ticket, {assigneeId});
+    await updateRecord(
+      context,
+      serviceTickets,
+      ticket,
+      {assigneeId},
+      'reassign',
+    );
   }
 }

@@ -1,0 +1,43 @@
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {IconButton, PropertyList, SummaryCard} from '../../components';
+import {useStores} from '../../hooks/useStores';
+import {ROUTES} from '../../navigation/routeNames';
+import {CertificateSection} from '../certificates/CertificateSection';
+import {DetailScreen} from '../common/DetailScreen';
+
+export const CompanyProfileScreen = observer(({navigation}) => {
+  const {t} = useTranslation();
+  const {company, hasPermission} = useStores();
+  const {name, licenceNo, address, phone, timeZone, nearExpiryDays} = company;
+  return (
+    <DetailScreen
+      title={t('team.company.title')}
+      actions={
+        hasPermission('company.write') && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('team.company.edit')}
+            onPress={() => navigation.navigate(ROUTES.companyForm)}
+          />
+        )
+      }>
+      <SummaryCard icon="domain" title={name} subtitle={licenceNo} />
+      <PropertyList
+        properties={[
+          {label: t('common.counterpartyFields.address'), value: address},
+          {label: t('common.counterpartyFields.phone'), value: phone},
+          {
+            label: t('team.company.timeZone'),
+            value: t(`team.company.timeZones.${timeZone}`, timeZone),
+          },
+          {
+            label: t('team.company.nearExpiryDays'),
+            value: t('common.dayCount', {count: nearExpiryDays}),
+          },
+        ]}
+      />
+      <CertificateSection ownerType="company" owner={company} />
+    </DetailScreen>
+  );
+});
