@@ -1,0 +1,59 @@
+import {startStores} from '../../test/startStores';
+
+test("the company is reloaded when the user's own record changes", async () => {
+  const {server, workspace, user} = await startStores({role: 'sales'});
+  server.company.nearExpiryDays = 30;
+  server.records.updateRecord('users', user.id, {});
+
+  await workspace.sync.syncNow();
+
+  expect(workspace.company.nearExpiryDays).toBe(30);
+});
+
+test('a wrong current password is reported at its field', async () => {
+  const {server, workspace} = await startStores({role: 'sales'});
+  server.refuseNextRequest('POST /auth/change-password', {
+    status: 401,
+    code: 'invalid_credentials',
+  });
+
+  const result = workspace.team.changePassword({
+    currentPassword: 'wrong',
+    password: 'a new passphrase',
+  });
+
+  await expect(result).rejects.toMatchObject({
+    details: {fields: {currentPassword: 'wrong_password'}},
+  });
+});
+
+test('an unassigned opportunity is listed only if its customer has an owner', async () => {
+  const {server, workspace, user} = await startStores({role: 'manager'});
+  const {id: ownerId} = server.accounts.addUser({role: 'sales', active: false});
+  const {records} = server;
+  const unassignedCustomer = records.insertRecord('customers', {
+    name: 'Lakeside',
+    ownerId,
+  });
+  const ownedCustomer = records.insertRecord('customers', {ownerId: user.id});
+  records.insertRecord('opportunities', {
+    title: 'Masks',
+    stage: 'lead',
+    customerId: unassignedCustomer.id,
+    ownerId,
+  });
+  records.insertRecord('opportunities', {
+    title: 'Monitors',
+    stage: 'lead',
+    customerId: ownedCustomer.id,
+    ownerId,
+  });
+
+  await workspace.sync.syncNow();
+
+  const {unassignedItems} = workspace.team.handOver;
+  expect(unassignedItems.map(item => item.title)).toEqual([
+    'Lakeside',
+    'Monitors',
+  ]);
+});
