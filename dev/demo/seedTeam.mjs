@@ -14,7 +14,7 @@ const SECOND_REP = {
   displayName: '李娜',
 };
 
-/** Sets `demo.company`, a client for each role, and `demo.reps`. */
+/** Sets `demo.company`, a client for each role, `demo.reps` and `demo.addUser`. */
 export async function seedTeam(demo) {
   const {dependencies} = demo;
   const [managerLogin, ...staffLogins] = TEST_LOGINS;
@@ -37,6 +37,7 @@ export async function seedTeam(demo) {
     return createDemoClient(dependencies, {user, company});
   }
 
+  demo.addUser = addUser;
   demo.company = company;
   demo.manager = createDemoClient(dependencies, {user: manager, company});
   for (const login of staffLogins) {

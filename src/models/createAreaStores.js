@@ -12,8 +12,9 @@ import {PartnerStore} from './PartnerStore';
 import {PaymentStore} from './PaymentStore';
 import {ProductStore} from './ProductStore';
 import {StockStore} from './StockStore';
-import {TouchpointStore} from './TouchpointStore';
+import {TeamStore} from './TeamStore';
 import {TicketStore} from './TicketStore';
+import {TouchpointStore} from './TouchpointStore';
 import {UserStore} from './UserStore';
 
 export function createAreaStores(workspace) {
@@ -35,6 +36,7 @@ export function createAreaStores(workspace) {
     payments: new PaymentStore(workspace),
     finance: new FinanceStore(workspace),
     tickets: new TicketStore(workspace),
+    team: new TeamStore(workspace),
     dashboard: new DashboardStore(workspace),
   };
 }

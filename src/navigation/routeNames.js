@@ -53,15 +53,16 @@ export const ROUTES = {
   transferForm: 'TransferForm', // kind, counterpartyId
   reports: 'Reports',
 
-  ticketList: 'TicketList', // status, assigneeId
+  ticketList: 'TicketList', // status, assigneeId, category, customerId, batchId
   ticketDetail: 'TicketDetail', // id
-  ticketForm: 'TicketForm', // id | customerId, productId, batchId
+  ticketForm: 'TicketForm', // id | customerId, batchId
 
   team: 'Team',
   memberDetail: 'MemberDetail', // id
-  handOver: 'HandOver',
+  handOver: 'HandOver', // formerOwnerId
   profile: 'Profile',
   companyProfile: 'CompanyProfile',
+  companyForm: 'CompanyForm',
 
   search: 'Search',
   syncStatus: 'SyncStatus',

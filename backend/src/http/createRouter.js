@@ -25,6 +25,8 @@ const MAX_JSON_SIZE = '1mb';
  * @property {string} [fileType] Media type of a file response. The handler
  *   then returns `{content, fileName, contentType?}`.
  * @property {(context: object) => Promise<unknown>} handler
+ * @property {(context: object, result: object) => object} [addSecrets] Adds the
+ *   response fields that must not be stored with the operation.
  */
 
 function createBodyParser(route) {

@@ -1,25 +1,18 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  ListRow,
-  RowGroup,
-  Section,
-  SummaryCard,
-  useConfirm,
-} from '../../components';
+import {Button, ListRow, RowGroup, Section, useConfirm} from '../../components';
 import {useRootStore, useStores} from '../../hooks/useStores';
 import {BUSINESS_MENU} from '../../navigation/businessMenu';
-import {joinParts} from '../../utils/text';
 import {DetailScreen} from '../common/DetailScreen';
 import {SyncStatusRow} from '../sync/SyncStatusRow';
 import {useSignOutQuestion} from '../sync/useSignOutQuestion';
+import {AccountMenu} from '../team/AccountMenu';
 import {PreferenceRow} from './PreferenceRow';
 
 export const MoreScreen = observer(({navigation}) => {
   const {t} = useTranslation();
   const rootStore = useRootStore();
-  const {user, company, hasPermission} = useStores();
+  const {hasPermission} = useStores();
   const requestConfirmation = useConfirm();
   const signOutQuestion = useSignOutQuestion();
 
@@ -31,11 +24,7 @@ export const MoreScreen = observer(({navigation}) => {
 
   return (
     <DetailScreen title={t('common.tabs.more')}>
-      <SummaryCard
-        icon="account-outline"
-        title={user.displayName}
-        subtitle={joinParts([t(`common.roles.${user.role}`), company.name])}
-      />
+      <AccountMenu />
       <Section title={t('settings.business')}>
         <RowGroup>
           {BUSINESS_MENU.filter(entry => hasPermission(entry.permission)).map(

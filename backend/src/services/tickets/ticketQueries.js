@@ -87,17 +87,6 @@ export async function getTicket(context) {
   return formatTicket(context, ticket);
 }
 
-export function countUnresolvedTickets(context) {
-  return context.db.$count(
-    serviceTickets,
-    and(
-      matchCompany(context, serviceTickets),
-      getTicketScope(context),
-      ne(serviceTickets.status, 'closed'),
-    ),
-  );
-}
-
 /** The batches of a product that a customer received, latest shipment first. */
 export async function listShippedBatches(context) {
   const {customerId, productId} = context.query;
