@@ -1,6 +1,15 @@
 import {View} from 'react-native';
 
-function createStorage() {
+// The largest value that Android can read back.
+const MAX_VALUE_BYTES = 2 * 1024 * 1024;
+
+function assertStorable(value) {
+  if (Buffer.byteLength(value) > MAX_VALUE_BYTES) {
+    throw new Error(`value exceeds ${MAX_VALUE_BYTES} bytes`);
+  }
+}
+
+export function createStorage() {
   const valueByKey = new Map();
   const getValue = key => valueByKey.get(key) ?? null;
   return {
@@ -9,9 +18,11 @@ function createStorage() {
       Object.fromEntries(keys.map(key => [key, getValue(key)])),
     getAllKeys: async () => [...valueByKey.keys()],
     async setItem(key, value) {
+      assertStorable(value);
       valueByKey.set(key, value);
     },
     async setMany(values) {
+      Object.values(values).forEach(assertStorable);
       Object.entries(values).forEach(entry => valueByKey.set(...entry));
     },
     async removeItem(key) {
