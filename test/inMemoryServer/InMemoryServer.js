@@ -57,6 +57,9 @@ export class InMemoryServer {
     'POST /auth/refresh': ({body}) => this.accounts.refreshSession(body),
     'POST /auth/logout': ({body}) => this.accounts.revokeSession(body),
     'GET /company': () => this.company,
+    'GET /operation-status': ({query}) => ({
+      isApplied: this.operationByOpId.has(query.opId),
+    }),
   });
 
   /** `handler({path, query, body, user})` returns the fields that the test needs. */

@@ -10,11 +10,19 @@ import {createStorage} from '../inMemoryDevice';
 import {PERMISSIONS_BY_ROLE} from '../inMemoryServer/contract';
 
 export const STORE_NAMES = ['customers', 'contacts', 'touchpoints'];
-export const FAULTS = ['dropRequest', 'dropResponse', 'delayResponse', 'restartApp'];
+export const FAULTS = [
+  'dropRequest',
+  'dropResponse',
+  'delayResponse',
+  'restartApp',
+];
 const RESPONSE_DELAY_MS = 40;
 
 function createClient(serverUrl, {accessToken}) {
-  return new ApiClient({getServerUrl: () => serverUrl, getAccessToken: () => accessToken});
+  return new ApiClient({
+    getServerUrl: () => serverUrl,
+    getAccessToken: () => accessToken,
+  });
 }
 
 /** The app's sync engine and stores, on a link that fails as the test schedules. */
@@ -43,11 +51,15 @@ export class SimulatedDevice {
   }
 
   async sendUnreliably(workspace, config) {
-    const connectionError = new ApiError('unreachable', `${config.method} ${config.url} was dropped`);
+    const connectionError = new ApiError(
+      'unreachable',
+      `${config.method} ${config.url} was dropped`,
+    );
     if (workspace.sync.isStopped || !this.isOnline) {
       throw connectionError;
     }
-    const fault = this.faultsByKind[config.method === 'get' ? 'read' : 'write'].shift();
+    const fault =
+      this.faultsByKind[config.method === 'get' ? 'read' : 'write'].shift();
     if (fault === 'dropRequest') {
       throw connectionError;
     }

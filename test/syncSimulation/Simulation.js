@@ -24,13 +24,19 @@ const WEIGHT_BY_STEP = {
 export const stepsArbitrary = fc.array(
   fc.record({
     name: fc.oneof(
-      ...Object.entries(WEIGHT_BY_STEP).map(([name, weight]) => ({arbitrary: fc.constant(name), weight})),
+      ...Object.entries(WEIGHT_BY_STEP).map(([name, weight]) => ({
+        arbitrary: fc.constant(name),
+        weight,
+      })),
     ),
     deviceIndex: fc.nat(ROLES.length - 1),
     storeName: fc.constantFrom(...STORE_NAMES),
     recordIndex: fc.nat(99),
     optionIndex: fc.nat(99),
-    faults: fc.array(fc.constantFrom(null, ...FAULTS), {minLength: 1, maxLength: 4}),
+    faults: fc.array(fc.constantFrom(null, ...FAULTS), {
+      minLength: 1,
+      maxLength: 4,
+    }),
   }),
   {minLength: 25, maxLength: 40},
 );
@@ -46,7 +52,9 @@ export class Simulation {
   acceptedTexts = new Set();
 
   constructor(serverUrl, sessions) {
-    this.devices = sessions.map(session => new SimulatedDevice(serverUrl, session));
+    this.devices = sessions.map(
+      session => new SimulatedDevice(serverUrl, session),
+    );
     [this.manager, ...this.reps] = this.devices;
   }
 
@@ -66,7 +74,10 @@ export class Simulation {
 
   pickRecord(device, storeName, recordIndex) {
     const {records} = device.workspace[storeName];
-    return pickItem(sortBy(records, record => record.createdAt), recordIndex);
+    return pickItem(
+      sortBy(records, record => record.createdAt),
+      recordIndex,
+    );
   }
 
   /** Resolves to false if the user saw a refusal, or the app ended before it answered. */
@@ -93,7 +104,11 @@ export class Simulation {
       contacts: {name: text, customerId},
       touchpoints: {notes: text, type: 'visit', customerId},
     }[storeName];
-    if (await this.attemptSave(device, () => device.workspace[storeName].createRecord(fields))) {
+    if (
+      await this.attemptSave(device, () =>
+        device.workspace[storeName].createRecord(fields),
+      )
+    ) {
       this.acceptedTexts.add(text);
     }
   }
@@ -108,7 +123,11 @@ export class Simulation {
     const text = this.createText();
     // Typing over one's own unsent text withdraws it.
     this.acceptedTexts.delete(queue.getChange(record.id)?.fields[field]);
-    if (await this.attemptSave(device, () => device.workspace[storeName].updateRecord(record, {[field]: text}))) {
+    if (
+      await this.attemptSave(device, () =>
+        device.workspace[storeName].updateRecord(record, {[field]: text}),
+      )
+    ) {
       this.acceptedTexts.add(text);
     }
   }

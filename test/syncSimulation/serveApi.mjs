@@ -22,7 +22,11 @@ function createSessions(roles) {
     const {db, now} = context;
     const [company] = await db
       .insert(companies)
-      .values({name: 'Hengkang Medical', licenceNo: '91330108MA2GK7L339', createdAt: now})
+      .values({
+        name: 'Hengkang Medical',
+        licenceNo: '91330108MA2GK7L339',
+        createdAt: now,
+      })
       .returning();
     const sessions = [];
     for (const role of roles) {
@@ -32,7 +36,10 @@ function createSessions(roles) {
         passwordHash: '',
         role,
       });
-      sessions.push({user, accessToken: signAccessToken(user, {tokenKey, now})});
+      sessions.push({
+        user,
+        accessToken: signAccessToken(user, {tokenKey, now}),
+      });
     }
     return sessions;
   });

@@ -7,7 +7,10 @@ import {startRealServer} from './startRealServer';
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 8);
-const SEEDS = Array.from({length: SEED_COUNT}, (_, index) => FIRST_SEED + index);
+const SEEDS = Array.from(
+  {length: SEED_COUNT},
+  (_, index) => FIRST_SEED + index,
+);
 
 let server;
 
@@ -18,7 +21,10 @@ beforeAll(async () => {
 afterAll(() => server?.stopServer());
 
 async function startSimulation() {
-  const simulation = new Simulation(server.url, await server.createSessions(ROLES));
+  const simulation = new Simulation(
+    server.url,
+    await server.createSessions(ROLES),
+  );
   addTeardown(() => simulation.stopDevices());
   await Promise.all(simulation.devices.map(device => device.sync.syncNow()));
   return simulation;
@@ -29,12 +35,16 @@ function sortById(records) {
 }
 
 function getCachedRecords({workspace}) {
-  return STORE_NAMES.map(name => sortById([...workspace[name].cache.recordById.values()]));
+  return STORE_NAMES.map(name =>
+    sortById([...workspace[name].cache.recordById.values()]),
+  );
 }
 
 function fetchVisibleRecords({reliableClient}) {
   return Promise.all(
-    STORE_NAMES.map(async name => sortById((await reliableClient.get(`/${name}`, {limit: 500})).items)),
+    STORE_NAMES.map(async name =>
+      sortById((await reliableClient.get(`/${name}`, {limit: 500})).items),
+    ),
   );
 }
 
@@ -68,28 +78,42 @@ async function expectCacheEqualsServer(device) {
   expect(getCachedRecords(device)).toEqual(visibleRecords);
 }
 
-test.each(SEEDS)('three devices lose, repeat and miss nothing with seed %i', async seed => {
-  const [steps] = fc.sample(stepsArbitrary, {seed, numRuns: 1, unbiased: true});
-  const simulation = await startSimulation();
-  await simulation.addInitialRecords();
+test.each(SEEDS)(
+  'three devices lose, repeat and miss nothing with seed %i',
+  async seed => {
+    const [steps] = fc.sample(stepsArbitrary, {
+      seed,
+      numRuns: 1,
+      unbiased: true,
+    });
+    const simulation = await startSimulation();
+    await simulation.addInitialRecords();
 
-  await simulation.runSteps(steps);
-  await simulation.settleDevices();
+    await simulation.runSteps(steps);
+    await simulation.settleDevices();
 
-  await expectAppliedOnceOrShown(simulation);
-  await Promise.all(simulation.devices.map(expectCacheEqualsServer));
-});
+    await expectAppliedOnceOrShown(simulation);
+    await Promise.all(simulation.devices.map(expectCacheEqualsServer));
+  },
+);
 
 test("a reassigned customer's contacts and old touchpoints move between the reps' devices", async () => {
   const simulation = await startSimulation();
   const [oldRep, newRep] = simulation.reps;
   const {customers, contacts, touchpoints} = oldRep.workspace;
-  const {id: customerId} = await customers.createRecord({name: 'Lakeside Dental', type: 'clinic'});
+  const {id: customerId} = await customers.createRecord({
+    name: 'Lakeside Dental',
+    type: 'clinic',
+  });
   for (const name of ['Wang Fang', 'Li Wei']) {
     await contacts.createRecord({customerId, name});
   }
   for (let day = 10; day < 22; day += 1) {
-    await touchpoints.createRecord({customerId, type: 'call', at: `2024-03-${day}T02:00:00.000Z`});
+    await touchpoints.createRecord({
+      customerId,
+      type: 'call',
+      at: `2024-03-${day}T02:00:00.000Z`,
+    });
   }
   await simulation.settleDevices();
 
@@ -101,7 +125,8 @@ test("a reassigned customer's contacts and old touchpoints move between the reps
   await simulation.settleDevices();
   await Promise.all(simulation.reps.map(restartOffline));
 
-  const countRecords = device => getCachedRecords(device).map(records => records.length);
+  const countRecords = device =>
+    getCachedRecords(device).map(records => records.length);
   expect(countRecords(newRep)).toEqual([1, 2, 12]);
   expect(countRecords(oldRep)).toEqual([0, 0, 0]);
 });
