@@ -13,6 +13,8 @@ export const auditEntries = pgTable(
     userId: uuid().notNull(),
     tableName: text().notNull(),
     recordId: uuid().notNull(),
+    // The order or customer whose history also lists this entry.
+    parentId: uuid(),
     action: text().notNull(),
     // {fieldName: {from, to}}
     changes: jsonb().notNull(),
@@ -21,5 +23,16 @@ export const auditEntries = pgTable(
     ...defineRecordKeys('audit_entries', table),
     defineReference('audit_entries_user', table, table.userId, users),
     index('audit_entries_record_index').on(table.companyId, table.recordId),
+    index('audit_entries_parent_index').on(table.companyId, table.parentId),
+    index('audit_entries_created_index').on(
+      table.companyId,
+      table.createdAt,
+      table.id,
+    ),
+    index('audit_entries_table_index').on(
+      table.companyId,
+      table.tableName,
+      table.createdAt,
+    ),
   ],
 );

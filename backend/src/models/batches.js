@@ -13,6 +13,8 @@ import {
   defineRecordColumns,
   defineRecordKeys,
   defineReference,
+  instant,
+  optionalText,
   stockQty,
 } from './columns.js';
 import {products} from './products.js';
@@ -31,6 +33,8 @@ export const batches = pgTable(
     qtyOnHand: stockQty(),
     quarantinedQty: stockQty(),
     holdStatus: holdStatus().notNull().default('none'),
+    holdReason: optionalText(),
+    heldAt: instant(),
     searchKey: text().notNull(),
   },
   table => [

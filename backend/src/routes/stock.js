@@ -1,7 +1,7 @@
 import {createPageResponse} from '../schemas/common.js';
 import {
   batchListQuery,
-  batchResponse,
+  batchWithActionsResponse,
   stockMoveListQuery,
   stockMoveResponse,
 } from '../schemas/stock.js';
@@ -19,6 +19,8 @@ import {
   listBatches,
   listStockMoves,
 } from '../services/stock/stockQueries.js';
+import {batchActionRoutes} from './batchActions.js';
+import {stockCountRoutes} from './stockCounts.js';
 
 export const stockRoutes = [
   {
@@ -27,7 +29,7 @@ export const stockRoutes = [
     summary: 'List batches',
     permission: 'batches.read',
     query: batchListQuery,
-    response: createPageResponse(batchResponse),
+    response: createPageResponse(batchWithActionsResponse),
     handler: listBatches,
   },
   {
@@ -35,9 +37,11 @@ export const stockRoutes = [
     path: '/batches/:id',
     summary: 'Get a batch',
     permission: 'batches.read',
-    response: batchResponse,
+    response: batchWithActionsResponse,
     handler: getBatch,
   },
+  ...batchActionRoutes,
+  ...stockCountRoutes,
   {
     method: 'get',
     path: '/stock-moves',

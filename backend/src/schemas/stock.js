@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {BATCH_ACTIONS} from '../rules/batchActions.js';
 import {HOLD_STATUSES, STOCK_MOVE_REASONS} from '../rules/enums.js';
 import {
   activeSince,
@@ -19,18 +20,22 @@ export const batchListQuery = searchableListQuery.extend({
   activeSince,
 });
 
-export const batchResponse = recordResponse
-  .extend({
-    productId: id,
-    batchNo: z.string(),
-    serialNo: z.string().nullable(),
-    producedOn: calendarDate.nullable(),
-    expiresOn: calendarDate.nullable(),
-    qtyOnHand: restrictedQty,
-    quarantinedQty: restrictedQty,
-    holdStatus: z.enum(HOLD_STATUSES),
-    searchKey: z.string(),
-  })
+export const batchResponse = recordResponse.extend({
+  productId: id,
+  batchNo: z.string(),
+  serialNo: z.string().nullable(),
+  producedOn: calendarDate.nullable(),
+  expiresOn: calendarDate.nullable(),
+  qtyOnHand: restrictedQty,
+  quarantinedQty: restrictedQty,
+  holdStatus: z.enum(HOLD_STATUSES),
+  holdReason: z.string(),
+  heldAt: timestamp.nullable(),
+  searchKey: z.string(),
+});
+
+export const batchWithActionsResponse = batchResponse
+  .extend({allowedActions: z.array(z.enum(BATCH_ACTIONS))})
   .meta({id: 'Batch'});
 
 export const stockMoveListQuery = listQuery.extend({

@@ -2,8 +2,7 @@ import {isDeepStrictEqual} from 'node:util';
 import {getTableName} from 'drizzle-orm';
 import {insertRows} from '../../database/insertRows.js';
 import {auditEntries} from '../../models/auditEntries.js';
-
-const UNAUDITED_FIELDS = new Set(['id', 'searchKey']);
+import {findAuditedTable, UNAUDITED_FIELDS} from '../audit/auditedTables.js';
 
 function getFieldChanges(previousValues, values) {
   const changes = {};
@@ -18,17 +17,24 @@ function getFieldChanges(previousValues, values) {
   return changes;
 }
 
+function getParentId(tableName, record) {
+  const parent = findAuditedTable(tableName)?.parent;
+  return parent ? record[parent.field] : null;
+}
+
 /** Adds an entry that is saved with the command's transaction. */
 export function addAuditEntry(
   context,
   {table, recordId, action, previousValues = {}, values = {}},
 ) {
+  const tableName = getTableName(table);
   context.auditEntries.push({
     companyId: context.company.id,
     userId: context.user.id,
     createdAt: context.now,
-    tableName: getTableName(table),
+    tableName,
     recordId,
+    parentId: getParentId(tableName, {...previousValues, ...values}),
     action,
     changes: getFieldChanges(previousValues, values),
   });

@@ -1,15 +1,38 @@
-import {gt, gte, ne, or} from 'drizzle-orm';
+import {and, eq, gt, gte, ne, or} from 'drizzle-orm';
 import {batches} from '../../models/batches.js';
 import {stockMoves} from '../../models/stockMoves.js';
+import {getAllowedBatchActions} from '../../rules/batchActions.js';
 import {hasPermission} from '../../rules/permissions.js';
 import {listRecords, matchFields} from '../common/lists.js';
-import {getRecord} from '../common/records.js';
+import {getRecord, matchCompany} from '../common/records.js';
 import {formatStockMoves} from './formatStockMoves.js';
 
 export function formatBatch(batch, reader) {
+  const allowedActions = getAllowedBatchActions(batch, reader);
   return hasPermission(reader, 'stock.read')
-    ? batch
-    : {...batch, qtyOnHand: null, quarantinedQty: null};
+    ? {...batch, allowedActions}
+    : {...batch, allowedActions, qtyOnHand: null, quarantinedQty: null};
+}
+
+/** A batch and the other serial numbers of its batch number. */
+export function selectSiblingBatches(context, {productId, batchNo}) {
+  return context.db
+    .select()
+    .from(batches)
+    .where(
+      and(
+        matchCompany(context, batches),
+        eq(batches.productId, productId),
+        eq(batches.batchNo, batchNo),
+      ),
+    );
+}
+
+/** The batches that are released and traced with `batch`: its siblings in a recall. */
+export async function selectAffectedBatches(context, batch) {
+  return batch.holdStatus === 'recalled'
+    ? selectSiblingBatches(context, batch)
+    : [batch];
 }
 
 function matchActiveBatches(activeSince) {

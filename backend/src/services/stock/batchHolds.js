@@ -1,0 +1,51 @@
+import {assertHoldTransition} from '../../rules/batchActions.js';
+import {lockRequestedBatch} from './stockLocks.js';
+import {
+  getBatch,
+  selectAffectedBatches,
+  selectSiblingBatches,
+} from './stockQueries.js';
+import {updateBatches} from './updateBatches.js';
+
+export async function holdBatch(context) {
+  const {batch} = await lockRequestedBatch(context);
+  assertHoldTransition(batch, 'hold');
+
+  await updateBatches(context, [batch], {
+    action: 'hold',
+    changes: {
+      holdStatus: 'held',
+      holdReason: context.body.reason,
+      heldAt: context.now,
+    },
+  });
+  return getBatch(context);
+}
+
+/** A recall covers every serial number of the batch number. */
+export async function recallBatch(context) {
+  const {batch} = await lockRequestedBatch(context);
+  assertHoldTransition(batch, 'recall');
+
+  await updateBatches(context, await selectSiblingBatches(context, batch), {
+    action: 'recall',
+    changes: {
+      holdStatus: 'recalled',
+      holdReason: context.body.reason,
+      heldAt: context.now,
+    },
+  });
+  return getBatch(context);
+}
+
+export async function releaseBatch(context) {
+  const {batch} = await lockRequestedBatch(context);
+  assertHoldTransition(batch, 'release');
+
+  await updateBatches(context, await selectAffectedBatches(context, batch), {
+    action: 'release',
+    changes: {holdStatus: 'none', holdReason: '', heldAt: null},
+    details: {reason: context.body.reason},
+  });
+  return getBatch(context);
+}
