@@ -1,9 +1,11 @@
 import {computed, makeObservable} from 'mobx';
 import {createBatchesApi} from '../services/api/batchesApi';
 import {groupBy, sortBy} from '../utils/collections';
+import {filterBatchesByUdi} from '../utils/udiLabels';
 import {RecordStore} from './RecordStore';
 
 const NO_EXPIRY_SORT_KEY = '9999-12-32';
+const MAX_PAGE_SIZE = 500;
 
 export class BatchStore extends RecordStore {
   constructor(workspace) {
@@ -33,5 +35,39 @@ export class BatchStore extends RecordStore {
       batches,
       batch => `${batch.expiresOn ?? NO_EXPIRY_SORT_KEY} ${batch.searchKey}`,
     );
+  }
+
+  /** Caches the batches of `{productId?, q?}` that were emptied long ago. Resolves to their number. */
+  async fetchOlderBatches(query) {
+    const cachedCount = this.cache.recordById.size;
+    await this.fetchPage({...query, limit: MAX_PAGE_SIZE});
+    return this.cache.recordById.size - cachedCount;
+  }
+
+  /** The batches of `product` that a label may belong to. Asks the server if none is cached. */
+  async findScannedBatches({id: productId}, udi) {
+    const scannedNumber = udi.batchNo ?? udi.serialNo;
+    const findMatches = () => {
+      const batches = this.getProductBatches(productId);
+      return scannedNumber ? filterBatchesByUdi(batches, udi) : batches;
+    };
+    if (findMatches().length === 0) {
+      await this.fetchOlderBatches({productId, q: scannedNumber ?? ''});
+    }
+    return findMatches();
+  }
+
+  /** `action` is one of the batch's `allowedActions`. */
+  runBatchAction(batch, action, fields) {
+    return this.runAction(batch, action.replaceAll('_', '-'), fields);
+  }
+
+  async receiveCustomerReturn(fields) {
+    const batch = await this.sync.runAction('customerReturn', fields, this.api.createCustomerReturn);
+    this.cache.putRecords([batch]);
+  }
+
+  getTraceQuery(id) {
+    return {key: `batches/${id}/trace`, fetch: () => this.api.getTrace(id)};
   }
 }

@@ -15,6 +15,7 @@ export class StockStore {
       nearExpiryEndDate: computed,
       items: computed,
       itemsByView: computed,
+      batchItems: computed,
     });
   }
 
@@ -50,6 +51,9 @@ export class StockStore {
       nearExpiryBatch: findByExpiryStatus('nearExpiry'),
       expiredBatch: findByExpiryStatus('expired'),
       heldBatch: batches.find(batch => batch.holdStatus !== 'none'),
+      quarantinedBatch: batches.find(batch => batch.quarantinedQty > 0),
+      // Its units may all be with customers.
+      recalledBatch: productBatches.find(batch => batch.holdStatus === 'recalled'),
     };
   }
 
@@ -67,7 +71,18 @@ export class StockStore {
       nearExpiry: items.filter(item => item.nearExpiryBatch),
       expired: items.filter(item => item.expiredBatch),
       held: items.filter(item => item.heldBatch),
+      quarantined: items.filter(item => item.quarantinedBatch),
+      recalled: items.filter(item => item.recalledBatch),
     };
+  }
+
+  /** Every cached batch with its product, the latest change first. */
+  get batchItems() {
+    const {batches, products} = this.workspace;
+    return sortBy(batches.records, batch => batch.updatedAt, 'descending').flatMap(batch => {
+      const product = products.getById(batch.productId);
+      return product ? {id: batch.id, batch, product, searchKey: `${batch.searchKey} ${product.searchKey}`} : [];
+    });
   }
 
   /** The supplier of the latest cached purchase of a product, unless archived. */
@@ -85,20 +100,10 @@ export class StockStore {
   }
 
   /** `filter` is `{productId}` or `{batchId}`. Newest first. */
-  async fetchMovePage(filter, cursor) {
-    this.workspace.sync.assertOnline();
-    return this.movesApi.listRecords({
-      ...filter,
-      cursor,
-      sort: 'newest',
-      limit: MOVE_PAGE_SIZE,
-    });
-  }
-
-  getLatestMovesQuery(filter) {
+  getMovesQuery(filter) {
     return {
       key: `stockMoves/${filter.batchId ?? filter.productId}`,
-      fetch: () => this.fetchMovePage(filter),
+      fetch: cursor => this.movesApi.listRecords({...filter, cursor, sort: 'newest', limit: MOVE_PAGE_SIZE}),
     };
   }
 }

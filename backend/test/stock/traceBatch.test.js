@@ -53,6 +53,29 @@ test('adds up the orders of one customer', async () => {
   ]);
 });
 
+test('subtracts a return from what is still to recover', async () => {
+  const order = await shipBatch(manager, batch, {qty: 10});
+  await manager.create(`/orders/${order.id}/return`, {
+    reason: 'Recall',
+    lines: [{orderLineId: order.lines[0].id, batchId: batch.id, qty: 3}],
+  });
+
+  expect(await readTrace(batch)).toMatchObject({
+    recipients: [{qty: 10, returnedQty: 3}],
+    totals: {shippedQty: 10, returnedQty: 3, qtyOnHand: 93, unrecoveredQty: 7},
+  });
+});
+
+test("gives a contact's phone number for a customer that has none", async () => {
+  const {counterpartyId: customerId} = await shipBatch(manager, batch);
+  await manager.create('/contacts', {customerId, name: 'Dr Wu'});
+  await manager.create('/contacts', {customerId, name: 'Dr Li', phone: '13900001111'});
+
+  const {recipients} = await readTrace(batch);
+
+  expect(recipients).toMatchObject([{contactName: 'Dr Li', phone: '13900001111'}]);
+});
+
 test('omits the customers of another batch', async () => {
   const otherBatch = await receiveBatch(manager, product, {batchNo: 'L02'});
   await shipBatch(manager, otherBatch, {counterparty: hospital});

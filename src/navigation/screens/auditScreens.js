@@ -1,1 +1,6 @@
-export const auditScreens = [];
+import {AuditLogScreen} from '../../screens/audit/AuditLogScreen';
+import {ROUTES} from '../routeNames';
+
+export const auditScreens = [
+  {name: ROUTES.auditLog, path: 'audit-log', permission: 'audit.read', component: AuditLogScreen},
+];

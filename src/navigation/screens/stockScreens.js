@@ -1,5 +1,9 @@
+import {CountDetailScreen} from '../../screens/counts/CountDetailScreen';
+import {CountReviewScreen} from '../../screens/counts/CountReviewScreen';
+import {StockCountScreen} from '../../screens/counts/StockCountScreen';
 import {BatchDetailScreen} from '../../screens/stock/BatchDetailScreen';
 import {ProductStockScreen} from '../../screens/stock/ProductStockScreen';
+import {ScanBatchScreen} from '../../screens/stock/ScanBatchScreen';
 import {StockListScreen} from '../../screens/stock/StockListScreen';
 import {ROUTES} from '../routeNames';
 
@@ -23,7 +27,15 @@ export const stockScreens = [
   {
     name: ROUTES.batchDetail,
     path: 'batches/:id',
-    permission: 'stock.read',
+    permission: 'batches.read',
     component: BatchDetailScreen,
   },
+  {
+    name: ROUTES.scanBatch, path: 'scan', permission: 'batches.read', component: ScanBatchScreen},
+  {
+    name: ROUTES.stockCount, path: 'stock-count', permission: 'stock.write', component: StockCountScreen},
+  {
+    name: ROUTES.stockCountReview, path: 'stock-count/review', permission: 'stock.write', component: CountReviewScreen},
+  {
+    name: ROUTES.stockCountDetail, path: 'stock-counts/:id', permission: 'stock.read', component: CountDetailScreen},
 ];

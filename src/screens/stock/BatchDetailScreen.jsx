@@ -1,80 +1,98 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, PropertyList, Screen, SummaryCard} from '../../components';
-import {useFormat} from '../../hooks/useFormat';
+import {MenuButton, PropertyList, QueryContent, Screen} from '../../components';
+import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
-import {getBlockReason, getSaleableQty} from '../../utils/batches';
+import {getSaleableQty} from '../../utils/batches';
 import {formatNumber} from '../../utils/numbers';
-import {joinParts} from '../../utils/text';
+import {useHistoryAction} from '../audit/useHistoryAction';
+import {DetailScreen} from '../common/DetailScreen';
 import {RecordLoader} from '../common/RecordLoader';
-import {getProductIcon} from '../products/getProductIcon';
-import {BatchBadge} from './BatchBadge';
+import {TicketSection} from '../tickets/TicketSection';
+import {BatchActionSheet} from './BatchActionSheet';
+import {BatchSummary} from './BatchSummary';
+import {BatchTrace} from './BatchTrace';
+import {RecordReturnButton} from './RecordReturnButton';
 import {StockMoveList} from './StockMoveList';
+
+const MENU_ACTIONS = [
+  {name: 'hold', icon: 'lock-outline'},
+  {name: 'release', icon: 'lock-open-variant-outline'},
+  {name: 'release_quarantine', icon: 'shield-check-outline'},
+  {name: 'correct_dates', icon: 'calendar-edit'},
+  {name: 'recall', icon: 'alert-octagon-outline', isDestructive: true},
+  {name: 'dispose', icon: 'delete-outline', isDestructive: true},
+];
+
+const BatchProperties = observer(({batch, product}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {today, hasPermission} = useStores();
+  const canReadStock = hasPermission('stock.read');
+  const productRouteName = canReadStock ? ROUTES.productStock : ROUTES.productDetail;
+  return (
+    <PropertyList
+      properties={[
+        {
+          label: t('stock.sku'),
+          value: product.sku,
+          onPress: () => navigation.navigate(productRouteName, {id: product.id}),
+        },
+        {label: t('products.manufacturer'), value: product.manufacturer},
+        {label: t('stock.batchNo'), value: batch.batchNo},
+        {label: t('stock.serialNo'), value: batch.serialNo},
+        {label: t('stock.saleable'), value: canReadStock && formatNumber(getSaleableQty(batch, today))},
+        {label: t('stock.storageConditions'), value: product.storageConditions},
+      ]}
+    />
+  );
+});
 
 const BatchDetail = observer(({batch, product}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {formatDate} = useFormat();
-  const {stock, today} = useStores();
-  const {batchNo, serialNo, producedOn, expiresOn, quarantinedQty} = batch;
-  const blockReason = getBlockReason(batch, today);
-  const isNearExpiry = stock.getExpiryStatus(batch) === 'nearExpiry';
+  const {batches, hasPermission} = useStores();
+  const traceResult = useServerQuery(batches.getTraceQuery(batch.id));
+  const historyAction = useHistoryAction(batch);
+  const [openAction, setOpenAction] = useState(null);
+  const title = t('stock.batchTitle', {batchNo: batch.batchNo});
+  const trace = traceResult.data;
 
+  const sections = (
+    <>
+      <BatchSummary batch={batch} product={product} trace={trace} onAction={setOpenAction} />
+      <QueryContent result={traceResult}>{() => <BatchTrace batch={batch} trace={trace} />}</QueryContent>
+      <BatchProperties batch={batch} product={product} />
+      <TicketSection batchId={batch.id} />
+    </>
+  );
+  if (!hasPermission('stock.read')) {
+    return (
+      <DetailScreen title={title} onRefresh={traceResult.refresh}>
+        {sections}
+      </DetailScreen>
+    );
+  }
+
+  const menuActions = MENU_ACTIONS.filter(({name}) => batch.allowedActions.includes(name)).map(action => ({
+    ...action,
+    label: t(`stock.actions.${action.name}.title`),
+    onPress: () => setOpenAction(action.name),
+  }));
   return (
-    <Screen title={t('stock.batchTitle', {batchNo})}>
-      <StockMoveList filter={{batchId: batch.id}}>
-        <SummaryCard
-          {...getProductIcon(product)}
-          title={product.name}
-          subtitle={joinParts([product.spec, product.manufacturer])}
-          badges={isNearExpiry && !blockReason && <BatchBadge batch={batch} />}
-          stats={[
-            {label: t('stock.onHand'), value: formatNumber(batch.qtyOnHand)},
-            {
-              label: t('stock.saleable'),
-              value: formatNumber(getSaleableQty(batch, today)),
-            },
-            quarantinedQty > 0 && {
-              label: t('stock.quarantined'),
-              value: formatNumber(quarantinedQty),
-              color: 'warning',
-            },
-          ]}>
-          {blockReason && (
-            <Banner
-              tone="danger"
-              title={t(`stock.blockReasons.${blockReason}`)}
-              message={t('stock.blockedMessage')}
-            />
-          )}
-        </SummaryCard>
-        <PropertyList
-          properties={[
-            {
-              label: t('stock.sku'),
-              value: product.sku,
-              onPress: () =>
-                navigation.navigate(ROUTES.productStock, {id: product.id}),
-            },
-            {label: t('stock.batchNo'), value: batchNo},
-            {label: t('stock.serialNo'), value: serialNo},
-            {
-              label: t('stock.producedOn'),
-              value: producedOn && formatDate(producedOn),
-            },
-            {
-              label: t('stock.expiresOn'),
-              value: expiresOn ? formatDate(expiresOn) : t('stock.noExpiry'),
-            },
-            {
-              label: t('stock.storageConditions'),
-              value: product.storageConditions,
-            },
-          ]}
-        />
-      </StockMoveList>
+    <Screen
+      title={title}
+      actions={<MenuButton title={title} actions={[historyAction, ...menuActions]} />}
+      footer={
+        trace &&
+        hasPermission('stock.write') && <RecordReturnButton batch={batch} trace={trace} onAction={setOpenAction} />
+      }>
+      <StockMoveList filter={{batchId: batch.id}}>{sections}</StockMoveList>
+      {openAction && (
+        <BatchActionSheet action={openAction} batch={batch} product={product} onClose={() => setOpenAction(null)} />
+      )}
     </Screen>
   );
 });

@@ -1,16 +1,20 @@
 import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
 import {Column, ListRow} from '../../components';
 import {getBatchLabel} from '../../utils/batches';
+import {formatNumber} from '../../utils/numbers';
+import {joinParts} from '../../utils/text';
 import {BatchBadge} from './BatchBadge';
 import {Quantity} from './Quantity';
 import {useBatchDates} from './useBatchDates';
 
 export const BatchRow = observer(({batch, onPress}) => {
+  const {t} = useTranslation();
   const {expiryText} = useBatchDates(batch);
   return (
     <ListRow
       title={getBatchLabel(batch)}
-      subtitle={expiryText}
+      subtitle={joinParts([expiryText, batch.quarantinedQty > 0 && t('stock.quarantinedQty', {qty: formatNumber(batch.quarantinedQty)})])}
       trailing={
         <Column gap="xxs" align="flex-end">
           <Quantity qty={batch.qtyOnHand} />

@@ -6,9 +6,11 @@ import {
   Button,
   EmptyCard,
   IconButton,
+  MenuButton,
   RowGroup,
   Screen,
   Section,
+  showErrorToast,
   SummaryCard,
 } from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
@@ -21,6 +23,7 @@ import {RecordLoader} from '../common/RecordLoader';
 import {getProductIcon} from '../products/getProductIcon';
 import {BatchPicker} from './BatchPicker';
 import {BatchRow} from './BatchRow';
+import {CustomerReturnSheet} from './CustomerReturnSheet';
 import {StockMoveList} from './StockMoveList';
 
 const VISIBLE_BATCH_COUNT = 6;
@@ -28,13 +31,20 @@ const VISIBLE_BATCH_COUNT = 6;
 const ProductBatches = observer(({product}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {batches} = useStores();
+  const {batches, sync} = useStores();
   const picker = useDisclosure();
   const productBatches = batches.getProductBatches(product.id);
   const stockedBatches = productBatches.filter(batch => batch.qtyOnHand > 0);
   const emptyBatches = productBatches.filter(batch => batch.qtyOnHand === 0);
-  const visibleBatches = stockedBatches.slice(0, VISIBLE_BATCH_COUNT);
+  const visibleBatches = productBatches.filter(batch => batch.qtyOnHand > 0 || batch.holdStatus === 'recalled').slice(0, VISIBLE_BATCH_COUNT);
   const openBatch = ({id}) => navigation.navigate(ROUTES.batchDetail, {id});
+
+  function showAllBatches() {
+    picker.open();
+    if (sync.isOnline) {
+      batches.fetchOlderBatches({productId: product.id}).catch(showErrorToast);
+    }
+  }
 
   if (!batches.hasLoaded) {
     return <ListPlaceholder hasLoaded={false} />;
@@ -43,10 +53,7 @@ const ProductBatches = observer(({product}) => {
     <Section
       title={t('stock.batches')}
       action={
-        productBatches.length > visibleBatches.length && {
-          label: t('common.seeAll'),
-          onPress: picker.open,
-        }
+{label: t('common.seeAll'), onPress: showAllBatches}
       }>
       {visibleBatches.length === 0 && (
         <EmptyCard icon="package-variant" message={t('stock.noBatches')} />
@@ -76,6 +83,12 @@ const ProductStock = observer(({product}) => {
   const {products, stock, hasPermission} = useStores();
   const {id, name, sku, spec, unit, qtyOnHand, claimedQty, minStock} = product;
   const isLowStock = products.isLowStock(product);
+  const returnSheet = useDisclosure();
+  const returnAction = hasPermission('stock.supervise') && {
+    label: t('stock.actions.customer_return.title'),
+    icon: 'arrow-u-left-top',
+    onPress: returnSheet.open,
+  };
 
   function startPurchaseOrder() {
     navigation.navigate(ROUTES.orderEditor, {
@@ -90,11 +103,11 @@ const ProductStock = observer(({product}) => {
     <Screen
       title={t('stock.productStock')}
       actions={
-        <IconButton
+        <><IconButton
           icon="information-outline"
           label={t('stock.openProduct')}
           onPress={() => navigation.navigate(ROUTES.productDetail, {id})}
-        />
+        /><MenuButton title={name} actions={[returnAction]} /></>
       }
       footer={
         isLowStock &&
@@ -131,6 +144,7 @@ const ProductStock = observer(({product}) => {
         </SummaryCard>
         <ProductBatches product={product} />
       </StockMoveList>
+      {returnSheet.isOpen && <CustomerReturnSheet goods={{productId: id}} onClose={returnSheet.close} />}
     </Screen>
   );
 });

@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
+import {Chip, IconButton} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {formatNumber} from '../../utils/numbers';
@@ -31,7 +32,7 @@ const StockChips = observer(({filters}) => {
 
 export const StockListScreen = observer(({navigation}) => {
   const {t} = useTranslation();
-  const {stock, products} = useStores();
+  const {stock, products, counts} = useStores();
   const filters = useListFilters(['view']);
   const {view} = filters.values;
 
@@ -62,7 +63,18 @@ export const StockListScreen = observer(({navigation}) => {
   return (
     <ListScreen
       title={t('common.tabs.stock')}
+      actions={
+        <Chip
+          icon="clipboard-check-outline"
+          label={t(counts.draft ? 'counts.resume' : 'counts.open')}
+          isHighlighted={Boolean(counts.draft)}
+          onPress={() => navigation.navigate(ROUTES.stockCount)}
+        />
+      }
       filters={filters}
+      searchTrailing={
+        <IconButton icon="barcode-scan" color="primary" size={22} label={t('scanner.title')} onPress={() => navigation.navigate(ROUTES.scanBatch)} />
+      }
       searchPlaceholder={t('stock.searchPlaceholder')}
       chips={stock.hasLoaded && <StockChips filters={filters} />}
       items={filters.searchRecords(stock.itemsByView[view] ?? stock.items)}

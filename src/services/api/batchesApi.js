@@ -2,7 +2,17 @@ import {createResourceApi} from './resourceApi';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-/** @returns {import('./resourceApi').ResourceApi<Schemas['Batch'], never, never>} */
 export function createBatchesApi(client) {
-  return createResourceApi(client, '/batches');
+  /** @type {import('./resourceApi').ResourceApi<Schemas['Batch'], never, never>} */
+  const resourceApi = createResourceApi(client, '/batches');
+  return {
+    ...resourceApi,
+    /** @returns {Promise<Schemas['BatchTrace']>} */
+    getTrace: id => client.get(`/batches/${id}/trace`),
+    /**
+     * @param {Schemas['CustomerReturnWithoutOrder']} body
+     * @returns {Promise<Schemas['Batch']>}
+     */
+    createCustomerReturn: body => client.post('/customer-returns', body),
+  };
 }

@@ -1,5 +1,6 @@
-import {and, inArray} from 'drizzle-orm';
+import {and, inArray, isNull, ne} from 'drizzle-orm';
 import {batches} from '../../models/batches.js';
+import {contacts} from '../../models/contacts.js';
 import {orders} from '../../models/orders.js';
 import {stockDocuments, stockMoves} from '../../models/stockMoves.js';
 import {getTraceTotals, groupByCounterparty} from '../../rules/batchTrace.js';
@@ -66,6 +67,20 @@ async function listCounterparties(context, moves, orderKind) {
   });
 }
 
+/** Gives a customer without a phone number that of its first contact who has one. */
+async function addContactPhones(context, recipients) {
+  const customerIds = recipients.filter(recipient => !recipient.phone).map(recipient => recipient.counterpartyId);
+  const firstContacts = await context.db
+    .selectDistinctOn([contacts.customerId])
+    .from(contacts)
+    .where(and(matchCompany(context, contacts), inArray(contacts.customerId, customerIds), ne(contacts.phone, ''), isNull(contacts.archivedAt)))
+    .orderBy(contacts.customerId, contacts.createdAt, contacts.id);
+  const fieldsByCustomerId = new Map(
+    firstContacts.map(({customerId, name, phone}) => [customerId, {contactName: name, phone}]),
+  );
+  return recipients.map(recipient => ({...recipient, ...fieldsByCustomerId.get(recipient.counterpartyId)}));
+}
+
 function omitQuantities(recipient) {
   return {...recipient, qty: null, returnedQty: null, orders: []};
 }
@@ -78,7 +93,7 @@ export async function traceBatch(context) {
     tracedBatches.map(({id}) => id),
   );
   const batchCount = tracedBatches.length;
-  const recipients = await listCounterparties(context, moves, 'sales');
+  const recipients = await addContactPhones(context, await listCounterparties(context, moves, 'sales'));
 
   if (!hasPermission(context.user, 'stock.read')) {
     return {

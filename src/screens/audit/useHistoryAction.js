@@ -1,0 +1,18 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useStores} from '../../hooks/useStores';
+import {ROUTES} from '../../navigation/routeNames';
+
+/** The MenuButton action that opens the history of `record`, or false if the role may not. */
+export function useHistoryAction(record) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {hasPermission} = useStores();
+  return (
+    hasPermission('audit.read') && {
+      label: t('audit.history'),
+      icon: 'history',
+      onPress: () => navigation.navigate(ROUTES.auditLog, {recordId: record.id}),
+    }
+  );
+}

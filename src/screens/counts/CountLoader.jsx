@@ -1,0 +1,19 @@
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {useStores} from '../../hooks/useStores';
+import {DetailScreen} from '../common/DetailScreen';
+import {ListPlaceholder} from '../common/ListPlaceholder';
+
+/** Renders `children` once the saved count and the stock are available. */
+export const CountLoader = observer(({children}) => {
+  const {t} = useTranslation();
+  const {counts, stock} = useStores();
+  if (counts.isRestored && stock.hasLoaded) {
+    return children;
+  }
+  return (
+    <DetailScreen title={t('counts.title')}>
+      <ListPlaceholder hasLoaded={false} />
+    </DetailScreen>
+  );
+});
