@@ -10,7 +10,13 @@ export class AuditStore {
   getEntriesQuery(filters) {
     return {
       key: `auditEntries/${JSON.stringify(filters)}`,
-      fetch: cursor => this.api.listRecords({...filters, cursor, sort: 'newest', limit: PAGE_SIZE}),
+      fetch: cursor =>
+        this.api.listRecords({
+          ...filters,
+          cursor,
+          sort: 'newest',
+          limit: PAGE_SIZE,
+        }),
     };
   }
 }

@@ -63,7 +63,11 @@ export class BatchStore extends RecordStore {
   }
 
   async receiveCustomerReturn(fields) {
-    const batch = await this.sync.runAction('customerReturn', fields, this.api.createCustomerReturn);
+    const batch = await this.sync.runAction(
+      'customerReturn',
+      fields,
+      this.api.createCustomerReturn,
+    );
     this.cache.putRecords([batch]);
   }
 

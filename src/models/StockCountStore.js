@@ -1,4 +1,11 @@
-import {action, computed, makeObservable, observable, observableRef, runInAction} from 'mobx';
+import {
+  action,
+  computed,
+  makeObservable,
+  observable,
+  observableRef,
+  runInAction,
+} from 'mobx';
 import {createStockCountsApi} from '../services/api/stockCountsApi';
 import {coalesceCalls} from '../services/sync/taskScheduling';
 import {getBatchLabel} from '../utils/batches';
@@ -8,11 +15,23 @@ import {buildCountBody, getBatchKey, needsReason} from '../utils/stockCounts';
 
 const STORAGE_KEY = 'stockCount';
 const PAGE_SIZE = 20;
-const BATCH_FIELDS = ['id', 'productId', 'batchNo', 'serialNo', 'producedOn', 'expiresOn'];
+const BATCH_FIELDS = [
+  'id',
+  'productId',
+  'batchNo',
+  'serialNo',
+  'producedOn',
+  'expiresOn',
+];
 
 function buildLine(product, batch) {
   const batchText = normalizeSearchText(getBatchLabel(batch));
-  return {id: getBatchKey(batch), product, batch, searchKey: `${product.searchKey} ${batchText}`};
+  return {
+    id: getBatchKey(batch),
+    product,
+    batch,
+    searchKey: `${product.searchKey} ${batchText}`,
+  };
 }
 
 /** The count in progress, which stays on the device until it is confirmed, and past counts. */
@@ -44,20 +63,29 @@ export class StockCountStore {
   }
 
   async restoreDraft() {
-    const savedState = await this.workspace.storage.readValue(STORAGE_KEY).catch(() => null);
+    const savedState = await this.workspace.storage
+      .readValue(STORAGE_KEY)
+      .catch(() => null);
     runInAction(() => {
       this.draft = savedState?.draft ?? null;
-      savedState?.entries.forEach(entry => this.entryByKey.set(getBatchKey(entry.batch), entry));
+      savedState?.entries.forEach(entry =>
+        this.entryByKey.set(getBatchKey(entry.batch), entry),
+      );
       this.isRestored = true;
     });
   }
 
   async writeDraft() {
-    const {draft, workspace: {storage}} = this;
+    const {
+      draft,
+      workspace: {storage},
+    } = this;
     const entries = [...this.entryByKey.values()];
     let hasSaveFailed = false;
     try {
-      await (draft ? storage.writeValue(STORAGE_KEY, {draft, entries}) : storage.removeValue(STORAGE_KEY));
+      await (draft
+        ? storage.writeValue(STORAGE_KEY, {draft, entries})
+        : storage.removeValue(STORAGE_KEY));
     } catch {
       hasSaveFailed = true;
     }
@@ -70,7 +98,9 @@ export class StockCountStore {
     const chosenIds = this.draft?.productIds && new Set(this.draft.productIds);
     const lines = this.workspace.stock.items
       .filter(item => !chosenIds || chosenIds.has(item.id))
-      .flatMap(({product, batches}) => batches.map(batch => buildLine(product, batch)));
+      .flatMap(({product, batches}) =>
+        batches.map(batch => buildLine(product, batch)),
+      );
     return new Map(lines.map(line => [line.id, line]));
   }
 
@@ -79,12 +109,16 @@ export class StockCountStore {
     const {stockedLineByKey, workspace} = this;
     const addedLines = [...this.entryByKey]
       .filter(([key]) => !stockedLineByKey.has(key))
-      .map(([, {batch}]) => buildLine(workspace.products.getById(batch.productId), batch));
+      .map(([, {batch}]) =>
+        buildLine(workspace.products.getById(batch.productId), batch),
+      );
     return [...addedLines, ...stockedLineByKey.values()];
   }
 
   get countedEntries() {
-    return [...this.entryByKey.values()].filter(entry => entry.countedQty !== null);
+    return [...this.entryByKey.values()].filter(
+      entry => entry.countedQty !== null,
+    );
   }
 
   /** Returns null for a blank line. */
@@ -115,7 +149,11 @@ export class StockCountStore {
 
   updateEntry(batch, changes) {
     const key = getBatchKey(batch);
-    this.entryByKey.set(key, {reason: '', ...this.entryByKey.get(key), ...changes});
+    this.entryByKey.set(key, {
+      reason: '',
+      ...this.entryByKey.get(key),
+      ...changes,
+    });
     this.persistDraft();
   }
 
@@ -132,8 +170,12 @@ export class StockCountStore {
     const batch =
       this.workspace.batches
         .getProductBatches(goods.productId)
-        .find(candidate => getBatchKey(candidate) === getBatchKey(goods)) ?? goods;
-    this.setCountedQty(batch, batch.serialNo ? 1 : (this.getCountedQty(batch) ?? 0) + qty);
+        .find(candidate => getBatchKey(candidate) === getBatchKey(goods)) ??
+      goods;
+    this.setCountedQty(
+      batch,
+      batch.serialNo ? 1 : (this.getCountedQty(batch) ?? 0) + qty,
+    );
     this.updateEntry(batch, {reason});
   }
 
@@ -176,7 +218,8 @@ export class StockCountStore {
   getPastCountsQuery() {
     return {
       key: 'stockCounts',
-      fetch: cursor => this.api.listRecords({cursor, sort: 'newest', limit: PAGE_SIZE}),
+      fetch: cursor =>
+        this.api.listRecords({cursor, sort: 'newest', limit: PAGE_SIZE}),
     };
   }
 

@@ -12,7 +12,15 @@ function getSentBody() {
 }
 
 function buildGoods(batchNo) {
-  return {productId: product.id, batchNo, serialNo: null, producedOn: null, expiresOn: '2030-01-31', qty: 6, reason: 'Found'};
+  return {
+    productId: product.id,
+    batchNo,
+    serialNo: null,
+    producedOn: null,
+    expiresOn: '2030-01-31',
+    qty: 6,
+    reason: 'Found',
+  };
 }
 
 beforeEach(async () => {
@@ -20,7 +28,11 @@ beforeEach(async () => {
   const {records} = device.server;
   product = records.insertRecord('products', {name: 'Plate'});
   [batchA, batchB] = ['A', 'B'].map(batchNo =>
-    records.insertRecord('batches', {productId: product.id, batchNo, qtyOnHand: 100}),
+    records.insertRecord('batches', {
+      productId: product.id,
+      batchNo,
+      qtyOnHand: 100,
+    }),
   );
   device.server.handleRoute('POST /stock-counts', () => ({}));
   await device.workspace.sync.syncNow();
@@ -41,7 +53,9 @@ test('sends a zero and omits a line that was cleared', async () => {
 
   await counts.confirmCount();
 
-  expect(getSentBody().lines).toMatchObject([{batchId: batchA.id, expectedQty: 100, countedQty: 0}]);
+  expect(getSentBody().lines).toMatchObject([
+    {batchId: batchA.id, expectedQty: 100, countedQty: 0},
+  ]);
 });
 
 test('keeps the expectedQty of the moment of counting', async () => {
@@ -64,7 +78,9 @@ test('resumes after a restart', async () => {
 });
 
 test('reports that the device could not store the count', async () => {
-  jest.spyOn(device.deviceServices.storage, 'setItem').mockRejectedValue(new Error('disk full'));
+  jest
+    .spyOn(device.deviceServices.storage, 'setItem')
+    .mockRejectedValue(new Error('disk full'));
 
   counts.setCountedQty(batchA, 48);
   await when(() => counts.hasSaveFailed);
@@ -77,12 +93,18 @@ test('marks a line whose stock moved, and keeps its countedQty', async () => {
   device.server.refuseNextRequest('POST /stock-counts', {
     status: 409,
     code: 'count_outdated',
-    details: {lines: [{...batchA, batchId: batchA.id, expectedQty: 100, qtyOnHand: 90}]},
+    details: {
+      lines: [{...batchA, batchId: batchA.id, expectedQty: 100, qtyOnHand: 90}],
+    },
   });
 
-  await expect(counts.confirmCount()).rejects.toMatchObject({code: 'count_outdated'});
+  await expect(counts.confirmCount()).rejects.toMatchObject({
+    code: 'count_outdated',
+  });
 
-  expect(counts.countedEntries).toMatchObject([{previousExpectedQty: 100, expectedQty: 90, countedQty: 90}]);
+  expect(counts.countedEntries).toMatchObject([
+    {previousExpectedQty: 100, expectedQty: 90, countedQty: 90},
+  ]);
 });
 
 test('sends goods that are not on file as a found batch', async () => {
@@ -90,7 +112,10 @@ test('sends goods that are not on file as a found batch', async () => {
 
   await counts.confirmCount();
 
-  expect(getSentBody()).toMatchObject({lines: [], foundBatches: [{batchNo: 'F', qty: 6}]});
+  expect(getSentBody()).toMatchObject({
+    lines: [],
+    foundBatches: [{batchNo: 'F', qty: 6}],
+  });
 });
 
 test('adds found goods to the count of a batch on file', () => {
@@ -98,5 +123,7 @@ test('adds found goods to the count of a batch on file', () => {
 
   counts.addFoundGoods(buildGoods('A'));
 
-  expect(counts.countedEntries).toMatchObject([{batch: {id: batchA.id}, countedQty: 100}]);
+  expect(counts.countedEntries).toMatchObject([
+    {batch: {id: batchA.id}, countedQty: 100},
+  ]);
 });

@@ -53,7 +53,9 @@ export class StockStore {
       heldBatch: batches.find(batch => batch.holdStatus !== 'none'),
       quarantinedBatch: batches.find(batch => batch.quarantinedQty > 0),
       // Its units may all be with customers.
-      recalledBatch: productBatches.find(batch => batch.holdStatus === 'recalled'),
+      recalledBatch: productBatches.find(
+        batch => batch.holdStatus === 'recalled',
+      ),
     };
   }
 
@@ -79,9 +81,20 @@ export class StockStore {
   /** Every cached batch with its product, the latest change first. */
   get batchItems() {
     const {batches, products} = this.workspace;
-    return sortBy(batches.records, batch => batch.updatedAt, 'descending').flatMap(batch => {
+    return sortBy(
+      batches.records,
+      batch => batch.updatedAt,
+      'descending',
+    ).flatMap(batch => {
       const product = products.getById(batch.productId);
-      return product ? {id: batch.id, batch, product, searchKey: `${batch.searchKey} ${product.searchKey}`} : [];
+      return product
+        ? {
+            id: batch.id,
+            batch,
+            product,
+            searchKey: `${batch.searchKey} ${product.searchKey}`,
+          }
+        : [];
     });
   }
 
@@ -103,7 +116,13 @@ export class StockStore {
   getMovesQuery(filter) {
     return {
       key: `stockMoves/${filter.batchId ?? filter.productId}`,
-      fetch: cursor => this.movesApi.listRecords({...filter, cursor, sort: 'newest', limit: MOVE_PAGE_SIZE}),
+      fetch: cursor =>
+        this.movesApi.listRecords({
+          ...filter,
+          cursor,
+          sort: 'newest',
+          limit: MOVE_PAGE_SIZE,
+        }),
     };
   }
 }

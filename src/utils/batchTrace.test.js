@@ -1,7 +1,9 @@
 import {listReturnableOrders} from './batchTrace';
 
 const trace = {
-  sources: [{name: 'Anjie', orders: [{orderId: 'purchase', qty: 10, returnedQty: 0}]}],
+  sources: [
+    {name: 'Anjie', orders: [{orderId: 'purchase', qty: 10, returnedQty: 0}]},
+  ],
   recipients: [
     {
       name: 'Binjiang',

@@ -34,6 +34,10 @@ export function buildCountBody(entries) {
       })),
     foundBatches: entries
       .filter(entry => !entry.batch.id)
-      .map(({batch, countedQty, reason}) => ({...batch, qty: countedQty, reason})),
+      .map(({batch, countedQty, reason}) => ({
+        ...batch,
+        qty: countedQty,
+        reason,
+      })),
   };
 }

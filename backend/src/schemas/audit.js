@@ -14,11 +14,9 @@ export const auditEntryListQuery = listQuery.extend({
   tableName: tableName.optional(),
   action: action.optional(),
   userId: id.optional(),
-  createdUntil: calendarDate
-    .optional()
-    .meta({
-      description: 'The last day to include, in the company’s time zone.',
-    }),
+  createdUntil: calendarDate.optional().meta({
+    description: 'The last day to include, in the company’s time zone.',
+  }),
 });
 
 export const auditEntryResponse = recordResponse
@@ -29,12 +27,10 @@ export const auditEntryResponse = recordResponse
     parentId: id.nullable().meta({
       description: 'The order or customer whose history includes this entry.',
     }),
-    recordName: z
-      .string()
-      .meta({
-        description:
-          'The current name or number of the record, or else of its parent.',
-      }),
+    recordName: z.string().meta({
+      description:
+        'The current name or number of the record, or else of its parent.',
+    }),
     action,
     changes: z
       .record(z.string(), z.object({from: z.unknown(), to: z.unknown()}))

@@ -15,12 +15,9 @@ export const stockCountBody = actionBody
             .int()
             .min(0)
             .meta({description: 'The qtyOnHand when the batch was counted.'}),
-          countedQty: qtyOrZero
-            .nullable()
-            .default(null)
-            .meta({
-              description: 'A line without it was not counted, and is ignored.',
-            }),
+          countedQty: qtyOrZero.nullable().default(null).meta({
+            description: 'A line without it was not counted, and is ignored.',
+          }),
           reason: text(500)
             .default('')
             .meta({description: 'Required for a difference.'}),

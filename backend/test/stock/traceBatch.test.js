@@ -69,11 +69,17 @@ test('subtracts a return from what is still to recover', async () => {
 test("gives a contact's phone number for a customer that has none", async () => {
   const {counterpartyId: customerId} = await shipBatch(manager, batch);
   await manager.create('/contacts', {customerId, name: 'Dr Wu'});
-  await manager.create('/contacts', {customerId, name: 'Dr Li', phone: '13900001111'});
+  await manager.create('/contacts', {
+    customerId,
+    name: 'Dr Li',
+    phone: '13900001111',
+  });
 
   const {recipients} = await readTrace(batch);
 
-  expect(recipients).toMatchObject([{contactName: 'Dr Li', phone: '13900001111'}]);
+  expect(recipients).toMatchObject([
+    {contactName: 'Dr Li', phone: '13900001111'},
+  ]);
 });
 
 test('omits the customers of another batch', async () => {

@@ -17,11 +17,13 @@ export const counts = {
   differenceCount_other: '{{count}} differences',
   progress: '{{countedCount}} of {{lineCount}} counted',
   hint: 'Started: {{time}}. Saved on this device as you go. Enter 0 for a batch that is gone; a blank one stays as it is.',
-  saveFailed: 'This device couldn’t save your count. Confirm it before you close the app, or free up some storage.',
+  saveFailed:
+    'This device couldn’t save your count. Confirm it before you close the app, or free up some storage.',
   hideCounted: 'Hide counted',
   showCounted: 'Show counted',
   emptyTitle: 'Nothing left to count',
-  emptyMessage: 'If a batch on the shelf isn’t listed, scan it or add it below.',
+  emptyMessage:
+    'If a batch on the shelf isn’t listed, scan it or add it below.',
   scan: 'Scan',
   serialCounted: '{{serialNo}} counted. Scan the next one.',
   countedQty: 'Counted quantity',
@@ -37,7 +39,8 @@ export const counts = {
   foundAdded: 'Added to the count',
   discard: 'Discard this count',
   discardTitle: 'Discard this count?',
-  discardMessage: 'The quantities you entered are deleted. Stock stays as it is.',
+  discardMessage:
+    'The quantities you entered are deleted. Stock stays as it is.',
   review: 'Review',
   reviewTitle: 'Review the count',
   counted: 'Counted',
@@ -46,7 +49,8 @@ export const counts = {
   blankNotice: 'Batches that weren’t counted keep their stock.',
   noDifferences: 'Everything you counted matches the records.',
   result: 'Expected {{expectedQty}} · counted {{countedQty}}',
-  stockMoved: 'Stock changed from {{previousQty}} to {{qty}} after you counted it.',
+  stockMoved:
+    'Stock changed from {{previousQty}} to {{qty}} after you counted it.',
   recount: 'Count it again',
   reasonFor: 'Reason for {{batchNo}}',
   reasonPlaceholder: 'For example, damaged in storage',
@@ -54,10 +58,12 @@ export const counts = {
   fillReasonsMessage: 'It goes on every difference that has no reason yet.',
   reasonsMissing_one: '{{count}} difference needs a reason.',
   reasonsMissing_other: '{{count}} differences need a reason.',
-  tooManyLines: 'One count holds up to {{maxCount}} batches. Clear the rest and count them separately.',
+  tooManyLines:
+    'One count holds up to {{maxCount}} batches. Clear the rest and count them separately.',
   confirm: 'Confirm and update stock',
   done: 'Count {{documentNo}} recorded',
   errors: {
-    count_outdated: 'Stock moved while you were counting. Check the marked batches, then confirm again.',
+    count_outdated:
+      'Stock moved while you were counting. Check the marked batches, then confirm again.',
   },
 };

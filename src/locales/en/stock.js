@@ -41,11 +41,7 @@ export const stock = {
   daysLeft_one: '{{count}} day left',
   daysLeft_other: '{{count}} days left',
   blockReasons: {held: 'On hold', recalled: 'Recalled', expired: 'Expired'},
-  holdNotices: {
-    held: 'On hold since {{date}}. This batch can’t be shipped.',
-    recalled: 'Recalled {{date}}. This batch can’t be shipped.',
-  },
-  expiredNotice: 'Expired. This batch can’t be shipped.',
+  blockedNotice: '{{status}}. This batch can’t be shipped.',
   quarantineNotice: '{{qty}} returned and in quarantine, so not for sale.',
   qty: 'Quantity',
   onHandQty: '{{qty}} on hand',
@@ -53,7 +49,8 @@ export const stock = {
   expiryBeforeProduction: 'This must be after the production date.',
   find: {
     title: 'Find a batch',
-    unknownBatch: 'No such batch has been received. Check the label, or add it in a stock count.',
+    unknownBatch:
+      'No such batch has been received. Check the label, or add it in a stock count.',
     searchOlder: 'Search older batches',
     olderCount_zero: 'No older batch has this number.',
     olderCount_one: 'Found {{count}} older batch',
@@ -74,14 +71,16 @@ export const stock = {
     unrecoveredQty_one: '{{qty}} still to recover',
     unrecoveredQty_other: '{{qty}} still to recover',
     noPhone: 'No phone number on file',
-    coversSerials: 'The recall and these figures cover all {{serialCount}} serial numbers of this batch.',
+    coversSerials:
+      'The recall and these figures cover all {{serialCount}} serial numbers of this batch.',
   },
   returns: {
     record: 'Record a return',
     directions: {sales: 'From {{name}}', purchase: 'To {{name}}'},
     withoutOrderHint: 'For goods traded before Lotwise',
     emptyTitle: 'No order to return on',
-    emptyMessage: 'A manager can record a return of goods that were traded before Lotwise.',
+    emptyMessage:
+      'A manager can record a return of goods that were traded before Lotwise.',
   },
   actions: {
     hold: {
@@ -93,21 +92,24 @@ export const stock = {
     },
     recall: {
       title: 'Recall',
-      message: 'Shipping stops at once for every unit with this batch number. You then see who to call and what is still to recover.',
+      message:
+        'Shipping stops at once for every unit with this batch number. You then see who to call and what is still to recover.',
       placeholder: 'For example, the manufacturer’s notice and its number',
       confirm: 'Recall this batch',
       done: 'Batch recalled',
     },
     release: {
       title: 'Release for sale',
-      message: 'This lifts the hold or recall. Returned units stay in quarantine until you release them too.',
+      message:
+        'This lifts the hold or recall. Returned units stay in quarantine until you release them too.',
       placeholder: 'For example, passed inspection',
       confirm: 'Release this batch',
       done: 'Batch released',
     },
     release_quarantine: {
       title: 'Release from quarantine',
-      message: 'Release the returned units that passed inspection. A hold or recall stays in place.',
+      message:
+        'Release the returned units that passed inspection. A hold or recall stays in place.',
       placeholder: 'For example, packaging and seals intact',
       confirm: 'Release these units',
       done: 'Released from quarantine',
@@ -121,21 +123,24 @@ export const stock = {
     },
     correct_dates: {
       title: 'Correct the dates',
-      message: 'Enter the dates on the label. Past documents keep the dates they were issued with.',
+      message:
+        'Enter the dates on the label. Past documents keep the dates they were issued with.',
       placeholder: 'For example, mistyped on receipt',
       confirm: 'Save dates',
       done: 'Dates corrected',
     },
     customer_return: {
       title: 'Customer return without an order',
-      message: 'For goods sold before Lotwise. They go into quarantine, and nothing is credited.',
+      message:
+        'For goods sold before Lotwise. They go into quarantine, and nothing is credited.',
       placeholder: 'Why they came back, and the old delivery number',
       confirm: 'Confirm return',
       done: 'Return recorded',
     },
     return_to_supplier: {
       title: 'Supplier return without an order',
-      message: 'For goods bought before Lotwise. They leave your stock, and nothing is credited.',
+      message:
+        'For goods bought before Lotwise. They leave your stock, and nothing is credited.',
       placeholder: 'Why they go back',
       confirm: 'Confirm return',
       done: 'Return recorded',
@@ -159,7 +164,8 @@ export const stock = {
     correction: 'Receipt corrected',
   },
   errors: {
-    invalid_batch_action: 'Someone has just changed this batch’s status. Check it and try again.',
+    invalid_batch_action:
+      'Someone has just changed this batch’s status. Check it and try again.',
     insufficient_stock:
       'Batch {{batches.0.batchNo}} has only {{batches.0.availableQty}} available.',
   },

@@ -37,11 +37,7 @@ export const stock = {
   daysLeft_zero: '今天到期',
   daysLeft_other: '{{count}}天后到期',
   blockReasons: {held: '已锁定', recalled: '召回中', expired: '已过期'},
-  holdNotices: {
-    held: '{{date}}起锁定，该批次不可出库。',
-    recalled: '{{date}}起召回，该批次不可出库。',
-  },
-  expiredNotice: '已过期，该批次不可出库。',
+  blockedNotice: '{{status}}，该批次不可出库。',
   quarantineNotice: '退回的 {{qty}} 件隔离待验，不可销售。',
   qty: '数量',
   onHandQty: '在库 {{qty}}',
@@ -67,19 +63,20 @@ export const stock = {
     unrecoveredQty_zero: '已全部追回',
     unrecoveredQty_other: '待追回 {{qty}}',
     noPhone: '未登记电话',
-    coversSerials: '本次召回及以下数据包含该批号的全部{{serialCount}}个序列号。',
+    coversSerials:
+      '本次召回及以下数据包含该批号的全部{{serialCount}}个序列号。',
   },
   returns: {
     record: '登记退货',
     directions: {sales: '{{name}}退回', purchase: '退给{{name}}'},
     withoutOrderHint: '用于启用 Lotwise 之前购销的货品',
     emptyTitle: '没有可退货的订单',
-    emptyMessage: '启用 Lotwise 之前购销的货品，可由经理登记退货。',
+    emptyMessage: '启用 Lotwise 之前购销的货品，可由管理员登记退货。',
   },
   actions: {
     hold: {
       title: '锁定批次',
-      message: '经理解除锁定前，该批次不可出库。',
+      message: '管理员解除锁定前，该批次不可出库。',
       placeholder: '例如：外箱受潮',
       confirm: '确认锁定',
       done: '批次已锁定',

@@ -31,11 +31,27 @@ export const stockScreens = [
     component: BatchDetailScreen,
   },
   {
-    name: ROUTES.scanBatch, path: 'scan', permission: 'batches.read', component: ScanBatchScreen},
+    name: ROUTES.scanBatch,
+    path: 'scan',
+    permission: 'batches.read',
+    component: ScanBatchScreen,
+  },
   {
-    name: ROUTES.stockCount, path: 'stock-count', permission: 'stock.write', component: StockCountScreen},
+    name: ROUTES.stockCount,
+    path: 'stock-count',
+    permission: 'stock.write',
+    component: StockCountScreen,
+  },
   {
-    name: ROUTES.stockCountReview, path: 'stock-count/review', permission: 'stock.write', component: CountReviewScreen},
+    name: ROUTES.stockCountReview,
+    path: 'stock-count/review',
+    permission: 'stock.write',
+    component: CountReviewScreen,
+  },
   {
-    name: ROUTES.stockCountDetail, path: 'stock-counts/:id', permission: 'stock.read', component: CountDetailScreen},
+    name: ROUTES.stockCountDetail,
+    path: 'stock-counts/:id',
+    permission: 'stock.read',
+    component: CountDetailScreen,
+  },
 ];

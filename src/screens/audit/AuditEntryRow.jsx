@@ -50,15 +50,23 @@ export const AuditEntryRow = observer(({entry, isInHistory}) => {
     <ListRow
       icon={icon}
       tone={tone}
-      title={joinParts([t(`audit.tables.${tableName}`), t(`audit.actions.${action}`)])}
+      title={joinParts([
+        t(`audit.tables.${tableName}`),
+        t(`audit.actions.${action}`),
+      ])}
       subtitle={recordName}
       subtitleColor="text"
       style={styles.row}
       onPress={getRoute && !isInHistory ? openRecord : undefined}>
       <AppText variant="caption" color="secondary">
-        {joinParts([users.getDisplayName(entry.userId), formatDateTime(entry.createdAt)])}
+        {joinParts([
+          users.getDisplayName(entry.userId),
+          formatDateTime(entry.createdAt),
+        ])}
       </AppText>
-      {(isInHistory || action !== 'create' || parentId !== null) && <FieldChanges entry={entry} />}
+      {(isInHistory || action !== 'create' || parentId !== null) && (
+        <FieldChanges entry={entry} />
+      )}
     </ListRow>
   );
 });

@@ -1,7 +1,13 @@
 import {observer} from 'mobx-react-lite';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipRow, DateField, FilterChip, FormSheet} from '../../components';
+import {
+  Chip,
+  ChipRow,
+  DateField,
+  FilterChip,
+  FormSheet,
+} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
@@ -28,12 +34,18 @@ function EndDateChip({value, onChange}) {
   return (
     <>
       <Chip
-        label={value ? t('audit.filters.until', {date: formatShortDate(value)}) : t('audit.filters.date')}
+        label={
+          value
+            ? t('audit.filters.until', {date: formatShortDate(value)})
+            : t('audit.filters.date')
+        }
         trailingIcon="chevron-down"
         isHighlighted={Boolean(value)}
         onPress={sheet.open}
       />
-      {sheet.isOpen && <EndDateSheet value={value} onChange={onChange} onClose={sheet.close} />}
+      {sheet.isOpen && (
+        <EndDateSheet value={value} onChange={onChange} onClose={sheet.close} />
+      )}
     </>
   );
 }
@@ -42,15 +54,29 @@ export const AuditFilters = observer(({filters}) => {
   const {t} = useTranslation();
   const {users} = useStores();
   const listOptions = textKey =>
-    Object.entries(t(textKey, {returnObjects: true})).map(([value, label]) => ({value, label}));
+    Object.entries(t(textKey, {returnObjects: true})).map(([value, label]) => ({
+      value,
+      label,
+    }));
 
   return (
     <ChipRow>
-      <FilterChip label={t('audit.filters.tableName')} options={listOptions('audit.tables')} {...filters.getChipProps('tableName')} />
-      <FilterChip label={t('audit.filters.action')} options={listOptions('audit.actions')} {...filters.getChipProps('action')} />
+      <FilterChip
+        label={t('audit.filters.tableName')}
+        options={listOptions('audit.tables')}
+        {...filters.getChipProps('tableName')}
+      />
+      <FilterChip
+        label={t('audit.filters.action')}
+        options={listOptions('audit.actions')}
+        {...filters.getChipProps('action')}
+      />
       <FilterChip
         label={t('audit.filters.user')}
-        options={users.records.map(user => ({value: user.id, label: user.displayName}))}
+        options={users.records.map(user => ({
+          value: user.id,
+          label: user.displayName,
+        }))}
         {...filters.getChipProps('userId')}
       />
       <EndDateChip {...filters.getChipProps('createdUntil')} />

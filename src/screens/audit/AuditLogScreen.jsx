@@ -10,19 +10,30 @@ import {AuditFilters} from './AuditFilters';
 export function AuditLogScreen({route}) {
   const {t} = useTranslation();
   const {audit} = useStores();
-  const filters = useListFilters(['tableName', 'action', 'userId', 'createdUntil']);
+  const filters = useListFilters([
+    'tableName',
+    'action',
+    'userId',
+    'createdUntil',
+  ]);
   const recordId = route.params?.recordId;
 
   const empty = filters.hasFilters ? (
     <NoMatchState onClear={filters.clearFilters} />
   ) : (
-    <EmptyState icon="history" title={t('audit.emptyTitle')} message={t('audit.emptyMessage')} />
+    <EmptyState
+      icon="history"
+      title={t('audit.emptyTitle')}
+      message={t('audit.emptyMessage')}
+    />
   );
   return (
     <Screen title={t(recordId ? 'audit.history' : 'audit.title')}>
       <PagedList
         query={audit.getEntriesQuery({recordId, ...filters.values})}
-        renderRow={entry => <AuditEntryRow entry={entry} isInHistory={Boolean(recordId)} />}
+        renderRow={entry => (
+          <AuditEntryRow entry={entry} isInHistory={Boolean(recordId)} />
+        )}
         empty={empty}>
         {!recordId && <AuditFilters filters={filters} />}
       </PagedList>

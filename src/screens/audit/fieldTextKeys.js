@@ -14,6 +14,7 @@ const SHARED_LABEL_KEYS = {
     'socialCreditCode',
     'paymentTermDays',
   ]),
+  ...prefixFields('orders.detail', ['createdBy', 'approvedBy', 'closedAt']),
   amountFen: 'finance.amount',
   archivedAt: 'common.archived',
   batchId: 'stock.batch',
@@ -54,9 +55,9 @@ const LABEL_KEYS_BY_TABLE = {
     ]),
     verifiedAt: 'certificates.verified',
   },
+  contacts: {title: 'audit.fields.jobTitle'},
   customers: {creditLimitFen: 'customers.creditLimit'},
   orders: {
-    ...prefixFields('orders.detail', ['createdBy', 'approvedBy', 'closedAt']),
     creditNoteTotalFen: 'finance.credited',
     isOpeningBalance: 'orders.detail.openingBalance',
     lines: 'orders.editor.products',
@@ -93,6 +94,7 @@ const LABEL_KEYS_BY_TABLE = {
     certificateId: 'products.registration',
     priceFen: 'products.price',
   },
+  service_tickets: {...prefixFields('tickets', ['issue', 'category', 'resolution']), assigneeId: 'tickets.assignee'},
 };
 
 /** The text of an enum value is `<prefix>.<value>`. */
@@ -105,11 +107,15 @@ const ENUM_PREFIXES_BY_TABLE = {
   },
   credit_notes: {kind: 'audit.creditNoteKinds'},
   customers: {stage: 'customers.stages', type: 'common.counterpartyTypes'},
+  invites: {role: 'common.roles'},
+  opportunities: {stage: 'opportunities.stages'},
   orders: {kind: 'audit.orderKinds', status: 'orders.statuses'},
   partners: {kind: 'partners.kinds'},
   payments: {kind: 'audit.paymentKinds', method: 'finance.methods'},
   products: {deviceClass: 'common.deviceClasses'},
+  service_tickets: {category: 'tickets.categories', status: 'tickets.statuses'},
   stock_documents: {reason: 'fulfilment.documentTitles'},
+  touchpoints: {type: 'touchpoints.types'},
   users: {role: 'common.roles'},
 };
 

@@ -1,18 +1,21 @@
 import {getBatchLabel} from '../../utils/batches';
+import {formatMoney} from '../../utils/money';
 import {joinParts} from '../../utils/text';
 
 const NAME_GETTER_BY_STORE = {
   batches: getBatchLabel,
   certificates: certificate => certificate.number,
   customers: customer => customer.name,
+  opportunities: opportunity => opportunity.title,
   orders: order => order.orderNo,
   partners: partner => partner.name,
+  payments: payment => joinParts([formatMoney(payment.amountFen), payment.reference]),
   products: product => joinParts([product.name, product.spec]),
   users: user => user.displayName,
 };
 
 /** The stores that may hold the record that a field refers to. */
-const STORE_NAMES_BY_FIELD = {
+export const STORE_NAMES_BY_FIELD = {
   approvedBy: ['users'],
   assigneeId: ['users'],
   batchId: ['batches'],
@@ -20,12 +23,15 @@ const STORE_NAMES_BY_FIELD = {
   counterpartyId: ['customers', 'partners'],
   createdBy: ['users'],
   customerId: ['customers'],
+  opportunityId: ['opportunities'],
   orderId: ['orders'],
   ownerId: ['users', 'customers', 'partners', 'products'],
   partnerId: ['partners'],
   previousCertificateId: ['certificates'],
   productId: ['products'],
   productIds: ['products'],
+  reversedPaymentId: ['payments'],
+  usedBy: ['users'],
   userId: ['users'],
   verifiedBy: ['users'],
 };

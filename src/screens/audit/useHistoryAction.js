@@ -12,7 +12,8 @@ export function useHistoryAction(record) {
     hasPermission('audit.read') && {
       label: t('audit.history'),
       icon: 'history',
-      onPress: () => navigation.navigate(ROUTES.auditLog, {recordId: record.id}),
+      onPress: () =>
+        navigation.navigate(ROUTES.auditLog, {recordId: record.id}),
     }
   );
 }

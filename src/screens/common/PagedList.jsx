@@ -27,7 +27,11 @@ export const PagedList = observer(({query, renderRow, empty, children}) => {
       }
       footer={
         result.hasOlderItems && (
-          <Button variant="secondary" label={t('common.loadOlder')} onPress={result.loadOlderItems} />
+          <Button
+            variant="secondary"
+            label={t('common.loadOlder')}
+            onPress={result.loadOlderItems}
+          />
         )
       }
       onRefresh={() => Promise.all([sync.syncNow(), result.refresh()])}

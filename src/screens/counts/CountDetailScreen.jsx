@@ -1,6 +1,13 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {AppText, CardList, QueryContent, Screen, Section, SummaryCard} from '../../components';
+import {
+  AppText,
+  CardList,
+  QueryContent,
+  Screen,
+  Section,
+  SummaryCard,
+} from '../../components';
 import {useFormat} from '../../hooks/useFormat';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
@@ -17,17 +24,27 @@ const CountSummary = observer(({stockCount}) => {
   const {t} = useTranslation();
   const {formatDateTime} = useFormat();
   const {users} = useStores();
-  const {documentNo, createdAt, userId, lineCount, differenceCount} = stockCount;
+  const {documentNo, createdAt, userId, lineCount, differenceCount} =
+    stockCount;
   return (
     <>
       <SummaryCard
         {...MOVE_REASON_ICONS.adjust}
         title={documentNo}
-        subtitle={joinParts([formatDateTime(createdAt), users.getDisplayName(userId)])}
+        subtitle={joinParts([
+          formatDateTime(createdAt),
+          users.getDisplayName(userId),
+        ])}
         stats={[
           {label: t('counts.counted'), value: formatNumber(lineCount)},
-          {label: t('counts.matches'), value: formatNumber(lineCount - differenceCount)},
-          {label: t('counts.differences'), value: formatNumber(differenceCount)},
+          {
+            label: t('counts.matches'),
+            value: formatNumber(lineCount - differenceCount),
+          },
+          {
+            label: t('counts.differences'),
+            value: formatNumber(differenceCount),
+          },
         ]}
       />
       <Section title={t('stock.batches')} />
@@ -39,7 +56,11 @@ export const CountDetailScreen = observer(({route, navigation}) => {
   const {t} = useTranslation();
   const {counts} = useStores();
   const result = useServerQuery(counts.getCountQuery(route.params.id));
-  const lines = sortBy(result.data?.lines ?? [], line => Math.abs(getDifference(line)), 'descending');
+  const lines = sortBy(
+    result.data?.lines ?? [],
+    line => Math.abs(getDifference(line)),
+    'descending',
+  );
 
   return (
     <Screen title={t('counts.title')}>
@@ -49,12 +70,20 @@ export const CountDetailScreen = observer(({route, navigation}) => {
         header={
           <>
             <OfflineBanner />
-            <QueryContent result={result}>{stockCount => <CountSummary stockCount={stockCount} />}</QueryContent>
+            <QueryContent result={result}>
+              {stockCount => <CountSummary stockCount={stockCount} />}
+            </QueryContent>
           </>
         }
         renderRow={line => (
-          <CountResultRow line={line} onPress={() => navigation.navigate(ROUTES.batchDetail, {id: line.batchId})}>
-            {line.reason ? <AppText variant="caption">{line.reason}</AppText> : null}
+          <CountResultRow
+            line={line}
+            onPress={() =>
+              navigation.navigate(ROUTES.batchDetail, {id: line.batchId})
+            }>
+            {line.reason ? (
+              <AppText variant="caption">{line.reason}</AppText>
+            ) : null}
           </CountResultRow>
         )}
       />

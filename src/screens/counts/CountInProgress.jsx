@@ -46,7 +46,12 @@ function useDiscardAction() {
     }
   }
 
-  return {label: t('counts.discard'), icon: 'delete-outline', isDestructive: true, onPress: discardCount};
+  return {
+    label: t('counts.discard'),
+    icon: 'delete-outline',
+    isDestructive: true,
+    onPress: discardCount,
+  };
 }
 
 export const CountInProgress = observer(({draft}) => {
@@ -61,11 +66,20 @@ export const CountInProgress = observer(({draft}) => {
   const [hiddenIds, setHiddenIds] = useState(null);
   const {lines} = counts;
   const countedCount = counts.countedEntries.length;
-  const progressText = t('counts.progress', {countedCount, lineCount: lines.length});
-  const foundAction = {label: t('counts.addFound'), icon: 'plus', onPress: foundSheet.open};
+  const progressText = t('counts.progress', {
+    countedCount,
+    lineCount: lines.length,
+  });
+  const foundAction = {
+    label: t('counts.addFound'),
+    icon: 'plus',
+    onPress: foundSheet.open,
+  };
 
   function toggleCountedLines() {
-    const countedLines = lines.filter(line => counts.getCountedQty(line.batch) !== null);
+    const countedLines = lines.filter(
+      line => counts.getCountedQty(line.batch) !== null,
+    );
     setHiddenIds(hiddenIds ? null : new Set(countedLines.map(line => line.id)));
   }
 
@@ -83,22 +97,41 @@ export const CountInProgress = observer(({draft}) => {
   return (
     <Screen
       title={t('counts.title')}
-      actions={<MenuButton title={t('counts.title')} actions={[foundAction, discardAction]} />}
+      actions={
+        <MenuButton
+          title={t('counts.title')}
+          actions={[foundAction, discardAction]}
+        />
+      }
       footer={footer}>
       <Column gap="md" style={styles.controls}>
         <OfflineBanner />
-        {counts.hasSaveFailed && <Banner tone="danger" message={t('counts.saveFailed')} />}
-        <SearchInput value={filters.searchText} placeholder={t('stock.searchPlaceholder')} onChangeText={filters.setSearchText} />
+        {counts.hasSaveFailed && (
+          <Banner tone="danger" message={t('counts.saveFailed')} />
+        )}
+        <SearchInput
+          value={filters.searchText}
+          placeholder={t('stock.searchPlaceholder')}
+          onChangeText={filters.setSearchText}
+        />
         <Row justify="space-between">
           <AppText variant="label">{progressText}</AppText>
           {(countedCount > 0 || hiddenIds) && (
-            <TextLink label={t(hiddenIds ? 'counts.showCounted' : 'counts.hideCounted')} onPress={toggleCountedLines} />
+            <TextLink
+              label={t(hiddenIds ? 'counts.showCounted' : 'counts.hideCounted')}
+              onPress={toggleCountedLines}
+            />
           )}
         </Row>
-        <ProgressBar label={progressText} fraction={countedCount / lines.length} />
+        <ProgressBar
+          label={progressText}
+          fraction={countedCount / lines.length}
+        />
       </Column>
       <InputList
-        items={filters.searchRecords(lines.filter(line => !hiddenIds?.has(line.id)))}
+        items={filters.searchRecords(
+          lines.filter(line => !hiddenIds?.has(line.id)),
+        )}
         renderRow={line => <CountLineRow line={line} />}
         header={
           <AppText variant="caption" color="secondary">
@@ -109,16 +142,26 @@ export const CountInProgress = observer(({draft}) => {
           <ListPlaceholder
             hasLoaded
             filters={filters}
-            emptyState={{icon: 'clipboard-check-outline', title: t('counts.emptyTitle'), message: t('counts.emptyMessage')}}
+            emptyState={{
+              icon: 'clipboard-check-outline',
+              title: t('counts.emptyTitle'),
+              message: t('counts.emptyMessage'),
+            }}
           />
         }
         footer={<Button variant="secondary" {...foundAction} />}
       />
-      {foundSheet.isOpen && <FoundBatchSheet goods={{}} onClose={foundSheet.close} />}
+      {foundSheet.isOpen && (
+        <FoundBatchSheet goods={{}} onClose={foundSheet.close} />
+      )}
     </Screen>
   );
 });
 
 const styles = StyleSheet.create({
-  controls: {paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md},
+  controls: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
 });

@@ -18,7 +18,10 @@ function parseCountedQty(t, text, maxQty) {
     return {qty: null, errorMessage: t(`fieldErrors.${errorCode}`)};
   }
   return value > maxQty
-    ? {qty: null, errorMessage: t('common.maxValue', {value: formatNumber(maxQty)})}
+    ? {
+        qty: null,
+        errorMessage: t('common.maxValue', {value: formatNumber(maxQty)}),
+      }
     : {qty: value};
 }
 
@@ -26,7 +29,10 @@ function describeDifference(t, difference) {
   const qty = formatNumber(Math.abs(difference));
   return difference === 0
     ? {color: 'success', text: t('counts.matches')}
-    : {color: 'warning', text: t(difference > 0 ? 'counts.surplus' : 'counts.shortage', {qty})};
+    : {
+        color: 'warning',
+        text: t(difference > 0 ? 'counts.surplus' : 'counts.shortage', {qty}),
+      };
 }
 
 export const CountLineRow = observer(({line: {product, batch}}) => {
@@ -36,8 +42,12 @@ export const CountLineRow = observer(({line: {product, batch}}) => {
   const countedQty = counts.getCountedQty(batch);
   const expectedQty = counts.getExpectedQty(batch);
   // A scan may have replaced what was typed.
-  const {text, errorMessage} = lastEdit?.qty === countedQty ? lastEdit : {text: String(countedQty ?? '')};
-  const status = countedQty === null ? {color: 'secondary'} : describeDifference(t, countedQty - expectedQty);
+  const {text, errorMessage} =
+    lastEdit?.qty === countedQty ? lastEdit : {text: String(countedQty ?? '')};
+  const status =
+    countedQty === null
+      ? {color: 'secondary'}
+      : describeDifference(t, countedQty - expectedQty);
 
   function handleChangeText(newText) {
     const edit = parseCountedQty(t, newText, batch.serialNo ? 1 : MAX_QTY);
@@ -63,9 +73,18 @@ export const CountLineRow = observer(({line: {product, batch}}) => {
           />
         </View>
       }>
-      <AppText role={errorMessage ? 'alert' : undefined} variant="caption" color={errorMessage ? 'danger' : status.color}>
+      <AppText
+        role={errorMessage ? 'alert' : undefined}
+        variant="caption"
+        color={errorMessage ? 'danger' : status.color}>
         {errorMessage ??
-          joinParts([t('counts.expectedQty', {qty: formatNumber(expectedQty), unit: product.unit}).trim(), status.text])}
+          joinParts([
+            t('counts.expectedQty', {
+              qty: formatNumber(expectedQty),
+              unit: product.unit,
+            }).trim(),
+            status.text,
+          ])}
       </AppText>
     </ListRow>
   );

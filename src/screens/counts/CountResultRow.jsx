@@ -15,11 +15,18 @@ export function CountResultRow({line, children, ...rowProps}) {
       title={line.name}
       subtitle={joinParts([getBatchLabel(line), line.spec])}
       trailing={
-        difference === 0 ? <Icon name="check-circle" color="success" /> : <SignedQuantity delta={difference} lossColor="danger" />
+        difference === 0 ? (
+          <Icon name="check-circle" color="success" />
+        ) : (
+          <SignedQuantity delta={difference} lossColor="danger" />
+        )
       }
       {...rowProps}>
       <AppText variant="caption" color="secondary">
-        {t('counts.result', {expectedQty: formatNumber(line.expectedQty), countedQty: formatNumber(line.countedQty)})}
+        {t('counts.result', {
+          expectedQty: formatNumber(line.expectedQty),
+          countedQty: formatNumber(line.countedQty),
+        })}
       </AppText>
       {children}
     </ListRow>

@@ -2,13 +2,30 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Banner, Button, Card, EmptyCard, ReasonSheet, Screen, Section, showToast, StatRow} from '../../components';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  EmptyCard,
+  ReasonSheet,
+  Screen,
+  Section,
+  showToast,
+  StatRow,
+} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
 import {describeError} from '../../locales/describeError';
 import {ROUTES} from '../../navigation/routeNames';
 import {formatNumber} from '../../utils/numbers';
-import {getBatchKey, getDifference, hasStockMoved, MAX_COUNT_LINE_COUNT, needsReason} from '../../utils/stockCounts';
+import {
+  getBatchKey,
+  getDifference,
+  hasStockMoved,
+  MAX_COUNT_LINE_COUNT,
+  needsReason,
+} from '../../utils/stockCounts';
 import {OfflineBanner} from '../sync/OfflineBanner';
 import {CountedQtySheet} from './CountedQtySheet';
 import {CountLoader} from './CountLoader';
@@ -25,7 +42,10 @@ const ReviewSummary = observer(({differenceCount}) => {
       <StatRow
         stats={[
           {label: t('counts.counted'), value: formatNumber(countedCount)},
-          {label: t('counts.differences'), value: formatNumber(differenceCount)},
+          {
+            label: t('counts.differences'),
+            value: formatNumber(differenceCount),
+          },
           {label: t('counts.notCounted'), value: formatNumber(blankCount)},
         ]}
       />
@@ -52,9 +72,12 @@ const CountReview = observer(() => {
   const missingReasonCount = entries.filter(needsReason).length;
   const isTooLarge = entries.length > MAX_COUNT_LINE_COUNT;
   const errorMessage = [
-    isTooLarge && t('counts.tooManyLines', {maxCount: formatNumber(MAX_COUNT_LINE_COUNT)}),
+    isTooLarge &&
+      t('counts.tooManyLines', {maxCount: formatNumber(MAX_COUNT_LINE_COUNT)}),
     serverError && describeError(serverError),
-    isSubmitted && missingReasonCount > 0 && t('counts.reasonsMissing', {count: missingReasonCount}),
+    isSubmitted &&
+      missingReasonCount > 0 &&
+      t('counts.reasonsMissing', {count: missingReasonCount}),
   ].find(Boolean);
 
   async function confirmCount() {
@@ -78,28 +101,55 @@ const CountReview = observer(() => {
       <ReviewSummary differenceCount={differences.length} />
       <Section
         title={t('counts.differences')}
-        action={missingReasonCount > 1 && {label: t('counts.fillReasons'), onPress: reasonSheet.open}}
+        action={
+          missingReasonCount > 1 && {
+            label: t('counts.fillReasons'),
+            onPress: reasonSheet.open,
+          }
+        }
       />
     </>
   );
   const footer = (
     <>
       {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
-      <Button label={t('counts.confirm')} isDisabled={entries.length === 0 || isTooLarge} onPress={confirmCount} />
+      <Button
+        label={t('counts.confirm')}
+        isDisabled={entries.length === 0 || isTooLarge}
+        onPress={confirmCount}
+      />
     </>
   );
   return (
     <Screen title={t('counts.reviewTitle')} footer={footer}>
       <InputList
-        items={[...entries.filter(hasStockMoved), ...differences.filter(entry => !hasStockMoved(entry))]}
+        items={[
+          ...entries.filter(hasStockMoved),
+          ...differences.filter(entry => !hasStockMoved(entry)),
+        ]}
         keyExtractor={entry => getBatchKey(entry.batch)}
         header={header}
         renderRow={entry => (
-          <ReviewRow entry={entry} showsErrors={isSubmitted} onRecount={() => setRecountedBatch(entry.batch)} />
+          <ReviewRow
+            entry={entry}
+            showsErrors={isSubmitted}
+            onRecount={() => setRecountedBatch(entry.batch)}
+          />
         )}
-        empty={<EmptyCard icon="check-all" tone="success" message={t('counts.noDifferences')} />}
+        empty={
+          <EmptyCard
+            icon="check-all"
+            tone="success"
+            message={t('counts.noDifferences')}
+          />
+        }
       />
-      {recountedBatch && <CountedQtySheet batch={recountedBatch} onClose={() => setRecountedBatch(null)} />}
+      {recountedBatch && (
+        <CountedQtySheet
+          batch={recountedBatch}
+          onClose={() => setRecountedBatch(null)}
+        />
+      )}
       {reasonSheet.isOpen && (
         <ReasonSheet
           title={t('counts.fillReasons')}

@@ -24,10 +24,17 @@ export function CountScanButton({onSearch}) {
       onSearch(`${product.sku} ${udi.batchNo ?? ''}`);
       return undefined;
     }
-    const [batch] = filterBatchesByUdi(batches.getProductBatches(product.id), udi);
+    const [batch] = filterBatchesByUdi(
+      batches.getProductBatches(product.id),
+      udi,
+    );
     if (batch?.serialNo) {
       counts.setCountedQty(batch, 1);
-      return {tone: 'success', title: product.name, message: t('counts.serialCounted', {serialNo: batch.serialNo})};
+      return {
+        tone: 'success',
+        title: product.name,
+        message: t('counts.serialCounted', {serialNo: batch.serialNo}),
+      };
     }
 
     scanner.close();
@@ -42,10 +49,26 @@ export function CountScanButton({onSearch}) {
 
   return (
     <>
-      <Button fills variant="secondary" icon="barcode-scan" label={t('counts.scan')} onPress={scanner.open} />
+      <Button
+        fills
+        variant="secondary"
+        icon="barcode-scan"
+        label={t('counts.scan')}
+        onPress={scanner.open}
+      />
       <ScanSheet {...scanner.sheetProps} onScan={countLabel} />
-      {scannedBatch && <CountedQtySheet batch={scannedBatch} onClose={() => setScannedBatch(null)} />}
-      {foundGoods && <FoundBatchSheet goods={foundGoods} onClose={() => setFoundGoods(null)} />}
+      {scannedBatch && (
+        <CountedQtySheet
+          batch={scannedBatch}
+          onClose={() => setScannedBatch(null)}
+        />
+      )}
+      {foundGoods && (
+        <FoundBatchSheet
+          goods={foundGoods}
+          onClose={() => setFoundGoods(null)}
+        />
+      )}
     </>
   );
 }

@@ -2,7 +2,16 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Badge, Button, EmptyCard, Icon, ListRow, RowGroup, Screen, Section} from '../../components';
+import {
+  Badge,
+  Button,
+  EmptyCard,
+  Icon,
+  ListRow,
+  RowGroup,
+  Screen,
+  Section,
+} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
@@ -24,7 +33,13 @@ function ChoiceRow({role, isChecked, ...rowProps}) {
     <ListRow
       role={role}
       aria-checked={isChecked}
-      trailing={<Icon name={isChecked ? checkedIcon : uncheckedIcon} color={isChecked ? 'primary' : 'secondary'} size={24} />}
+      trailing={
+        <Icon
+          name={isChecked ? checkedIcon : uncheckedIcon}
+          color={isChecked ? 'primary' : 'secondary'}
+          size={24}
+        />
+      }
       {...rowProps}
     />
   );
@@ -35,13 +50,21 @@ const PastCountRow = observer(({stockCount}) => {
   const navigation = useNavigation();
   const {formatShortDate} = useFormat();
   const {users} = useStores();
-  const {id, documentNo, createdAt, userId, lineCount, differenceCount} = stockCount;
+  const {id, documentNo, createdAt, userId, lineCount, differenceCount} =
+    stockCount;
   return (
     <ListRow
       title={documentNo}
-      subtitle={joinParts([formatShortDate(createdAt), users.getDisplayName(userId), t('stock.batchCount', {count: lineCount})])}
+      subtitle={joinParts([
+        formatShortDate(createdAt),
+        users.getDisplayName(userId),
+        t('stock.batchCount', {count: lineCount}),
+      ])}
       trailing={
-        <Badge tone={differenceCount > 0 ? 'warning' : 'success'} label={t('counts.differenceCount', {count: differenceCount})} />
+        <Badge
+          tone={differenceCount > 0 ? 'warning' : 'success'}
+          label={t('counts.differenceCount', {count: differenceCount})}
+        />
       }
       onPress={() => navigation.navigate(ROUTES.stockCountDetail, {id})}
     />
@@ -57,17 +80,31 @@ export const CountStart = observer(() => {
   const selectionText = t('counts.chosenCount', {count: productIds.length});
 
   function toggleProduct({id}) {
-    setProductIds(productIds.includes(id) ? productIds.filter(productId => productId !== id) : [...productIds, id]);
+    setProductIds(
+      productIds.includes(id)
+        ? productIds.filter(productId => productId !== id)
+        : [...productIds, id],
+    );
   }
 
   return (
     <Screen
       title={t('counts.title')}
-      footer={<Button label={t('counts.start')} onPress={() => counts.startCount(isFullCount ? null : productIds)} />}>
+      footer={
+        <Button
+          label={t('counts.start')}
+          onPress={() => counts.startCount(isFullCount ? null : productIds)}
+        />
+      }>
       <PagedList
         query={counts.getPastCountsQuery()}
         renderRow={stockCount => <PastCountRow stockCount={stockCount} />}
-        empty={<EmptyCard icon="clipboard-check-outline" message={t('counts.noPastCounts')} />}>
+        empty={
+          <EmptyCard
+            icon="clipboard-check-outline"
+            message={t('counts.noPastCounts')}
+          />
+        }>
         <Section title={t('counts.scope')}>
           <RowGroup>
             <ChoiceRow
@@ -75,7 +112,9 @@ export const CountStart = observer(() => {
               icon="warehouse"
               tone="accent"
               title={t('counts.allProducts')}
-              subtitle={t('stock.batchCount', {count: sumBy(stock.items, item => item.batches.length)})}
+              subtitle={t('stock.batchCount', {
+                count: sumBy(stock.items, item => item.batches.length),
+              })}
               isChecked={isFullCount}
               onPress={() => setProductIds([])}
             />
@@ -83,7 +122,9 @@ export const CountStart = observer(() => {
               role="radio"
               icon="format-list-checks"
               title={t('counts.chosenProducts')}
-              subtitle={isFullCount ? t('counts.chosenProductsHint') : selectionText}
+              subtitle={
+                isFullCount ? t('counts.chosenProductsHint') : selectionText
+              }
               isChecked={!isFullCount}
               onPress={picker.open}
             />

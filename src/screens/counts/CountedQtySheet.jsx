@@ -23,7 +23,10 @@ export const CountedQtySheet = observer(({batch, onClose}) => {
       <NumberField
         name="qty"
         label={t('counts.countedQty')}
-        hint={t('counts.expectedQty', {qty: formatNumber(counts.getExpectedQty(batch)), unit})}
+        hint={t('counts.expectedQty', {
+          qty: formatNumber(counts.getExpectedQty(batch)),
+          unit,
+        })}
         unit={unit}
         max={batch.serialNo ? 1 : MAX_QTY}
         autoFocus

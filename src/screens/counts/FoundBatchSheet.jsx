@@ -2,7 +2,11 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {FormSheet, showToast} from '../../components';
 import {useStores} from '../../hooks/useStores';
-import {getGoodsValues, GoodsFields, parseGoodsValues} from '../stock/BatchFields';
+import {
+  getGoodsValues,
+  GoodsFields,
+  parseGoodsValues,
+} from '../stock/BatchFields';
 
 /** `goods` holds the batch fields that a scan has read. */
 export function FoundBatchSheet({goods, onClose}) {
@@ -12,7 +16,10 @@ export function FoundBatchSheet({goods, onClose}) {
 
   function addGoods(values) {
     const product = products.getById(values.productId);
-    counts.addFoundGoods({...parseGoodsValues(values, product), reason: t('counts.found')});
+    counts.addFoundGoods({
+      ...parseGoodsValues(values, product),
+      reason: t('counts.found'),
+    });
     showToast(t('counts.foundAdded'));
   }
 

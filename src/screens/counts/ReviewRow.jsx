@@ -6,7 +6,11 @@ import {useStores} from '../../hooks/useStores';
 import {spacing} from '../../theme';
 import {getBatchLabel} from '../../utils/batches';
 import {formatNumber} from '../../utils/numbers';
-import {getDifference, hasStockMoved, needsReason} from '../../utils/stockCounts';
+import {
+  getDifference,
+  hasStockMoved,
+  needsReason,
+} from '../../utils/stockCounts';
 import {CountResultRow} from './CountResultRow';
 
 export const ReviewRow = observer(({entry, showsErrors, onRecount}) => {
@@ -18,7 +22,10 @@ export const ReviewRow = observer(({entry, showsErrors, onRecount}) => {
 
   return (
     <>
-      <CountResultRow line={{...entry, ...batch, name, spec}} onPress={onRecount} />
+      <CountResultRow
+        line={{...entry, ...batch, name, spec}}
+        onPress={onRecount}
+      />
       <Column gap="sm" style={styles.details}>
         {hasStockMoved(entry) && (
           <Banner
@@ -31,9 +38,13 @@ export const ReviewRow = observer(({entry, showsErrors, onRecount}) => {
           />
         )}
         {getDifference(entry) !== 0 && (
-          <Field label={t('common.reason')} errorMessage={hasError && t('fieldErrors.required')}>
+          <Field
+            label={t('common.reason')}
+            errorMessage={hasError && t('fieldErrors.required')}>
             <Input
-              aria-label={t('counts.reasonFor', {batchNo: getBatchLabel(batch)})}
+              aria-label={t('counts.reasonFor', {
+                batchNo: getBatchLabel(batch),
+              })}
               value={entry.reason}
               placeholder={t('counts.reasonPlaceholder')}
               maxLength={500}

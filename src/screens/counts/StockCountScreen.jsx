@@ -6,5 +6,9 @@ import {CountStart} from './CountStart';
 
 export const StockCountScreen = observer(() => {
   const {counts} = useStores();
-  return <CountLoader>{counts.draft ? <CountInProgress draft={counts.draft} /> : <CountStart />}</CountLoader>;
+  return (
+    <CountLoader>
+      {counts.draft ? <CountInProgress draft={counts.draft} /> : <CountStart />}
+    </CountLoader>
+  );
 });

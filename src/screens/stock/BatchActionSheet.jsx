@@ -30,7 +30,9 @@ function QtyField({action, batch, product}) {
     <NumberField
       name="qty"
       label={t('stock.qty')}
-      hint={t(isRelease ? 'stock.quarantinedQty' : 'stock.onHandQty', {qty: formatNumber(maxQty)})}
+      hint={t(isRelease ? 'stock.quarantinedQty' : 'stock.onHandQty', {
+        qty: formatNumber(maxQty),
+      })}
       unit={product.unit}
       isRequired
       min={1}
@@ -57,7 +59,9 @@ function ActionForm({action, batch, product, onClose}) {
       title={getText('title')}
       subtitle={joinParts([product.name, getBatchLabel(batch)])}
       submitLabel={getText('confirm')}
-      submitVariant={DESTRUCTIVE_ACTIONS.includes(action) ? 'danger' : 'primary'}
+      submitVariant={
+        DESTRUCTIVE_ACTIONS.includes(action) ? 'danger' : 'primary'
+      }
       onSubmit={runAction}
       onClose={onClose}>
       <AppText color="secondary">{getText('message')}</AppText>
@@ -71,7 +75,9 @@ function ActionForm({action, batch, product, onClose}) {
           isRequired
         />
       )}
-      {'qty' in defaultValues && <QtyField action={action} batch={batch} product={product} />}
+      {'qty' in defaultValues && (
+        <QtyField action={action} batch={batch} product={product} />
+      )}
       {'expiresOn' in defaultValues && <BatchDateFields product={product} />}
       <ReasonField placeholder={getText('placeholder')} />
     </FormSheet>
@@ -81,5 +87,9 @@ function ActionForm({action, batch, product, onClose}) {
 /** Confirms one of a batch's `allowedActions`, or a `customer_return` without an order. */
 export function BatchActionSheet(props) {
   const {action, batch, onClose} = props;
-  return action === 'customer_return' ? <CustomerReturnSheet goods={batch} onClose={onClose} /> : <ActionForm {...props} />;
+  return action === 'customer_return' ? (
+    <CustomerReturnSheet goods={batch} onClose={onClose} />
+  ) : (
+    <ActionForm {...props} />
+  );
 }

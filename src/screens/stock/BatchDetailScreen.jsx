@@ -32,19 +32,25 @@ const BatchProperties = observer(({batch, product}) => {
   const navigation = useNavigation();
   const {today, hasPermission} = useStores();
   const canReadStock = hasPermission('stock.read');
-  const productRouteName = canReadStock ? ROUTES.productStock : ROUTES.productDetail;
+  const productRouteName = canReadStock
+    ? ROUTES.productStock
+    : ROUTES.productDetail;
   return (
     <PropertyList
       properties={[
         {
           label: t('stock.sku'),
           value: product.sku,
-          onPress: () => navigation.navigate(productRouteName, {id: product.id}),
+          onPress: () =>
+            navigation.navigate(productRouteName, {id: product.id}),
         },
         {label: t('products.manufacturer'), value: product.manufacturer},
         {label: t('stock.batchNo'), value: batch.batchNo},
         {label: t('stock.serialNo'), value: batch.serialNo},
-        {label: t('stock.saleable'), value: canReadStock && formatNumber(getSaleableQty(batch, today))},
+        {
+          label: t('stock.saleable'),
+          value: canReadStock && formatNumber(getSaleableQty(batch, today)),
+        },
         {label: t('stock.storageConditions'), value: product.storageConditions},
       ]}
     />
@@ -62,8 +68,15 @@ const BatchDetail = observer(({batch, product}) => {
 
   const sections = (
     <>
-      <BatchSummary batch={batch} product={product} trace={trace} onAction={setOpenAction} />
-      <QueryContent result={traceResult}>{() => <BatchTrace batch={batch} trace={trace} />}</QueryContent>
+      <BatchSummary
+        batch={batch}
+        product={product}
+        trace={trace}
+        onAction={setOpenAction}
+      />
+      <QueryContent result={traceResult}>
+        {() => <BatchTrace batch={batch} trace={trace} />}
+      </QueryContent>
       <BatchProperties batch={batch} product={product} />
       <TicketSection batchId={batch.id} />
     </>
@@ -76,7 +89,9 @@ const BatchDetail = observer(({batch, product}) => {
     );
   }
 
-  const menuActions = MENU_ACTIONS.filter(({name}) => batch.allowedActions.includes(name)).map(action => ({
+  const menuActions = MENU_ACTIONS.filter(({name}) =>
+    batch.allowedActions.includes(name),
+  ).map(action => ({
     ...action,
     label: t(`stock.actions.${action.name}.title`),
     onPress: () => setOpenAction(action.name),
@@ -84,14 +99,27 @@ const BatchDetail = observer(({batch, product}) => {
   return (
     <Screen
       title={title}
-      actions={<MenuButton title={title} actions={[historyAction, ...menuActions]} />}
+      actions={
+        <MenuButton title={title} actions={[historyAction, ...menuActions]} />
+      }
       footer={
         trace &&
-        hasPermission('stock.write') && <RecordReturnButton batch={batch} trace={trace} onAction={setOpenAction} />
+        hasPermission('stock.write') && (
+          <RecordReturnButton
+            batch={batch}
+            trace={trace}
+            onAction={setOpenAction}
+          />
+        )
       }>
       <StockMoveList filter={{batchId: batch.id}}>{sections}</StockMoveList>
       {openAction && (
-        <BatchActionSheet action={openAction} batch={batch} product={product} onClose={() => setOpenAction(null)} />
+        <BatchActionSheet
+          action={openAction}
+          batch={batch}
+          product={product}
+          onClose={() => setOpenAction(null)}
+        />
       )}
     </Screen>
   );

@@ -7,11 +7,25 @@ import {joinParts} from '../../utils/text';
 import {RecordField} from '../common/RecordPicker';
 import {ProductPicker} from '../products/ProductPicker';
 
-const CODE_INPUT_PROPS = {isRequired: true, maxLength: 64, autoCapitalize: 'characters', autoCorrect: false};
+const CODE_INPUT_PROPS = {
+  isRequired: true,
+  maxLength: 64,
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+};
 
 export function ReasonField({placeholder}) {
   const {t} = useTranslation();
-  return <TextField name="reason" label={t('common.reason')} placeholder={placeholder} maxLength={500} isRequired multiline />;
+  return (
+    <TextField
+      name="reason"
+      label={t('common.reason')}
+      placeholder={placeholder}
+      maxLength={500}
+      isRequired
+      multiline
+    />
+  );
 }
 
 export const BatchDateFields = observer(({product}) => {
@@ -28,14 +42,25 @@ export const BatchDateFields = observer(({product}) => {
         name="expiresOn"
         label={t('stock.expiresOn')}
         isRequired={product?.hasExpiry}
-        validate={(date, {producedOn}) => date && producedOn && date <= producedOn && t('stock.expiryBeforeProduction')}
+        validate={(date, {producedOn}) =>
+          date &&
+          producedOn &&
+          date <= producedOn &&
+          t('stock.expiryBeforeProduction')
+        }
       />
     </FieldRow>
   );
 });
 
 /** The default values of GoodsFields, from what is known of the goods. */
-export function getGoodsValues({productId, batchNo, serialNo, producedOn, expiresOn}) {
+export function getGoodsValues({
+  productId,
+  batchNo,
+  serialNo,
+  producedOn,
+  expiresOn,
+}) {
   return {
     productId: productId ?? null,
     batchNo: batchNo ?? '',
@@ -73,11 +98,25 @@ export const GoodsFields = observer(() => {
         isRequired
       />
       <FieldRow>
-        <TextField name="batchNo" label={t('stock.batchNo')} {...CODE_INPUT_PROPS} />
+        <TextField
+          name="batchNo"
+          label={t('stock.batchNo')}
+          {...CODE_INPUT_PROPS}
+        />
         {product?.isSerialized ? (
-          <TextField name="serialNo" label={t('stock.serialNo')} {...CODE_INPUT_PROPS} />
+          <TextField
+            name="serialNo"
+            label={t('stock.serialNo')}
+            {...CODE_INPUT_PROPS}
+          />
         ) : (
-          <NumberField name="qty" label={t('stock.qty')} unit={product?.unit} isRequired min={1} />
+          <NumberField
+            name="qty"
+            label={t('stock.qty')}
+            unit={product?.unit}
+            isRequired
+            min={1}
+          />
         )}
       </FieldRow>
       <BatchDateFields product={product} />

@@ -14,7 +14,11 @@ export const BatchRow = observer(({batch, onPress}) => {
   return (
     <ListRow
       title={getBatchLabel(batch)}
-      subtitle={joinParts([expiryText, batch.quarantinedQty > 0 && t('stock.quarantinedQty', {qty: formatNumber(batch.quarantinedQty)})])}
+      subtitle={joinParts([
+        expiryText,
+        batch.quarantinedQty > 0 &&
+          t('stock.quarantinedQty', {qty: formatNumber(batch.quarantinedQty)}),
+      ])}
       trailing={
         <Column gap="xxs" align="flex-end">
           <Quantity qty={batch.qtyOnHand} />

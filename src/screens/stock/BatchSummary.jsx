@@ -43,7 +43,9 @@ export const BatchSummary = observer(({batch, product, trace, onAction}) => {
       {...getProductIcon(product)}
       title={product.name}
       subtitle={joinParts([product.spec, batch.serialNo])}
-      badges={expiryStatus === 'nearExpiry' && !isHeld && <BatchBadge batch={batch} />}
+      badges={
+        expiryStatus === 'nearExpiry' && !isHeld && <BatchBadge batch={batch} />
+      }
       stats={listFigures(batch, trace?.totals).map(([labelKey, qty]) => ({
         label: t(labelKey),
         value: formatNumber(qty),
@@ -55,7 +57,12 @@ export const BatchSummary = observer(({batch, product, trace, onAction}) => {
         <Banner
           tone="danger"
           icon={holdStatus === 'held' ? 'lock' : 'alert-octagon'}
-          title={t(`stock.holdNotices.${holdStatus}`, {date: formatShortDate(heldAt)})}
+          title={t('stock.blockedNotice', {
+            status: joinParts([
+              t(`stock.blockReasons.${holdStatus}`),
+              heldAt && formatShortDate(heldAt),
+            ]),
+          })}
           message={holdReason}>
           {trace?.batchCount > 1 && (
             <AppText variant="caption" color="danger">
@@ -65,14 +72,24 @@ export const BatchSummary = observer(({batch, product, trace, onAction}) => {
         </Banner>
       )}
       {expiryStatus === 'expired' && (
-        <Banner tone="danger" title={t('stock.expiredNotice')} action={getBannerAction('dispose')} />
+        <Banner
+          tone="danger"
+          title={t('stock.blockedNotice', {
+            status: t('stock.blockReasons.expired'),
+          })}
+          action={getBannerAction('dispose')}
+        />
       )}
       {quarantinedQty > 0 && (
         <Banner
           tone="warning"
           icon="shield-alert-outline"
-          message={t('stock.quarantineNotice', {qty: formatNumber(quarantinedQty)})}
-          action={getBannerAction(holdStatus === 'recalled' ? 'dispose' : 'release_quarantine')}
+          message={t('stock.quarantineNotice', {
+            qty: formatNumber(quarantinedQty),
+          })}
+          action={getBannerAction(
+            holdStatus === 'recalled' ? 'dispose' : 'release_quarantine',
+          )}
         />
       )}
     </SummaryCard>

@@ -25,10 +25,15 @@ function SourceRow({source, order}) {
       title={source.name}
       subtitle={joinParts([order.orderNo, formatDate(order.postedOn)])}
       trailing={<Quantity qty={order.qty} />}
-      onPress={() => navigation.navigate(ROUTES.orderDetail, {id: order.orderId})}>
+      onPress={() =>
+        navigation.navigate(ROUTES.orderDetail, {id: order.orderId})
+      }>
       {order.returnedQty > 0 && (
         <AppText variant="caption" color="secondary">
-          {t('stock.trace.returnedQty', {count: order.returnedQty, qty: formatNumber(order.returnedQty)})}
+          {t('stock.trace.returnedQty', {
+            count: order.returnedQty,
+            qty: formatNumber(order.returnedQty),
+          })}
         </AppText>
       )}
     </ListRow>
@@ -51,7 +56,9 @@ function Sources({sources, openingQty}) {
           />
         )}
         {sources.flatMap(source =>
-          source.orders.map(order => <SourceRow key={order.orderId} source={source} order={order} />),
+          source.orders.map(order => (
+            <SourceRow key={order.orderId} source={source} order={order} />
+          )),
         )}
       </RowGroup>
     </Section>
@@ -74,19 +81,32 @@ export function BatchTrace({batch, trace}) {
         title={t('stock.trace.recipients')}
         note={
           showsRecovery &&
-          t('stock.trace.unrecoveredQty', {count: totals.unrecoveredQty, qty: formatNumber(totals.unrecoveredQty)})
+          t('stock.trace.unrecoveredQty', {
+            count: totals.unrecoveredQty,
+            qty: formatNumber(totals.unrecoveredQty),
+          })
         }>
-        {recipients.length === 0 && <EmptyCard icon="truck-outline" message={t('stock.trace.noRecipients')} />}
+        {recipients.length === 0 && (
+          <EmptyCard
+            icon="truck-outline"
+            message={t('stock.trace.noRecipients')}
+          />
+        )}
         <RowGroup>
           {recipients.slice(0, visibleCount).map(recipient => (
-            <RecipientRow key={recipient.counterpartyId} recipient={recipient} />
+            <RecipientRow
+              key={recipient.counterpartyId}
+              recipient={recipient}
+            />
           ))}
           {recipients.length > visibleCount && (
             <ListRow
               title={t('certificates.showMore')}
               titleColor="info"
               trailing={null}
-              onPress={() => setVisibleCount(visibleCount + RECIPIENT_PAGE_SIZE)}
+              onPress={() =>
+                setVisibleCount(visibleCount + RECIPIENT_PAGE_SIZE)
+              }
             />
           )}
         </RowGroup>

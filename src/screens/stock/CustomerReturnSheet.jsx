@@ -4,13 +4,20 @@ import {AppText, FormSheet, showToast} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {RecordField} from '../common/RecordPicker';
 import {CustomerPicker} from '../customers/CustomerPicker';
-import {getGoodsValues, GoodsFields, parseGoodsValues, ReasonField} from './BatchFields';
+import {
+  getGoodsValues,
+  GoodsFields,
+  parseGoodsValues,
+  ReasonField,
+} from './BatchFields';
 
 /** Takes back goods that have no sales order. `goods` holds the batch fields that are known. */
 export function CustomerReturnSheet({goods, onClose}) {
   const {t} = useTranslation();
   const {batches, customers, products} = useStores();
-  const form = useForm({defaultValues: {customerId: null, ...getGoodsValues(goods), reason: ''}});
+  const form = useForm({
+    defaultValues: {customerId: null, ...getGoodsValues(goods), reason: ''},
+  });
 
   async function recordReturn(values) {
     const product = products.getById(values.productId);
@@ -25,7 +32,9 @@ export function CustomerReturnSheet({goods, onClose}) {
       submitLabel={t('stock.actions.customer_return.confirm')}
       onSubmit={recordReturn}
       onClose={onClose}>
-      <AppText color="secondary">{t('stock.actions.customer_return.message')}</AppText>
+      <AppText color="secondary">
+        {t('stock.actions.customer_return.message')}
+      </AppText>
       <RecordField
         name="customerId"
         label={t('customers.customer')}
@@ -35,7 +44,9 @@ export function CustomerReturnSheet({goods, onClose}) {
         isRequired
       />
       <GoodsFields />
-      <ReasonField placeholder={t('stock.actions.customer_return.placeholder')} />
+      <ReasonField
+        placeholder={t('stock.actions.customer_return.placeholder')}
+      />
     </FormSheet>
   );
 }

@@ -36,7 +36,9 @@ const ProductBatches = observer(({product}) => {
   const productBatches = batches.getProductBatches(product.id);
   const stockedBatches = productBatches.filter(batch => batch.qtyOnHand > 0);
   const emptyBatches = productBatches.filter(batch => batch.qtyOnHand === 0);
-  const visibleBatches = productBatches.filter(batch => batch.qtyOnHand > 0 || batch.holdStatus === 'recalled').slice(0, VISIBLE_BATCH_COUNT);
+  const visibleBatches = productBatches
+    .filter(batch => batch.qtyOnHand > 0 || batch.holdStatus === 'recalled')
+    .slice(0, VISIBLE_BATCH_COUNT);
   const openBatch = ({id}) => navigation.navigate(ROUTES.batchDetail, {id});
 
   function showAllBatches() {
@@ -52,9 +54,7 @@ const ProductBatches = observer(({product}) => {
   return (
     <Section
       title={t('stock.batches')}
-      action={
-{label: t('common.seeAll'), onPress: showAllBatches}
-      }>
+      action={{label: t('common.seeAll'), onPress: showAllBatches}}>
       {visibleBatches.length === 0 && (
         <EmptyCard icon="package-variant" message={t('stock.noBatches')} />
       )}
@@ -103,11 +103,14 @@ const ProductStock = observer(({product}) => {
     <Screen
       title={t('stock.productStock')}
       actions={
-        <><IconButton
-          icon="information-outline"
-          label={t('stock.openProduct')}
-          onPress={() => navigation.navigate(ROUTES.productDetail, {id})}
-        /><MenuButton title={name} actions={[returnAction]} /></>
+        <>
+          <IconButton
+            icon="information-outline"
+            label={t('stock.openProduct')}
+            onPress={() => navigation.navigate(ROUTES.productDetail, {id})}
+          />
+          <MenuButton title={name} actions={[returnAction]} />
+        </>
       }
       footer={
         isLowStock &&
@@ -144,7 +147,12 @@ const ProductStock = observer(({product}) => {
         </SummaryCard>
         <ProductBatches product={product} />
       </StockMoveList>
-      {returnSheet.isOpen && <CustomerReturnSheet goods={{productId: id}} onClose={returnSheet.close} />}
+      {returnSheet.isOpen && (
+        <CustomerReturnSheet
+          goods={{productId: id}}
+          onClose={returnSheet.close}
+        />
+      )}
     </Screen>
   );
 });

@@ -2,7 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {AppText, Column, Icon, IconButton, ListRow, Row} from '../../components';
+import {
+  AppText,
+  Column,
+  Icon,
+  IconButton,
+  ListRow,
+  Row,
+} from '../../components';
 import {COUNTERPARTY_ICONS} from '../../constants/counterpartyIcons';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
@@ -18,7 +25,8 @@ export const RecipientRow = observer(({recipient}) => {
   const {name, phone, contactName, qty, returnedQty, serialNumbers} = recipient;
   const hasQuantities = qty !== null;
   const isRecovered = hasQuantities && returnedQty === qty;
-  const openCustomer = () => navigation.navigate(ROUTES.customerDetail, {id: recipient.counterpartyId});
+  const openCustomer = () =>
+    navigation.navigate(ROUTES.customerDetail, {id: recipient.counterpartyId});
 
   return (
     <Row gap="xxs">
@@ -30,7 +38,10 @@ export const RecipientRow = observer(({recipient}) => {
             hasQuantities &&
             joinParts([
               t('stock.trace.shippedQty', {qty: formatNumber(qty)}),
-              t('stock.trace.returnedQty', {count: returnedQty, qty: formatNumber(returnedQty)}),
+              t('stock.trace.returnedQty', {
+                count: returnedQty,
+                qty: formatNumber(returnedQty),
+              }),
             ])
           }
           trailing={null}
@@ -39,7 +50,9 @@ export const RecipientRow = observer(({recipient}) => {
           <AppText variant="caption" color="secondary">
             {phone ? joinParts([contactName, phone]) : t('stock.trace.noPhone')}
           </AppText>
-          {serialNumbers.length > 0 && <AppText variant="caption">{joinParts(serialNumbers)}</AppText>}
+          {serialNumbers.length > 0 && (
+            <AppText variant="caption">{joinParts(serialNumbers)}</AppText>
+          )}
         </ListRow>
       </Column>
       <Column align="center" style={styles.action}>

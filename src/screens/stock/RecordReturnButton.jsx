@@ -1,7 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {Button, ListRow, PickerSheet, waitForSheetDismissal} from '../../components';
+import {
+  Button,
+  ListRow,
+  PickerSheet,
+  waitForSheetDismissal,
+} from '../../components';
 import {COUNTERPARTY_ICONS} from '../../constants/counterpartyIcons';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useFormat} from '../../hooks/useFormat';
@@ -12,8 +17,16 @@ import {joinParts} from '../../utils/text';
 import {MOVE_REASON_ICONS} from './moveReasonIcons';
 import {Quantity} from './Quantity';
 
-const CUSTOMER_RETURN = {id: 'customer_return', icon: MOVE_REASON_ICONS.customer_return.icon, searchKey: ''};
-const SUPPLIER_RETURN = {id: 'return_to_supplier', icon: MOVE_REASON_ICONS.supplier_return.icon, searchKey: ''};
+const CUSTOMER_RETURN = {
+  id: 'customer_return',
+  icon: MOVE_REASON_ICONS.customer_return.icon,
+  searchKey: '',
+};
+const SUPPLIER_RETURN = {
+  id: 'return_to_supplier',
+  icon: MOVE_REASON_ICONS.supplier_return.icon,
+  searchKey: '',
+};
 
 function ReturnOptionRow({option, onPress}) {
   const {t} = useTranslation();
@@ -73,8 +86,13 @@ export const RecordReturnButton = observer(({batch, trace, onAction}) => {
         title={t('stock.returns.record')}
         records={options}
         searchPlaceholder={t('finance.searchPlaceholder')}
-        emptyState={{title: t('stock.returns.emptyTitle'), message: t('stock.returns.emptyMessage')}}
-        renderRow={(option, onPress) => <ReturnOptionRow option={option} onPress={onPress} />}
+        emptyState={{
+          title: t('stock.returns.emptyTitle'),
+          message: t('stock.returns.emptyMessage'),
+        }}
+        renderRow={(option, onPress) => (
+          <ReturnOptionRow option={option} onPress={onPress} />
+        )}
         onSelect={startReturn}
       />
     </>

@@ -62,19 +62,41 @@ export const ScanBatchScreen = observer(({navigation}) => {
     <>
       <ListScreen
         title={t('stock.find.title')}
-        actions={<IconButton icon="barcode-scan" label={t('scanner.title')} onPress={() => setIsScanning(true)} />}
+        actions={
+          <IconButton
+            icon="barcode-scan"
+            label={t('scanner.title')}
+            onPress={() => setIsScanning(true)}
+          />
+        }
         filters={filters}
         searchPlaceholder={t('stock.batchSearchPlaceholder')}
         items={filters.searchRecords(stock.batchItems)}
         hasLoaded={stock.hasLoaded}
-        renderRow={(item, rowProps) => <BatchItemRow item={item} {...rowProps} />}
+        renderRow={(item, rowProps) => (
+          <BatchItemRow item={item} {...rowProps} />
+        )}
         detail={{routeName: ROUTES.batchDetail, Component: BatchDetailScreen}}
         footer={
-          filters.isNarrowed && <Button variant="secondary" label={t('stock.find.searchOlder')} onPress={searchOlderBatches} />
+          filters.isNarrowed && (
+            <Button
+              variant="secondary"
+              label={t('stock.find.searchOlder')}
+              onPress={searchOlderBatches}
+            />
+          )
         }
-        emptyState={{icon: 'package-variant-closed', title: t('stock.emptyTitle'), message: t('stock.noBatches')}}
+        emptyState={{
+          icon: 'package-variant-closed',
+          title: t('stock.emptyTitle'),
+          message: t('stock.noBatches'),
+        }}
       />
-      <ScanSheet isOpen={isScanning} onScan={openScannedBatch} onClose={() => setIsScanning(false)} />
+      <ScanSheet
+        isOpen={isScanning}
+        onScan={openScannedBatch}
+        onClose={() => setIsScanning(false)}
+      />
     </>
   );
 });

@@ -73,7 +73,13 @@ export const StockListScreen = observer(({navigation}) => {
       }
       filters={filters}
       searchTrailing={
-        <IconButton icon="barcode-scan" color="primary" size={22} label={t('scanner.title')} onPress={() => navigation.navigate(ROUTES.scanBatch)} />
+        <IconButton
+          icon="barcode-scan"
+          color="primary"
+          size={22}
+          label={t('scanner.title')}
+          onPress={() => navigation.navigate(ROUTES.scanBatch)}
+        />
       }
       searchPlaceholder={t('stock.searchPlaceholder')}
       chips={stock.hasLoaded && <StockChips filters={filters} />}

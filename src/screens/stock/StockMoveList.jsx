@@ -22,9 +22,15 @@ function StockMoveRow({move, showsBatch}) {
       title={counterpartyName ?? reasonText}
       subtitle={joinParts([documentNo, counterpartyName && reasonText])}
       trailing={<SignedQuantity delta={delta} />}
-      onPress={() => navigation.navigate(getDocumentRouteName(reason), {id: documentId})}>
+      onPress={() =>
+        navigation.navigate(getDocumentRouteName(reason), {id: documentId})
+      }>
       <AppText variant="caption" color="secondary">
-        {joinParts([formatShortDate(move.postedOn), showsBatch && getBatchLabel(move), move.note])}
+        {joinParts([
+          formatShortDate(move.postedOn),
+          showsBatch && getBatchLabel(move),
+          move.note,
+        ])}
       </AppText>
     </ListRow>
   );
@@ -37,8 +43,12 @@ export function StockMoveList({filter, children}) {
   return (
     <PagedList
       query={stock.getMovesQuery(filter)}
-      renderRow={move => <StockMoveRow move={move} showsBatch={!filter.batchId} />}
-      empty={<EmptyCard icon="swap-vertical" message={t('stock.noMovements')} />}>
+      renderRow={move => (
+        <StockMoveRow move={move} showsBatch={!filter.batchId} />
+      )}
+      empty={
+        <EmptyCard icon="swap-vertical" message={t('stock.noMovements')} />
+      }>
       {children}
       <Section title={t('stock.movements')} />
     </PagedList>

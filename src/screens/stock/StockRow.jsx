@@ -7,14 +7,23 @@ import {Quantity} from './Quantity';
 /** The state that the list's `view` filters by, or else the item's most urgent one. */
 export function StockBadge({item, view}) {
   const {t} = useTranslation();
-  const {heldBatch, expiredBatch, quarantinedBatch, recalledBatch, nearExpiryBatch, isLowStock} = item;
+  const {
+    heldBatch,
+    expiredBatch,
+    quarantinedBatch,
+    recalledBatch,
+    nearExpiryBatch,
+    isLowStock,
+  } = item;
   if (view === 'recalled') {
     return <BatchBadge batch={recalledBatch} />;
   }
   const badgeByView = {
     held: heldBatch && <BatchBadge batch={heldBatch} />,
     expired: expiredBatch && <BatchBadge batch={expiredBatch} />,
-    quarantined: quarantinedBatch && <Badge tone="warning" label={t('stock.quarantined')} />,
+    quarantined: quarantinedBatch && (
+      <Badge tone="warning" label={t('stock.quarantined')} />
+    ),
     lowStock: isLowStock && (
       <Badge tone="accent" label={t('stock.views.lowStock')} />
     ),

@@ -2,13 +2,18 @@ import {getTableColumns, getTableName, sql} from 'drizzle-orm';
 import {batches} from '../../models/batches.js';
 import {certificates} from '../../models/certificates.js';
 import {companies} from '../../models/companies.js';
+import {contacts} from '../../models/contacts.js';
 import {customers} from '../../models/customers.js';
+import {invites} from '../../models/invites.js';
+import {media} from '../../models/media.js';
 import {opportunities} from '../../models/opportunities.js';
 import {orders} from '../../models/orders.js';
 import {partners} from '../../models/partners.js';
 import {creditNotes, payments} from '../../models/payments.js';
 import {products} from '../../models/products.js';
+import {serviceTickets} from '../../models/serviceTickets.js';
 import {stockDocuments} from '../../models/stockMoves.js';
+import {touchpoints} from '../../models/touchpoints.js';
 import {users} from '../../models/users.js';
 import {BATCH_ACTIONS} from '../../rules/batchActions.js';
 
@@ -30,32 +35,49 @@ export const AUDIT_ACTIONS = [
   'adjust',
   'customer_return',
   ...BATCH_ACTIONS,
+  'reassign',
+  'deactivate',
+  'reactivate',
+  'revoke',
+  'change_password',
+  'issue_reset_code',
 ];
 
-/** Bookkeeping, and values that only follow from other records. */
+/** Bookkeeping, hashes, file contents and values that only follow from other records. */
 export const UNAUDITED_FIELDS = new Set([
   'approvedOn',
   'balanceFen',
   'chainId',
   'claimedQty',
+  'codeHash',
   'companyId',
+  'content',
   'counterparty',
   'createdAt',
   'dueFen',
+  'format',
   'heldAt',
   'id',
   'isCurrent',
   'lastOrderAt',
+  'lastTouchpointAt',
+  'lastTouchpointType',
+  'ownerChanges',
   'paidFen',
   'renewalIndex',
   'saleableByExpiry',
   'scopeVersion',
   'searchKey',
   'snapshot',
+  'thumbnail',
+  'tokenVersion',
   'updatedAt',
+  'uploadHash',
+  'uploadedBy',
   'version',
 ]);
 
+const CUSTOMER_PARENT = {field: 'customerId', table: customers};
 const ORDER_PARENT = {field: 'orderId', table: orders};
 
 /**
@@ -65,6 +87,8 @@ const ORDER_PARENT = {field: 'orderId', table: orders};
  */
 const AUDITED_TABLES = [
   {table: customers, nameColumn: customers.name},
+  {table: contacts, nameColumn: contacts.name, parent: CUSTOMER_PARENT},
+  {table: touchpoints, parent: CUSTOMER_PARENT},
   {table: opportunities, nameColumn: opportunities.title},
   {table: partners, nameColumn: partners.name, extraFields: ['productIds']},
   {
@@ -81,6 +105,9 @@ const AUDITED_TABLES = [
   {table: stockDocuments, nameColumn: stockDocuments.documentNo},
   {table: payments, parent: ORDER_PARENT},
   {table: creditNotes, parent: ORDER_PARENT},
+  {table: serviceTickets, nameColumn: serviceTickets.ticketNo},
+  {table: media},
+  {table: invites},
   {table: users, nameColumn: users.displayName},
   {table: companies},
 ];

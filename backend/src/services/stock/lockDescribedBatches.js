@@ -1,7 +1,6 @@
 import {ApiError} from '../../errors/ApiError.js';
 import {assertBatchEntry} from '../../rules/batchFields.js';
 import {attachBatches} from './attachBatches.js';
-import {extendRecalls} from './extendRecalls.js';
 import {lockBatches} from './stockLocks.js';
 
 /** attachBatches names fields as `lines.<index>.<name>`. */
@@ -34,8 +33,6 @@ export async function lockDescribedBatches(context, entries, getPathPrefix) {
     throw renameErrorFields(error, getPathPrefix);
   });
   const batchIds = batchEntries.map(entry => entry.batch.id);
-  await extendRecalls(context, batchIds);
-
   const batchById = await lockBatches(context, batchIds);
   return batchEntries.map(entry => ({
     ...entry,

@@ -14,31 +14,27 @@ import {auditBatchMove} from './updateBatches.js';
 // Returns of goods that were traded before the company used Lotwise. They move
 // stock and name the counterparty, but credit nothing.
 
-/** The fields of an order from which a stock document takes its counterparty. */
-async function loadOrderFields(context, kind, counterpartyId) {
-  const counterparty = await loadCounterparty(context, kind, counterpartyId);
-  return {
-    kind,
-    counterpartyId,
-    counterparty: getCounterpartyProfile(counterparty),
-  };
+async function loadProfile(context, orderKind, counterpartyId) {
+  return getCounterpartyProfile(
+    await loadCounterparty(context, orderKind, counterpartyId),
+  );
 }
 
 export async function returnToSupplier(context) {
-  const order = await loadOrderFields(
+  const counterparty = await loadProfile(
     context,
     'purchase',
     context.body.partnerId,
   );
   return removeBatchStock(context, 'return_to_supplier', {
     reason: 'supplier_return',
-    order,
+    counterparty,
   });
 }
 
 export async function receiveCustomerReturn(context) {
   const {customerId, reason, ...goods} = context.body;
-  const order = await loadOrderFields(context, 'sales', customerId);
+  const counterparty = await loadProfile(context, 'sales', customerId);
   const product = await getRecord(context, products, goods.productId, {
     lock: true,
   });
@@ -52,7 +48,7 @@ export async function receiveCustomerReturn(context) {
   await postStockDocument(context, {
     reason: 'customer_return',
     moves: [move],
-    order,
+    counterparty,
   });
   auditBatchMove(context, 'customer_return', move);
   return formatBatch(await getRecord(context, batches, batch.id), context.user);

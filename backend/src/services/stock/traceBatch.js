@@ -69,16 +69,31 @@ async function listCounterparties(context, moves, orderKind) {
 
 /** Gives a customer without a phone number that of its first contact who has one. */
 async function addContactPhones(context, recipients) {
-  const customerIds = recipients.filter(recipient => !recipient.phone).map(recipient => recipient.counterpartyId);
+  const customerIds = recipients
+    .filter(recipient => !recipient.phone)
+    .map(recipient => recipient.counterpartyId);
   const firstContacts = await context.db
     .selectDistinctOn([contacts.customerId])
     .from(contacts)
-    .where(and(matchCompany(context, contacts), inArray(contacts.customerId, customerIds), ne(contacts.phone, ''), isNull(contacts.archivedAt)))
+    .where(
+      and(
+        matchCompany(context, contacts),
+        inArray(contacts.customerId, customerIds),
+        ne(contacts.phone, ''),
+        isNull(contacts.archivedAt),
+      ),
+    )
     .orderBy(contacts.customerId, contacts.createdAt, contacts.id);
   const fieldsByCustomerId = new Map(
-    firstContacts.map(({customerId, name, phone}) => [customerId, {contactName: name, phone}]),
+    firstContacts.map(({customerId, name, phone}) => [
+      customerId,
+      {contactName: name, phone},
+    ]),
   );
-  return recipients.map(recipient => ({...recipient, ...fieldsByCustomerId.get(recipient.counterpartyId)}));
+  return recipients.map(recipient => ({
+    ...recipient,
+    ...fieldsByCustomerId.get(recipient.counterpartyId),
+  }));
 }
 
 function omitQuantities(recipient) {
@@ -93,7 +108,10 @@ export async function traceBatch(context) {
     tracedBatches.map(({id}) => id),
   );
   const batchCount = tracedBatches.length;
-  const recipients = await addContactPhones(context, await listCounterparties(context, moves, 'sales'));
+  const recipients = await addContactPhones(
+    context,
+    await listCounterparties(context, moves, 'sales'),
+  );
 
   if (!hasPermission(context.user, 'stock.read')) {
     return {
