@@ -25,6 +25,7 @@ CREATE TABLE "audit_entries" (
 	"user_id" uuid NOT NULL,
 	"table_name" text NOT NULL,
 	"record_id" uuid NOT NULL,
+	"parent_id" uuid,
 	"action" text NOT NULL,
 	"changes" jsonb NOT NULL,
 	CONSTRAINT "audit_entries_pkey" PRIMARY KEY("company_id","id")
@@ -44,6 +45,8 @@ CREATE TABLE "batches" (
 	"qty_on_hand" bigint DEFAULT 0 NOT NULL,
 	"quarantined_qty" bigint DEFAULT 0 NOT NULL,
 	"hold_status" "hold_status" DEFAULT 'none' NOT NULL,
+	"hold_reason" text DEFAULT '' NOT NULL,
+	"held_at" timestamp (3) with time zone,
 	"search_key" text NOT NULL,
 	CONSTRAINT "batches_pkey" PRIMARY KEY("company_id","id"),
 	CONSTRAINT "batches_identity_unique" UNIQUE NULLS NOT DISTINCT("company_id","product_id","batch_no","serial_no"),
@@ -403,6 +406,18 @@ CREATE TABLE "service_tickets" (
 	CONSTRAINT "service_tickets_pkey" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "stock_counts" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"document_no" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"lines" jsonb NOT NULL,
+	CONSTRAINT "stock_counts_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "stock_documents" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -510,6 +525,7 @@ ALTER TABLE "service_tickets" ADD CONSTRAINT "tickets_product_fkey" FOREIGN KEY 
 ALTER TABLE "service_tickets" ADD CONSTRAINT "tickets_batch_fkey" FOREIGN KEY ("company_id","batch_id") REFERENCES "public"."batches"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_tickets" ADD CONSTRAINT "tickets_assignee_fkey" FOREIGN KEY ("company_id","assignee_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_tickets" ADD CONSTRAINT "tickets_creator_fkey" FOREIGN KEY ("company_id","created_by") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_counts" ADD CONSTRAINT "stock_counts_document_fkey" FOREIGN KEY ("company_id","id") REFERENCES "public"."stock_documents"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_documents" ADD CONSTRAINT "stock_documents_order_fkey" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_documents" ADD CONSTRAINT "stock_documents_user_fkey" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_moves" ADD CONSTRAINT "stock_moves_document_fkey" FOREIGN KEY ("company_id","document_id") REFERENCES "public"."stock_documents"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -520,6 +536,9 @@ ALTER TABLE "touchpoints" ADD CONSTRAINT "touchpoints_user_fkey" FOREIGN KEY ("c
 ALTER TABLE "users" ADD CONSTRAINT "users_company_fkey" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_sync_index" ON "audit_entries" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_record_index" ON "audit_entries" USING btree ("company_id","record_id");--> statement-breakpoint
+CREATE INDEX "audit_entries_parent_index" ON "audit_entries" USING btree ("company_id","parent_id");--> statement-breakpoint
+CREATE INDEX "audit_entries_created_index" ON "audit_entries" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_table_index" ON "audit_entries" USING btree ("company_id","table_name","created_at");--> statement-breakpoint
 CREATE INDEX "batches_sync_index" ON "batches" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "certificates_sync_index" ON "certificates" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "certificates_owner_index" ON "certificates" USING btree ("company_id","owner_id");--> statement-breakpoint
@@ -557,6 +576,7 @@ CREATE INDEX "service_tickets_sync_index" ON "service_tickets" USING btree ("com
 CREATE INDEX "tickets_customer_index" ON "service_tickets" USING btree ("company_id","customer_id");--> statement-breakpoint
 CREATE INDEX "tickets_batch_index" ON "service_tickets" USING btree ("company_id","batch_id");--> statement-breakpoint
 CREATE INDEX "tickets_status_index" ON "service_tickets" USING btree ("company_id","status");--> statement-breakpoint
+CREATE INDEX "stock_counts_sync_index" ON "stock_counts" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "stock_documents_sync_index" ON "stock_documents" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "stock_documents_order_index" ON "stock_documents" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "stock_documents_posted_index" ON "stock_documents" USING btree ("company_id","posted_on");--> statement-breakpoint

@@ -11,9 +11,16 @@ import {seedCustomerActivity} from './seedCustomerActivity.mjs';
 import {seedMasterData} from './seedMasterData.mjs';
 import {seedTeam} from './seedTeam.mjs';
 import {seedTrade} from './seedTrade.mjs';
+import {seedWarehouse} from './seedWarehouse.mjs';
 
 // Each step adds what it creates to `demo`, for the later steps.
-const SEED_STEPS = [seedTeam, seedMasterData, seedTrade, seedCustomerActivity];
+const SEED_STEPS = [
+  seedTeam,
+  seedMasterData,
+  seedTrade,
+  seedWarehouse,
+  seedCustomerActivity,
+];
 
 function createDemo(db) {
   const loadTime = new Date();

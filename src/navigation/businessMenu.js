@@ -37,4 +37,11 @@ export const BUSINESS_MENU = [
     icon: 'cash-multiple',
     tone: 'success',
   },
+  {
+    routeName: ROUTES.auditLog,
+    permission: 'audit.read',
+    labelKey: 'audit.title',
+    icon: 'history',
+    tone: 'neutral',
+  },
 ];

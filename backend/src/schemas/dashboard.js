@@ -35,6 +35,14 @@ export const dashboardResponse = z
     expiringCertificateCount: z.int(),
     unverifiedCertificateCount: z.int().nullable(),
     lowStockCount: z.int(),
+    stockAlerts: z
+      .object({
+        nearExpiryCount: z.int(),
+        expiredCount: z.int(),
+        heldCount: z.int(),
+        quarantinedCount: z.int(),
+      })
+      .nullable(),
     opportunitiesByStage: z
       .array(total.extend({stage: z.enum(OPEN_OPPORTUNITY_STAGES)}))
       .nullable(),

@@ -2,8 +2,16 @@ export const audit = {
   title: 'Audit log',
   history: 'History',
   emptyTitle: 'No changes yet',
-  emptyMessage: 'Every change appears here once it reaches the server, with who made it and when.',
-  filters: {tableName: 'Record', action: 'Action', user: 'Person', date: 'Date', endDate: 'Show changes up to', until: 'Up to {{date}}'},
+  emptyMessage:
+    'Every change appears here once it reaches the server, with who made it and when.',
+  filters: {
+    tableName: 'Record',
+    action: 'Action',
+    user: 'Person',
+    date: 'Date',
+    endDate: 'Show changes up to',
+    until: 'Up to {{date}}',
+  },
   tables: {
     customers: 'Customer',
     contacts: 'Contact',

@@ -14,7 +14,7 @@ export const dashboard = {
     newCustomer: 'Add customer',
     newSale: 'New sale',
     newPurchase: 'New purchase',
-    newProduct: 'Add product',
+    scan: 'Scan',
     receive: 'Receive',
     ship: 'Ship',
     collect: 'Collect',

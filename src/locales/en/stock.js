@@ -5,6 +5,7 @@ export const stock = {
   emptyMessage:
     'Add a product and receive it on a purchase order. Its batches appear here.',
   addProduct: 'Add a product',
+  alertsTitle: 'Products to check',
   views: {
     lowStock: 'Low stock',
     nearExpiry: 'Near expiry',

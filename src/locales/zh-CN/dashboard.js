@@ -14,7 +14,7 @@ export const dashboard = {
     newCustomer: '新增客户',
     newSale: '销售开单',
     newPurchase: '采购开单',
-    newProduct: '新增产品',
+    scan: '扫码',
     receive: '入库',
     ship: '出库',
     collect: '收款',

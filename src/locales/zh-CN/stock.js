@@ -4,6 +4,7 @@ export const stock = {
   emptyTitle: '暂无库存',
   emptyMessage: '添加产品并采购入库后，即可在此查看各批次库存。',
   addProduct: '添加产品',
+  alertsTitle: '库存预警（品种数）',
   views: {
     lowStock: '库存不足',
     nearExpiry: '近效期',

@@ -94,7 +94,10 @@ const LABEL_KEYS_BY_TABLE = {
     certificateId: 'products.registration',
     priceFen: 'products.price',
   },
-  service_tickets: {...prefixFields('tickets', ['issue', 'category', 'resolution']), assigneeId: 'tickets.assignee'},
+  service_tickets: {
+    ...prefixFields('tickets', ['issue', 'category', 'resolution']),
+    assigneeId: 'tickets.assignee',
+  },
 };
 
 /** The text of an enum value is `<prefix>.<value>`. */

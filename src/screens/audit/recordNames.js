@@ -9,7 +9,8 @@ const NAME_GETTER_BY_STORE = {
   opportunities: opportunity => opportunity.title,
   orders: order => order.orderNo,
   partners: partner => partner.name,
-  payments: payment => joinParts([formatMoney(payment.amountFen), payment.reference]),
+  payments: payment =>
+    joinParts([formatMoney(payment.amountFen), payment.reference]),
   products: product => joinParts([product.name, product.spec]),
   users: user => user.displayName,
 };

@@ -12,8 +12,7 @@ export function useHistoryAction(record) {
     hasPermission('audit.read') && {
       label: t('audit.history'),
       icon: 'history',
-      onPress: () =>
-        navigation.navigate(ROUTES.auditLog, {recordId: record.id}),
+      onPress: () => navigation.push(ROUTES.auditLog, {recordId: record.id}),
     }
   );
 }

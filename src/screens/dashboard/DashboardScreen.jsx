@@ -9,6 +9,7 @@ import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
 import {joinParts} from '../../utils/text';
 import {DetailScreen} from '../common/DetailScreen';
+import {StockAlertsCard} from '../stock/StockAlertsCard';
 import {RepActivitySection} from '../touchpoints/RepActivitySection';
 import {DashboardSkeleton} from './DashboardSkeleton';
 import {FigureTiles} from './FigureTiles';
@@ -43,6 +44,9 @@ function DashboardContent({figures}) {
       <WorkList figures={figures} />
     </>
   );
+  const stockAlerts = figures.stockAlerts && (
+    <StockAlertsCard stockAlerts={figures.stockAlerts} />
+  );
   const renewals = companyCertificates?.permitsToRenew.map(permit => (
     <RenewalBanner key={permit.id} permit={permit} />
   ));
@@ -61,6 +65,7 @@ function DashboardContent({figures}) {
       </Column>
       <Column gap="md" style={styles.sideColumn}>
         {work}
+        {stockAlerts}
         {renewals}
       </Column>
     </Row>
@@ -68,6 +73,7 @@ function DashboardContent({figures}) {
     <>
       {overview}
       {work}
+      {stockAlerts}
       {renewals}
       {opportunities}
     </>

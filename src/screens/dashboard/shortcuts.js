@@ -14,7 +14,7 @@ const SHORTCUT_BY_NAME = {
     routeName: ROUTES.orderEditor,
     params: {kind: 'purchase'},
   },
-  newProduct: {icon: 'tag-plus', routeName: ROUTES.productForm},
+  scan: {icon: 'barcode-scan', routeName: ROUTES.scanBatch},
   receive: {
     icon: 'tray-arrow-down',
     routeName: ROUTES.orderList,
@@ -42,11 +42,11 @@ const SHORTCUT_BY_NAME = {
 };
 
 const SHORTCUT_NAMES_BY_ROLE = {
-  manager: ['logVisit', 'newSale', 'newPurchase', 'collect'],
+  manager: ['logVisit', 'newSale', 'newPurchase', 'collect', 'scan'],
   sales: ['logVisit', 'newSale', 'newCustomer', 'products'],
-  warehouse: ['receive', 'ship', 'newPurchase', 'newProduct'],
+  warehouse: ['receive', 'ship', 'newPurchase', 'scan'],
   finance: ['collect', 'pay', 'customers', 'partners'],
-  service: ['customers', 'products', 'certificates'],
+  service: ['customers', 'products', 'certificates', 'scan'],
 };
 
 export function getShortcuts(role) {

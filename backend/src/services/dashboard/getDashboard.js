@@ -17,6 +17,7 @@ import {
 import {matchCompany} from '../common/records.js';
 import {getCustomerChildScope} from '../customers/customerScope.js';
 import {matchLowStock} from '../products/productQueries.js';
+import {countStockAlerts} from '../stock/countStockAlerts.js';
 import {getBalanceFigures, getWaitingOrderFigures} from './orderFigures.js';
 import {getSalesFigures} from './salesFigures.js';
 import {selectTotal} from './totals.js';
@@ -114,6 +115,7 @@ export async function getDashboard(context) {
       countUnverifiedCertificates,
     ),
     lowStockCount: await countRecords(context, products, [matchLowStock()]),
+    stockAlerts: await readIfPermitted('stock.write', countStockAlerts),
     opportunitiesByStage: await readIfPermitted(
       'pipeline.read',
       sumOpenOpportunities,

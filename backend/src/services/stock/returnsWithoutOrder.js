@@ -44,7 +44,14 @@ export async function receiveCustomerReturn(context) {
     () => '',
   );
 
-  const move = {product, batch, delta: qty, quarantineDelta: qty, note: reason};
+  const move = {
+    product,
+    batch,
+    delta: qty,
+    quarantineDelta: qty,
+    qualityStatus: 'uninspected',
+    note: reason,
+  };
   await postStockDocument(context, {
     reason: 'customer_return',
     moves: [move],
