@@ -1,3 +1,4 @@
+import {AuditStore} from './AuditStore';
 import {BatchStore} from './BatchStore';
 import {CertificateStore} from './CertificateStore';
 import {ContactStore} from './ContactStore';
@@ -11,6 +12,7 @@ import {OrderStore} from './OrderStore';
 import {PartnerStore} from './PartnerStore';
 import {PaymentStore} from './PaymentStore';
 import {ProductStore} from './ProductStore';
+import {StockCountStore} from './StockCountStore';
 import {StockStore} from './StockStore';
 import {TeamStore} from './TeamStore';
 import {TicketStore} from './TicketStore';
@@ -32,11 +34,13 @@ export function createAreaStores(workspace) {
     orders: new OrderStore(workspace),
     batches: new BatchStore(workspace),
     stock: new StockStore(workspace),
+    counts: new StockCountStore(workspace),
     fulfilment: new FulfilmentStore(workspace),
     payments: new PaymentStore(workspace),
     finance: new FinanceStore(workspace),
     tickets: new TicketStore(workspace),
     team: new TeamStore(workspace),
+    audit: new AuditStore(workspace),
     dashboard: new DashboardStore(workspace),
   };
 }

@@ -9,7 +9,7 @@ export const ROUTES = {
   dashboard: 'Dashboard',
   customerList: 'CustomerList', // view, stage, type, ownerId
   orderList: 'OrderList', // kind, status, counterpartyId
-  stockList: 'StockList', // view: lowStock | nearExpiry | expired | held
+  stockList: 'StockList', // view: lowStock | nearExpiry | expired | held | quarantined | recalled
   more: 'More',
 
   customerDetail: 'CustomerDetail', // id
@@ -44,6 +44,8 @@ export const ROUTES = {
   productStock: 'ProductStock', // id of the product
   batchDetail: 'BatchDetail', // id
   stockCount: 'StockCount',
+  stockCountReview: 'StockCountReview',
+  stockCountDetail: 'StockCountDetail', // id
   scanBatch: 'ScanBatch',
 
   finance: 'Finance', // kind, grouping: counterparty, view: overdue | deposit | refund | an ageing bucket
@@ -67,7 +69,7 @@ export const ROUTES = {
   search: 'Search',
   syncStatus: 'SyncStatus',
   unsentChange: 'UnsentChange', // id of the record
-  auditLog: 'AuditLog', // recordId
+  auditLog: 'AuditLog', // recordId | tableName, action, userId, createdUntil
   importData: 'ImportData', // resource
   exportData: 'ExportData',
 };
