@@ -3,7 +3,7 @@ import {toSnakeCase} from 'drizzle-orm/casing';
 
 // Rows travel as one JSON parameter, because building a statement with a
 // parameter for every value blocks the event loop for seconds.
-const ROWS_PER_STATEMENT = 1000;
+export const ROWS_PER_STATEMENT = 1000;
 
 export function splitIntoChunks(items, chunkSize) {
   return Array.from({length: Math.ceil(items.length / chunkSize)}, (_, index) =>
@@ -44,6 +44,11 @@ function selectValueOrDefault([key, column]) {
   return sql`coalesce(${selectValue(key)}, ${defaultValue})`;
 }
 
+/** With stale statistics, each foreign key check can scan all the new rows. */
+export async function refreshStatistics(db, table) {
+  await db.execute(sql`analyze (skip_locked) ${table} (company_id)`);
+}
+
 /** `rows` hold JSON values and Dates, not SQL expressions. */
 export async function insertRows(db, table, rows) {
   const columns = getUsedColumns(table, rows);
@@ -55,8 +60,7 @@ export async function insertRows(db, table, rows) {
       from ${buildSource(columns, chunk)}`);
   }
   if (rows.length > ROWS_PER_STATEMENT) {
-    // With stale statistics, each foreign key check scans the company's rows.
-    await db.execute(sql`analyze (skip_locked) ${table} (company_id)`);
+    await refreshStatistics(db, table);
   }
 }
 

@@ -12,7 +12,7 @@ function buildDate(year, month, day) {
     .map(part => String(part).padStart(2, '0'))
     .join('-');
   // Date rolls February 30 over into March.
-  return new Date(date).toJSON()?.startsWith(date)
+  return new Date(date).getUTCDate() === Number(day)
     ? date
     : new CellError('not_date');
 }

@@ -74,6 +74,7 @@ export class CertificatePlanner {
     this.report = report;
     this.ownerType = ownerType;
     this.canVerify = hasPermission(context.user, 'certificates.verify');
+    this.verifiedAt = this.canVerify ? context.now.toISOString() : null;
     this.storedCertificates = storedCertificates;
     this.storedByKey = groupBy(storedCertificates, certificate =>
       this.getKey(certificate.ownerId, certificate),
@@ -130,7 +131,7 @@ export class CertificatePlanner {
 
   completeNewPlan(plan) {
     const {id, row, group, ownerId, renewed, values} = plan;
-    const {user, now} = this.context;
+    const {user} = this.context;
     // A blank date must not make a certificate valid for ever.
     if (values.validTo === undefined && !isFiling(values)) {
       this.report.addError(row, group.fieldByName.validTo, 'expiry_required');
@@ -150,7 +151,7 @@ export class CertificatePlanner {
       chainId: renewed?.chainId ?? id,
       renewalIndex: renewed ? renewed.renewalIndex + 1 : 0,
       verifiedBy: this.canVerify ? user.id : null,
-      verifiedAt: this.canVerify ? now : null,
+      verifiedAt: this.verifiedAt,
     };
   }
 

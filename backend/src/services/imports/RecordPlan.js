@@ -1,8 +1,14 @@
 import {randomUUID} from 'node:crypto';
-import {insertRows, updateRows} from '../../database/insertRows.js';
+import {
+  insertRows,
+  refreshStatistics,
+  ROWS_PER_STATEMENT,
+  splitIntoChunks,
+  updateRows,
+} from '../../database/insertRows.js';
 import {getUniqueValues, groupBy} from '../../rules/collections.js';
 import {normalizeText} from '../../spreadsheets/cellText.js';
-import {addAuditEntry} from '../common/audit.js';
+import {addAuditEntry, saveAuditEntries} from '../common/audit.js';
 import {iterateWithYield} from './iterateWithYield.js';
 
 function getComparableValue(value) {
@@ -70,35 +76,30 @@ export class RecordPlan {
   }
 }
 
-/** Inserts and updates in bulk, with the versions and audit entries of a form's save. */
-export async function saveRecordPlans(context, table, plans, buildSearchKey) {
-  const {db, company, now} = context;
-  const newRows = [];
-  const changedRows = [];
+async function buildWrites(context, table, plans, buildSearchKey) {
+  const companyId = context.company.id;
+  // As text, because JSON.stringify converts a Date anew for every row.
+  const createdAt = context.now.toISOString();
+  const writes = {newRows: [], changedRows: [], auditEntries: []};
+  const auditContext = {
+    ...context,
+    now: createdAt,
+    auditEntries: writes.auditEntries,
+  };
   for await (const plan of iterateWithYield(plans)) {
     const {id, isNew, previous} = plan;
     const values = isNew ? plan.values : plan.getChanges();
     if (Object.keys(values).length === 0) {
       continue;
     }
-    const searchKey = buildSearchKey(plan.getRecord());
+    const searchKey = buildSearchKey(isNew ? values : plan.getRecord());
     if (isNew) {
-      newRows.push({
-        id,
-        searchKey,
-        companyId: company.id,
-        createdAt: now,
-        ...values,
-      });
+      writes.newRows.push({id, searchKey, companyId, createdAt, ...values});
     } else {
-      changedRows.push({
-        id,
-        searchKey,
-        version: previous.version + 1,
-        ...values,
-      });
+      const version = previous.version + 1;
+      writes.changedRows.push({id, searchKey, version, ...values});
     }
-    addAuditEntry(context, {
+    addAuditEntry(auditContext, {
       table,
       recordId: id,
       action: isNew ? 'create' : 'update',
@@ -106,10 +107,40 @@ export async function saveRecordPlans(context, table, plans, buildSearchKey) {
       values,
     });
   }
+  return writes;
+}
 
+async function saveWrites(
+  {db, company},
+  table,
+  {newRows, changedRows, auditEntries},
+) {
   await insertRows(db, table, newRows);
   const rowsByKeys = groupBy(changedRows, row => Object.keys(row).join());
   for (const rows of rowsByKeys.values()) {
     await updateRows(db, table, company.id, rows);
+  }
+  await saveAuditEntries({db, auditEntries});
+}
+
+// Promise.all alone would let a write continue after the transaction's rollback.
+async function waitForAll(promises) {
+  await Promise.allSettled(promises);
+  return Promise.all(promises);
+}
+
+/** Inserts and updates in bulk, with the versions and audit entries of a form's save. */
+export async function saveRecordPlans(context, table, plans, buildSearchKey) {
+  let writes = {newRows: [], changedRows: [], auditEntries: []};
+  for (const chunk of splitIntoChunks(plans, ROWS_PER_STATEMENT)) {
+    // The next chunk is built while the database saves the previous one.
+    [writes] = await waitForAll([
+      buildWrites(context, table, chunk, buildSearchKey),
+      saveWrites(context, table, writes),
+    ]);
+  }
+  await saveWrites(context, table, writes);
+  if (plans.length > ROWS_PER_STATEMENT) {
+    await refreshStatistics(context.db, table);
   }
 }

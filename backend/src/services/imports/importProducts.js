@@ -178,7 +178,7 @@ async function planImport(context, rows, report) {
     report.addOutcome(plan.row, {
       name: getProductName(product),
       isNew: plan.isNew,
-      changedFields: getChangedFields(plan),
+      changedFields: plan.isNew ? [] : getChangedFields(plan),
     });
     reportProductChecks(context, report, plan.row, {
       product,

@@ -59,7 +59,7 @@ export async function parseRows(table, {layout, rowShape}, report) {
       }
     }
     if (!report.hasError(row)) {
-      rows.push({...row, values});
+      rows.push({rowNumber: row.rowNumber, cells: row.cells, values});
     }
   }
   return rows;
