@@ -44,4 +44,11 @@ export const BUSINESS_MENU = [
     icon: 'history',
     tone: 'neutral',
   },
+  {
+    routeName: ROUTES.importData,
+    permission: 'imports.read',
+    labelKey: 'imports.title',
+    icon: 'file-excel-outline',
+    tone: 'success',
+  },
 ];
