@@ -1,5 +1,4 @@
 import {createMediaApi} from '../services/api/mediaApi';
-import {getLocalImages} from '../services/sync/queuedWrites';
 
 /** Scans and photos. An image is a server key, or a LocalFile until its upload. */
 export class MediaStore {
@@ -7,7 +6,9 @@ export class MediaStore {
     this.workspace = workspace;
     this.api = createMediaApi(workspace.client);
     // Stored with the query results, which are cleared when the user's access changes.
-    this.thumbnailStorage = workspace.queries.storage.createScope('thumbnails');
+    this.thumbnailStorage = workspace.storage.createScope(
+      'cache/queries/thumbnails',
+    );
   }
 
   async downloadImage(key, variant) {
@@ -37,12 +38,8 @@ export class MediaStore {
 
   /** Deletes those of the local `files` that no queued write will upload. */
   deleteUnusedFiles(files) {
-    const {sync, deviceServices} = this.workspace;
-    const queuedFiles = sync.queue.writes.flatMap(getLocalImages);
-    return Promise.allSettled(
-      files
-        .filter(file => !queuedFiles.some(({uri}) => uri === file.uri))
-        .map(file => deviceServices.images.deleteImage(file)),
-    );
+    return this.workspace.sync.sender.deleteUnusedImages([
+      {fields: {imageKeys: files}},
+    ]);
   }
 }
