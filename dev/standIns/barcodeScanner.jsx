@@ -1,40 +1,29 @@
-import {useState} from 'react';
-import {ScrollView, View} from 'react-native';
-import {Button, Input} from '../../src/components';
-import {createStyleHook, spacing} from '../../src/theme';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {AppText, Button, Row} from '../../src/components';
+import {spacing} from '../../src/theme';
 import {getDeviceState} from './deviceState';
 import {buildSampleBarcodes} from './sampleBarcodes';
 
 function CameraView({style, onScan}) {
-  const styles = useStyles();
-  const [typedCode, setTypedCode] = useState('');
-
-  function scanTypedCode() {
-    if (typedCode) {
-      onScan(typedCode);
-      setTypedCode('');
-    }
-  }
-
   return (
     <View style={style}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Input
-          aria-label="Simulated barcode"
-          placeholder="Type a code and press Enter"
-          value={typedCode}
-          onChangeText={setTypedCode}
-          onSubmitEditing={scanTypedCode}
-        />
-        {buildSampleBarcodes().map(({label, text}) => (
-          <Button
-            key={label}
-            variant="secondary"
-            icon="barcode"
-            label={label}
-            onPress={() => onScan(text)}
-          />
-        ))}
+        <AppText variant="footnote" color="secondary" align="center">
+          Simulated camera: choose a label
+        </AppText>
+        <Row wraps gap="xs">
+          {buildSampleBarcodes().map(({label, text}) => (
+            <Button
+              key={label}
+              fills
+              isCompact
+              variant="plain"
+              icon="barcode"
+              label={label}
+              onPress={() => onScan(text)}
+            />
+          ))}
+        </Row>
       </ScrollView>
     </View>
   );
@@ -48,12 +37,6 @@ export const barcodeScanner = {
   CameraView,
 };
 
-const useStyles = createStyleHook(colors => ({
-  content: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.lg,
-    backgroundColor: colors.surface,
-  },
-}));
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, justifyContent: 'center', padding: spacing.sm},
+});

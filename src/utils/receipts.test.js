@@ -3,6 +3,7 @@ import {
   listReceiptEntries,
   mapReceiptFields,
   parseSerialNumbers,
+  subtractRefusedQty,
 } from './receipts';
 
 function buildLine(batches, fields) {
@@ -56,4 +57,10 @@ test('maps a refused field past skipped lines and serial numbers', () => {
     'lines.1.batches.0.serialNumbers': 'too_long',
     'lines.2.batches.1.expiresOn': 'expired',
   });
+});
+
+test('a refusal leaves a quantity that the user changed', () => {
+  const line = buildLine([{qty: 7}], {refusals: []});
+
+  expect(subtractRefusedQty(line, 3, 10)).toEqual([{qty: 7}]);
 });

@@ -1,15 +1,27 @@
+function listKnownFields(udi) {
+  return Object.entries(udi ?? {}).filter(([, value]) => value !== null);
+}
+
 /**
- * Joins the barcodes of a split label, in either order. A barcode that
- * contradicts `previousUdi` starts another label.
+ * Joins the barcodes of a split label, in either order. A barcode starts another
+ * label if it contradicts `previousUdi`, or has both a product and a batch.
  */
 export function mergeUdiParts(previousUdi, udi) {
-  const previousFields = Object.entries(previousUdi ?? {}).filter(
-    ([, value]) => value !== null,
+  const previousFields = listKnownFields(previousUdi);
+  const startsLabel =
+    (udi.udiDi && udi.batchNo) ||
+    previousFields.some(
+      ([name, value]) => udi[name] !== null && udi[name] !== value,
+    );
+  return startsLabel ? udi : {...udi, ...Object.fromEntries(previousFields)};
+}
+
+/** Whether `udi` is the batch barcode of `labelUdi`, read once more. */
+export function isBatchPartOf(udi, labelUdi) {
+  return (
+    !udi.udiDi &&
+    listKnownFields(udi).every(([name, value]) => labelUdi?.[name] === value)
   );
-  const isSameLabel = previousFields.every(
-    ([name, value]) => udi[name] === null || udi[name] === value,
-  );
-  return isSameLabel ? {...udi, ...Object.fromEntries(previousFields)} : udi;
 }
 
 /** A product's UDI-DI may be on file as a 13-digit GTIN. */

@@ -1,5 +1,5 @@
 import {parseUdi} from './parseUdi';
-import {findProductByUdiDi, mergeUdiParts} from './udiLabels';
+import {findProductByUdiDi, isBatchPartOf, mergeUdiParts} from './udiLabels';
 
 const PRODUCT_PART = parseUdi('(01)06901234567892');
 
@@ -22,4 +22,20 @@ test('finds a product whose code is on file with 13 digits', () => {
   expect(findProductByUdiDi([{udiDi: ''}, product], '06901234567892')).toBe(
     product,
   );
+});
+
+test('adds nothing to a barcode that has a product and a batch', () => {
+  const udi = parseUdi('(01)06901234567892(10)A17B');
+
+  expect(mergeUdiParts(parseUdi('(17)280114'), udi).expiresOn).toBeNull();
+});
+
+test.each([
+  ['(10)A17B', true],
+  ['(10)A18B', false],
+  ['(01)06901234567892', false],
+])('isBatchPartOf %s is %s', (text, expectedResult) => {
+  const labelUdi = parseUdi('(01)06901234567892(10)A17B');
+
+  expect(isBatchPartOf(parseUdi(text), labelUdi)).toBe(expectedResult);
 });

@@ -25,6 +25,10 @@ export const fulfilment = {
     batchHeading: 'Batch {{number}}',
     removeBatch: 'Remove batch {{number}}',
     existingBatch: 'This batch was received before',
+    blockedBatch: {
+      held: 'This batch is on hold. What you receive can’t be sold.',
+      recalled: 'This batch is recalled. What you receive can’t be sold.',
+    },
     copyDates: 'Use these dates',
     scanned: 'Entered {{batchNo}}',
     typeBatchNo: 'Found {{name}}. Type its batch number.',

@@ -56,6 +56,26 @@ const ExistingBatchHint = observer(({name, product}) => {
   return <ExistingDatesBanner name={name} batch={batch} />;
 });
 
+const BlockedBatchWarning = observer(({name, product}) => {
+  const {t} = useTranslation();
+  const {batches} = useStores();
+  const batchNo = useWatch({name: `${name}.batchNo`});
+  const blockedBatch = batches.batchesByProductId
+    .get(product.id)
+    ?.find(
+      batch => batch.holdStatus !== 'none' && batch.batchNo === batchNo?.trim(),
+    );
+  if (!blockedBatch) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      message={t(`fulfilment.receive.blockedBatch.${blockedBatch.holdStatus}`)}
+    />
+  );
+});
+
 function SerialNumbersField({name, validateLineQty}) {
   const {t} = useTranslation();
 
@@ -121,6 +141,7 @@ export function ReceiptBatchFields({
           />
         )}
       </FieldRow>
+      <BlockedBatchWarning name={name} product={product} />
       <ExistingBatchHint name={name} product={product} />
       <FieldRow>
         <DateField name={`${name}.producedOn`} label={t('stock.producedOn')} />

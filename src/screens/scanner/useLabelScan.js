@@ -1,10 +1,12 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {waitForSheetDismissal} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {describeError} from '../../locales/describeError';
 import {parseUdi, UdiError} from '../../utils/parseUdi';
 import {
   findProductByUdiDi,
+  isBatchPartOf,
   isCompleteUdi,
   mergeUdiParts,
 } from '../../utils/udiLabels';
@@ -18,6 +20,7 @@ export function useLabelScan({expectedProducts = [], onScan, onClose}) {
   const {products} = useStores();
   const [pendingLabel, setPendingLabel] = useState(null);
   const [notice, setNotice] = useState(null);
+  const submittedUdi = useRef(null);
 
   function showError(error) {
     const message =
@@ -29,6 +32,7 @@ export function useLabelScan({expectedProducts = [], onScan, onClose}) {
 
   async function submitLabel(label) {
     setPendingLabel(null);
+    submittedUdi.current = label.udi;
     const result = await onScan(label);
     if (result?.message) {
       setNotice(result);
@@ -47,7 +51,12 @@ export function useLabelScan({expectedProducts = [], onScan, onClose}) {
   }
 
   async function readBarcode(text) {
-    const udi = mergeUdiParts(pendingLabel?.udi, parseUdi(text));
+    const udiPart = parseUdi(text);
+    // Otherwise the last label's batch would be joined to the next product.
+    if (!pendingLabel && isBatchPartOf(udiPart, submittedUdi.current)) {
+      return;
+    }
+    const udi = mergeUdiParts(pendingLabel?.udi, udiPart);
     const product = findProductByUdiDi(
       [
         ...expectedProducts,
@@ -61,6 +70,7 @@ export function useLabelScan({expectedProducts = [], onScan, onClose}) {
 
   async function linkProduct(product) {
     const {udi} = pendingLabel;
+    await waitForSheetDismissal();
     await products.updateRecord(product, {udiDi: udi.udiDi});
     await updateLabel({product: products.getById(product.id), udi});
   }

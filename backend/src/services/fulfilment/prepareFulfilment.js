@@ -13,17 +13,19 @@ export async function prepareFulfilment(context, action) {
   const entries = attachOrderLines(order, context.body.lines);
   assertWithinOpenQty(order, entries);
 
-  const lines = entries.map(entry => entry.orderLine);
+  const movesGoods = entries.length > 0;
+  const lines = movesGoods
+    ? entries.map(entry => entry.orderLine)
+    : order.lines;
   const trade = await loadTrade(
     context,
     {...order, lines},
     {lockProducts: true},
   );
   // A wholly refused delivery is recorded even if a certificate is invalid.
-  const checks =
-    entries.length > 0
-      ? assertCompliance(trade, {requiresVerification: true})
-      : checkCompliance(trade);
+  const checks = movesGoods
+    ? assertCompliance(trade, {requiresVerification: true})
+    : checkCompliance(trade);
 
   const productById = indexById(trade.products);
   return {

@@ -80,7 +80,12 @@ function getInheritedHold(siblings = []) {
   const blockedBatch =
     siblings.find(batch => batch.holdStatus === 'recalled') ??
     siblings.find(batch => batch.holdStatus === 'held');
-  return blockedBatch && {holdStatus: blockedBatch.holdStatus};
+  return (
+    blockedBatch && {
+      holdStatus: blockedBatch.holdStatus,
+      holdReason: blockedBatch.holdReason,
+    }
+  );
 }
 
 function buildBatch(
