@@ -23,3 +23,10 @@ export function resolveStageFields(opportunity, changes, today) {
     closedOn: stage === opportunity.stage ? opportunity.closedOn : today,
   };
 }
+
+export function isReopened(opportunity, {stage}) {
+  return (
+    !OPEN_OPPORTUNITY_STAGES.includes(opportunity.stage) &&
+    OPEN_OPPORTUNITY_STAGES.includes(stage)
+  );
+}

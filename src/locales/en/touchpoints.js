@@ -60,7 +60,7 @@ export const touchpoints = {
       overdue: 'Overdue {{count}}',
       today: 'Today {{count}}',
       week: 'This week {{count}}',
-      attention: 'Needs attention {{count}}',
+      attention: 'Attention {{count}}',
     },
     attentionHint:
       'Active customers with no touchpoint or order for {{dayCount}} days. Get in touch, or mark them dormant.',

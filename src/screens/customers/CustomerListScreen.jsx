@@ -69,7 +69,7 @@ const CustomerChips = observer(({filters}) => {
   );
 });
 
-export const CustomerListScreen = observer(({navigation}) => {
+export const CustomerListScreen = observer(({navigation, route}) => {
   const {t} = useTranslation();
   const {customers, users, hasPermission} = useStores();
   const filters = useListFilters(['view', 'stage', 'ownerId', 'type']);
@@ -80,6 +80,7 @@ export const CustomerListScreen = observer(({navigation}) => {
     ownerId === 'unassigned'
       ? records.filter(customer => customers.isUnassigned(customer))
       : filterByFields(records, {ownerId});
+  const hasDetailPane = Boolean(route.params?.selectedId);
   const readsPipeline = hasPermission('pipeline.read');
 
   const columns = [
@@ -88,15 +89,15 @@ export const CustomerListScreen = observer(({navigation}) => {
       flex: 3,
       renderCell: customer => customer.name,
     },
-    {
+    !hasDetailPane && {
       title: t('customers.type'),
       renderCell: customer => t(`common.counterpartyTypes.${customer.type}`),
     },
-    {
+    !hasDetailPane && {
       title: t('common.counterpartyFields.region'),
       renderCell: customer => customer.region,
     },
-    {
+    !hasDetailPane && {
       title: t('customers.owner'),
       renderCell: customer =>
         customers.isUnassigned(customer)

@@ -25,7 +25,7 @@ function EntryRow({icon, tone, title, time, text, onPress, children}) {
     <RowContainer style={styles.row} onPress={onPress}>
       <IconTile icon={icon} tone={tone} />
       <Column fills gap="xs">
-        <Row align="baseline">
+        <Row wraps gap="xs" align="baseline">
           <AppText variant="bodyStrong" style={styles.title}>
             {title}
           </AppText>
@@ -162,5 +162,5 @@ export const TIMELINE_ROW_BY_KIND = {
 
 const styles = StyleSheet.create({
   row: {alignItems: 'flex-start'},
-  title: {flex: 1},
+  title: {flexGrow: 1, flexShrink: 1},
 });

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
@@ -21,6 +21,10 @@ export function DraggableCard({opportunity, drag}) {
   const cardRef = useRef(null);
   const hasDragged = useRef(false);
   const isDragged = drag.draggedCard?.opportunity.id === opportunity.id;
+
+  // A sync can remove the card in mid-drag; its gesture then never ends.
+  const {clearDrag} = drag;
+  useEffect(() => (isDragged ? clearDrag : undefined), [isDragged, clearDrag]);
 
   const gesture = usePanGesture({
     enabled: !drag.draggedCard || isDragged,

@@ -3,6 +3,7 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
+  Button,
   Column,
   IconButton,
   ReasonSheet,
@@ -97,7 +98,13 @@ export const OpportunityBoardScreen = observer(({navigation, route}) => {
     <Screen
       isFullWidth
       title={t('opportunities.title')}
-      actions={<IconButton icon="plus" {...createAction} />}
+      actions={
+        isWide ? (
+          <Button isCompact icon="plus" {...createAction} />
+        ) : (
+          <IconButton icon="plus" {...createAction} />
+        )
+      }
       footer={drag.draggedCard && !isWide && <DropBar drag={drag} />}>
       <Column style={styles.banner}>
         <OfflineBanner />

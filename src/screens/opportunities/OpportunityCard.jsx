@@ -4,7 +4,6 @@ import {AppText, Card, Column, Row} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {spacing} from '../../theme';
 import {formatShortMoney} from '../../utils/money';
-import {joinParts} from '../../utils/text';
 import {SyncBadge} from '../sync/SyncBadge';
 import {CloseDateBadge} from './CloseDateBadge';
 
@@ -18,12 +17,16 @@ export const OpportunityCard = observer(({opportunity}) => {
         <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="caption" color="secondary" numberOfLines={2}>
-          {joinParts([
-            customers.getById(customerId)?.name,
-            ownerId !== user.id && users.getDisplayName(ownerId),
-          ])}
-        </AppText>
+        <Row wraps justify="space-between" style={styles.parties}>
+          <AppText variant="caption" color="secondary" numberOfLines={2}>
+            {customers.getById(customerId)?.name}
+          </AppText>
+          {ownerId !== user.id && (
+            <AppText variant="caption" color="secondary" numberOfLines={1}>
+              {users.getDisplayName(ownerId)}
+            </AppText>
+          )}
+        </Row>
         {stage === 'lost' && lostReason ? (
           <AppText variant="caption" color="danger" numberOfLines={2}>
             {lostReason}
@@ -43,5 +46,6 @@ export const OpportunityCard = observer(({opportunity}) => {
 });
 
 const styles = StyleSheet.create({
+  parties: {rowGap: 0},
   card: {padding: spacing.md},
 });

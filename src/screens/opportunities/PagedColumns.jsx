@@ -12,13 +12,14 @@ const RESERVED_WIDTH = 84;
 function StageChips({columns, selectedIndex, onSelect}) {
   const {t} = useTranslation();
   const scrollRef = useRef(null);
-  const chipOffsets = useRef([]);
+  const [offsetByIndex, setOffsetByIndex] = useState({});
+  // The previous chip stays in view, so the user can step back.
+  const scrollOffset =
+    (offsetByIndex[selectedIndex - 1] ?? spacing.lg) - spacing.lg;
 
   useEffect(() => {
-    scrollRef.current.scrollTo({
-      x: (chipOffsets.current[selectedIndex - 1] ?? spacing.lg) - spacing.lg,
-    });
-  }, [selectedIndex]);
+    scrollRef.current.scrollTo({x: scrollOffset});
+  }, [scrollOffset]);
 
   return (
     <ScrollView
@@ -30,9 +31,9 @@ function StageChips({columns, selectedIndex, onSelect}) {
       {columns.map(({stage, opportunities}, index) => (
         <View
           key={stage}
-          onLayout={({nativeEvent}) => {
-            chipOffsets.current[index] = nativeEvent.layout.x;
-          }}>
+          onLayout={({nativeEvent: {layout}}) =>
+            setOffsetByIndex(offsets => ({...offsets, [index]: layout.x}))
+          }>
           <Chip
             label={t('opportunities.stageCount', {
               stage: t(`opportunities.stages.${stage}`),

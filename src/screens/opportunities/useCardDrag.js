@@ -1,5 +1,6 @@
-import {useRef, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
+import {spacing} from '../../theme';
 
 function containsPoint(view, {x, y}) {
   const {left, right, top, bottom} = view.getBoundingClientRect();
@@ -42,7 +43,7 @@ export function useCardDrag(boardRef, onDrop) {
       // The card stops at the board's edge, so it never covers the drop bar.
       y: Math.min(
         card.top - board.top + event.translationY,
-        board.height - card.height,
+        board.height - card.height - spacing.lg,
       ),
     });
     setHoveredStage(findHoveredStage(event));
@@ -59,11 +60,15 @@ export function useCardDrag(boardRef, onDrop) {
     setDraggedCard({opportunity, width: card.width});
   }
 
+  const clearDrag = useCallback(() => {
+    setDraggedCard(null);
+    setHoveredStage(null);
+  }, []);
+
   function endDrag(event) {
     const {opportunity} = origin.current;
     const stage = event.canceled ? null : findHoveredStage(event);
-    setDraggedCard(null);
-    setHoveredStage(null);
+    clearDrag();
     if (stage && stage !== opportunity.stage) {
       onDrop(opportunity, stage);
     }
@@ -77,5 +82,6 @@ export function useCardDrag(boardRef, onDrop) {
     startDrag,
     updateDrag,
     endDrag,
+    clearDrag,
   };
 }

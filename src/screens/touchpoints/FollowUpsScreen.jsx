@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {AppText, CardList, Chip, ChipRow, Screen} from '../../components';
+import {AppText, CardList, Screen, SegmentedControl} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {ATTENTION_DAYS, FOLLOW_UP_VIEWS} from '../../utils/followUps';
@@ -35,18 +35,17 @@ export const FollowUpsScreen = observer(({navigation, route}) => {
   const header = (
     <>
       <OfflineBanner />
-      <ChipRow>
-        {FOLLOW_UP_VIEWS.map(name => (
-          <Chip
-            key={name}
-            label={t(`touchpoints.followUps.views.${name}`, {
-              count: customersByView[name].length,
-            })}
-            isSelected={name === view}
-            onPress={() => navigation.setParams({view: name})}
-          />
-        ))}
-      </ChipRow>
+      <SegmentedControl
+        label={t('touchpoints.followUps.title')}
+        options={FOLLOW_UP_VIEWS.map(value => ({
+          value,
+          label: t(`touchpoints.followUps.views.${value}`, {
+            count: customersByView[value].length,
+          }),
+        }))}
+        value={view}
+        onChange={value => navigation.setParams({view: value})}
+      />
       {view === 'attention' && (
         <AppText variant="caption" color="secondary">
           {t('touchpoints.followUps.attentionHint', {dayCount: ATTENTION_DAYS})}

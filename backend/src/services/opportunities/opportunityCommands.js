@@ -1,5 +1,5 @@
 import {opportunities} from '../../models/opportunities.js';
-import {resolveStageFields} from '../../rules/opportunities.js';
+import {isReopened, resolveStageFields} from '../../rules/opportunities.js';
 import {assertVersion, insertRecord, updateRecord} from '../common/records.js';
 import {assertAssignableOwner} from '../customers/customerOwners.js';
 import {loadCustomer} from '../customers/customerQueries.js';
@@ -27,6 +27,11 @@ export async function updateOpportunity(context) {
   const {ownerId = opportunity.ownerId} = changes;
   if (ownerId !== opportunity.ownerId) {
     await assertAssignableOwner(context, ownerId);
+  }
+  if (changes.ownerId === undefined && isReopened(opportunity, changes)) {
+    // A closed opportunity stayed with its owner when the customer moved.
+    const customer = await loadCustomer(context, opportunity.customerId);
+    changes.ownerId = customer.ownerId;
   }
   return updateRecord(context, opportunities, opportunity, {
     ...changes,
