@@ -25,9 +25,8 @@ export function useCardDrag(boardRef, onDrop) {
     };
   }
 
-  function findHoveredStage({translationX, translationY}) {
-    const {pointer} = origin.current;
-    const point = {x: pointer.x + translationX, y: pointer.y + translationY};
+  function findHoveredStage({absoluteX, absoluteY}) {
+    const point = {x: absoluteX, y: absoluteY};
     const [, stage = null] =
       [...stageByTarget.current].find(
         ([view]) => view && containsPoint(view, point),
@@ -51,11 +50,7 @@ export function useCardDrag(boardRef, onDrop) {
 
   function startDrag(opportunity, cardView, event) {
     const card = cardView.getBoundingClientRect();
-    origin.current = {
-      card,
-      opportunity,
-      pointer: {x: card.left + event.x, y: card.top + event.y},
-    };
+    origin.current = {card, opportunity};
     updateDrag(event);
     setDraggedCard({opportunity, width: card.width});
   }
