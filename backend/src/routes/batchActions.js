@@ -7,6 +7,7 @@ import {
   customerReturnBody,
   supplierReturnBody,
 } from '../schemas/batchActions.js';
+import {languageQuery} from '../schemas/exports.js';
 import {batchWithActionsResponse} from '../schemas/stock.js';
 import {
   holdBatch,
@@ -14,6 +15,7 @@ import {
   releaseBatch,
 } from '../services/stock/batchHolds.js';
 import {correctBatchDates} from '../services/stock/correctBatchDates.js';
+import {exportBatchTrace} from '../services/stock/exportBatchTrace.js';
 import {releaseQuarantine} from '../services/stock/releaseQuarantine.js';
 import {disposeOfBatch} from '../services/stock/removeBatchStock.js';
 import {
@@ -21,6 +23,7 @@ import {
   returnToSupplier,
 } from '../services/stock/returnsWithoutOrder.js';
 import {traceBatch} from '../services/stock/traceBatch.js';
+import {XLSX_MEDIA_TYPE} from '../spreadsheets/writeWorkbook.js';
 
 export const batchActionRoutes = [
   {
@@ -30,6 +33,15 @@ export const batchActionRoutes = [
     permission: 'batches.read',
     response: batchTraceResponse,
     handler: traceBatch,
+  },
+  {
+    method: 'get',
+    path: '/batches/:id/trace-export',
+    summary: 'Export the customers that received a batch',
+    permission: 'stock.read',
+    query: languageQuery,
+    fileType: XLSX_MEDIA_TYPE,
+    handler: exportBatchTrace,
   },
   {
     method: 'post',

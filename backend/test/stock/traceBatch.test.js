@@ -1,3 +1,4 @@
+import {readSheet} from 'read-excel-file/node';
 import {beforeEach, expect, test} from 'vitest';
 import {createColleague, createManager} from '../support/accounts.js';
 import {
@@ -110,5 +111,23 @@ test('shows a service user the customers, without suppliers or quantities', asyn
     sources: [],
     recipients: [{counterpartyId: hospital.id, qty: null, orders: []}],
     totals: null,
+  });
+});
+
+test('exports a row for each customer', async () => {
+  await shipBatch(manager, batch, {counterparty: hospital, qty: 10});
+
+  const {body} = await manager
+    .buildRequest('get', `/batches/${batch.id}/trace-export?language=en`)
+    .responseType('blob');
+
+  const [headers, row] = await readSheet(body);
+  const valueByHeader = Object.fromEntries(
+    headers.map((header, index) => [header, row[index]]),
+  );
+  expect(valueByHeader).toMatchObject({
+    Customer: 'Binjiang Hospital',
+    Phone: '0571-88001234',
+    'Not returned': 10,
   });
 });

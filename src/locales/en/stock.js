@@ -71,6 +71,8 @@ export const stock = {
     unrecoveredQty_zero: 'All recovered',
     unrecoveredQty_one: '{{qty}} still to recover',
     unrecoveredQty_other: '{{qty}} still to recover',
+    export: 'Export the customer list',
+    fileName: 'Batch trace {{batchNo}}.xlsx',
     noPhone: 'No phone number on file',
     coversSerials:
       'The recall and these figures cover all {{serialCount}} serial numbers of this batch.',

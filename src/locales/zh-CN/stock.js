@@ -63,6 +63,8 @@ export const stock = {
     returnedQty_other: '已退 {{qty}}',
     unrecoveredQty_zero: '已全部追回',
     unrecoveredQty_other: '待追回 {{qty}}',
+    export: '导出流向清单',
+    fileName: '批次流向 {{batchNo}}.xlsx',
     noPhone: '未登记电话',
     coversSerials:
       '本次召回及以下数据包含该批号的全部{{serialCount}}个序列号。',

@@ -94,6 +94,7 @@ const LABEL_KEYS_BY_TABLE = {
     certificateId: 'products.registration',
     priceFen: 'products.price',
   },
+  stock_documents: {postedOn: 'finance.date'},
   service_tickets: {
     ...prefixFields('tickets', ['issue', 'category', 'resolution']),
     assigneeId: 'tickets.assignee',

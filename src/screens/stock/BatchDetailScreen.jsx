@@ -2,8 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {MenuButton, PropertyList, QueryContent, Screen} from '../../components';
+import {
+  IconButton,
+  MenuButton,
+  PropertyList,
+  QueryContent,
+  Screen,
+} from '../../components';
 import {useServerQuery} from '../../hooks/useServerQuery';
+import {useShareFile} from '../../hooks/useShareFile';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {getSaleableQty} from '../../utils/batches';
@@ -57,6 +64,24 @@ const BatchProperties = observer(({batch, product}) => {
   );
 });
 
+function ExportTraceButton({batch: {id, batchNo}}) {
+  const {t, i18n} = useTranslation();
+  const shareFile = useShareFile();
+  const shareTrace = () =>
+    shareFile({
+      url: `/batches/${id}/trace-export`,
+      params: {language: i18n.language},
+      fileName: t('stock.trace.fileName', {batchNo}),
+    });
+  return (
+    <IconButton
+      icon="tray-arrow-down"
+      label={t('stock.trace.export')}
+      onPress={shareTrace}
+    />
+  );
+}
+
 const BatchDetail = observer(({batch, product}) => {
   const {t} = useTranslation();
   const {batches, hasPermission} = useStores();
@@ -100,7 +125,10 @@ const BatchDetail = observer(({batch, product}) => {
     <Screen
       title={title}
       actions={
-        <MenuButton title={title} actions={[historyAction, ...menuActions]} />
+        <>
+          {trace?.recipients.length > 0 && <ExportTraceButton batch={batch} />}
+          <MenuButton title={title} actions={[historyAction, ...menuActions]} />
+        </>
       }
       footer={
         trace &&
