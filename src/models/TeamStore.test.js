@@ -35,7 +35,10 @@ test('an unassigned opportunity is listed only if its customer has an owner', as
     name: 'Lakeside',
     ownerId,
   });
-  const ownedCustomer = records.insertRecord('customers', {ownerId: user.id});
+  const ownedCustomer = records.insertRecord('customers', {
+    name: 'Kangmin',
+    ownerId: user.id,
+  });
   records.insertRecord('opportunities', {
     title: 'Masks',
     stage: 'lead',

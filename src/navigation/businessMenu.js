@@ -10,6 +10,13 @@ export const BUSINESS_MENU = [
     tone: 'info',
   },
   {
+    routeName: ROUTES.ticketList,
+    permission: 'tickets.read',
+    labelKey: 'tickets.title',
+    icon: 'headset',
+    tone: 'info',
+  },
+  {
     routeName: ROUTES.productList,
     permission: 'products.read',
     labelKey: 'settings.menu.products',

@@ -2,14 +2,17 @@ import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {Banner, Column, ErrorState, Row} from '../../components';
+import {Banner, Column, ErrorState, IconButton, Row} from '../../components';
 import {useFormat} from '../../hooks/useFormat';
 import {useIsWideLayout} from '../../hooks/useIsWideLayout';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
+import {ROUTES} from '../../navigation/routeNames';
 import {joinParts} from '../../utils/text';
 import {DetailScreen} from '../common/DetailScreen';
 import {StockAlertsCard} from '../stock/StockAlertsCard';
+import {HandOverBanner} from '../team/HandOverBanner';
+import {MyTicketsSection} from '../tickets/MyTicketsSection';
 import {RepActivitySection} from '../touchpoints/RepActivitySection';
 import {DashboardSkeleton} from './DashboardSkeleton';
 import {FigureTiles} from './FigureTiles';
@@ -34,14 +37,19 @@ function DashboardContent({figures}) {
     </>
   );
   const work = isNewCompany ? (
-    <SetupChecklist figures={figures} />
+    <>
+      <HandOverBanner />
+      <SetupChecklist figures={figures} />
+    </>
   ) : (
     <>
       <ShortcutRow />
+      <HandOverBanner />
       {companyCertificates && (
         <MissingCertificateBanner {...companyCertificates} />
       )}
       <WorkList figures={figures} />
+      <MyTicketsSection />
     </>
   );
   const stockAlerts = figures.stockAlerts && (
@@ -80,7 +88,7 @@ function DashboardContent({figures}) {
   );
 }
 
-export const DashboardScreen = observer(() => {
+export const DashboardScreen = observer(({navigation}) => {
   const {t} = useTranslation();
   const {formatMonth} = useFormat();
   const {dashboard, company, sync, today} = useStores();
@@ -95,6 +103,14 @@ export const DashboardScreen = observer(() => {
     <DetailScreen
       title={t('common.tabs.dashboard')}
       overline={joinParts([formatMonth(figures?.month ?? today), company.name])}
+      actions={
+        <IconButton
+          hasSurface
+          icon="magnify"
+          label={t('common.search')}
+          onPress={() => navigation.navigate(ROUTES.search)}
+        />
+      }
       isFullWidth={isWide}
       onRefresh={refresh}>
       {figures && error && !sync.isDisconnected && (

@@ -10,9 +10,10 @@ import {getWorkItems} from './workItems';
 export const WorkList = observer(({figures}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {user, touchpoints} = useStores();
+  const {user, touchpoints, tickets} = useStores();
   const items = getWorkItems(user.role, {
     ...figures,
+    tickets,
     followUps: touchpoints.customersByFollowUpView,
   });
 

@@ -35,10 +35,11 @@ const SHORTCUT_BY_NAME = {
     routeName: ROUTES.finance,
     params: {kind: 'purchase'},
   },
+  newTicket: {icon: 'wrench', routeName: ROUTES.ticketForm},
+  tickets: {icon: 'headset', routeName: ROUTES.ticketList},
   customers: {icon: 'account-search', routeName: ROUTES.customerList},
   partners: {icon: 'handshake', routeName: ROUTES.partnerList},
   products: {icon: 'tag', routeName: ROUTES.productList},
-  certificates: {icon: 'certificate', routeName: ROUTES.certificateList},
 };
 
 const SHORTCUT_NAMES_BY_ROLE = {
@@ -46,7 +47,7 @@ const SHORTCUT_NAMES_BY_ROLE = {
   sales: ['logVisit', 'newSale', 'newCustomer', 'products'],
   warehouse: ['receive', 'ship', 'newPurchase', 'scan'],
   finance: ['collect', 'pay', 'customers', 'partners'],
-  service: ['customers', 'products', 'certificates', 'scan'],
+  service: ['newTicket', 'tickets', 'products', 'scan'],
 };
 
 export function getShortcuts(role) {

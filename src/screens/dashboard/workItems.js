@@ -1,11 +1,27 @@
 import {ROUTES} from '../../navigation/routeNames';
 
+/** The fields of a work row that counts and opens the tickets matching `params`. */
+function linkToTickets(params) {
+  return {
+    getTotal: ({tickets}) => ({count: tickets.filterTickets(params).length}),
+    routeName: ROUTES.ticketList,
+    params,
+  };
+}
+
 /**
  * The Dashboard's work rows, in display order. `getTotal(figures)` returns
  * `{count, amountFen?}`, or null if the role may not open the list. The title
  * is the text `dashboard.work.<name>`.
  */
 const WORK_ITEMS = [
+  {
+    name: 'adverseEvents',
+    roles: ['manager', 'service'],
+    icon: 'alert-octagon-outline',
+    tone: 'danger',
+    ...linkToTickets({status: 'unresolved', category: 'adverse_event'}),
+  },
   {
     name: 'salesApproval',
     roles: ['manager', 'sales'],
@@ -106,6 +122,20 @@ const WORK_ITEMS = [
     getTotal: figures => figures.payables,
     routeName: ROUTES.finance,
     params: {kind: 'purchase'},
+  },
+  {
+    name: 'unresolvedTickets',
+    roles: ['manager', 'sales', 'service'],
+    icon: 'headset',
+    tone: 'info',
+    ...linkToTickets({status: 'unresolved'}),
+  },
+  {
+    name: 'unassignedTickets',
+    roles: ['service'],
+    icon: 'account-alert-outline',
+    tone: 'warning',
+    ...linkToTickets({assigneeId: 'unassigned'}),
   },
 ];
 
