@@ -9,6 +9,7 @@ import {TEST_LOGINS} from '../testLogins.mjs';
 import {createRandom} from './random.mjs';
 import {seedCustomerActivity} from './seedCustomerActivity.mjs';
 import {seedMasterData} from './seedMasterData.mjs';
+import {seedScans} from './seedScans.mjs';
 import {seedTeam} from './seedTeam.mjs';
 import {seedTrade} from './seedTrade.mjs';
 import {seedWarehouse} from './seedWarehouse.mjs';
@@ -20,6 +21,7 @@ const SEED_STEPS = [
   seedTrade,
   seedWarehouse,
   seedCustomerActivity,
+  seedScans,
 ];
 
 function createDemo(db) {
