@@ -1,11 +1,11 @@
-// Usage: node dev/measureImport.mjs SERVER_URL
+// Usage: node dev/measureImport.mjs SERVER_URL [RESOURCE...]
 // Registers two companies on that server, so use a development database.
 import {randomUUID} from 'node:crypto';
 import {setTimeout} from 'node:timers/promises';
 
 const ROW_COUNT = 20_000;
 const HEALTH_INTERVAL_MS = 50;
-const [serverUrl] = process.argv.slice(2);
+const [serverUrl, ...otherResources] = process.argv.slice(2);
 
 async function sendRequest(path, options) {
   const response = await fetch(serverUrl + path, options);
@@ -89,8 +89,8 @@ const csvByResource = {
 };
 
 const headers = await registerCompany();
-for (const [resource, csv] of Object.entries(csvByResource)) {
-  await measureImport('CSV', headers, resource, csv);
+for (const resource of ['products', ...otherResources]) {
+  await measureImport('CSV', headers, resource, csvByResource[resource]);
 }
 const workbook = await (
   await sendRequest('/exports/products', {headers})

@@ -95,7 +95,8 @@ function isRecordRow({cells}, header) {
   const isRepeatedHeader = header.cells.every(
     (cell, index) => cell === cells[index],
   );
-  return !isTotal && !isRepeatedHeader && !FOOTNOTE.test(label);
+  const hasContent = cells.some(cell => /[\p{L}\p{N}]/u.test(cell));
+  return hasContent && !isTotal && !isRepeatedHeader && !FOOTNOTE.test(label);
 }
 
 /** Separates the records of a sheet from its title, header, totals and footnotes. */

@@ -5,6 +5,7 @@ const YEAR_FIRST = /^(\d{4})[-/.年](\d{1,2})[-/.月](\d{1,2})[日号]?$/;
 const COMPACT = /^(\d{4})(\d{2})(\d{2})$/;
 const YEAR_LAST = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4})$/;
 const TWO_DIGIT_YEAR = /^\d{1,2}[-/.]\d{1,2}[-/.]\d{1,2}$/;
+const DAY_SERIAL = /^\d{5}(\.\d+)?$/;
 const MONTH_COUNT = 12;
 
 function buildDate(year, month, day) {
@@ -39,6 +40,9 @@ export function parseDate(cell) {
   const yearLastMatch = text.match(YEAR_LAST);
   if (yearLastMatch) {
     return parseYearLastDate(yearLastMatch.slice(1).map(Number));
+  }
+  if (DAY_SERIAL.test(text)) {
+    return new CellError('date_as_number');
   }
   return new CellError(
     TWO_DIGIT_YEAR.test(text) ? 'ambiguous_date' : 'not_date',

@@ -20,13 +20,18 @@ function splitDecimal(text) {
   };
 }
 
+// Excel saves 1234567 as 1.23E+06 in that format, so the value is not trusted.
+function createNumberError(cell, code) {
+  return new CellError(/\dE[+-]\d/i.test(cell) ? 'scientific_number' : code);
+}
+
 /** Returns fen for an amount in yuan, or a CellError. */
 export function parseMoney(cell) {
   const parts = splitDecimal(
     cell.normalize('NFKC').replaceAll(CURRENCY, '').trim(),
   );
   if (!parts) {
-    return new CellError('not_amount');
+    return createNumberError(cell, 'not_amount');
   }
   return parts.fraction.length > 2
     ? new CellError('fraction_of_fen')
@@ -37,5 +42,5 @@ export function parseInteger(cell) {
   const parts = splitDecimal(cell.normalize('NFKC'));
   return parts && !parts.fraction
     ? Number(parts.whole)
-    : new CellError('not_whole_number');
+    : createNumberError(cell, 'not_whole_number');
 }

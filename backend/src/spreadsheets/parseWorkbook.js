@@ -3,6 +3,7 @@ import readExcelFile from 'read-excel-file/universal';
 import {ApiError} from '../errors/ApiError.js';
 import {buildRow} from './extractTable.js';
 import {BYTES_PER_MEGABYTE, MAX_UNPACKED_MEGABYTES} from './limits.js';
+import {restoreDisplayedText} from './restoreDisplayedText.js';
 
 const EXCEL_PRECISION = 15;
 
@@ -44,7 +45,7 @@ function formatCell(value) {
 export async function parseWorkbook(bytes) {
   try {
     assertUnpackedSize(bytes);
-    const sheets = await readExcelFile(bytes, {
+    const sheets = await readExcelFile(restoreDisplayedText(bytes), {
       parseNumber: formatStoredNumber,
     });
     return sheets.map(({sheet, data}) => ({

@@ -18,6 +18,7 @@ test.for([
   ['01/03/2027', 'ambiguous_date'],
   ['27-03-01', 'ambiguous_date'],
   ['2027-02-30', 'not_date'],
+  ['46447', 'date_as_number'],
   ['2027-03', 'not_date'],
 ])('refuses the date %s as %s', ([cell, code]) => {
   expect(parseDate(cell).code).toBe(code);
@@ -38,6 +39,7 @@ test.for([
   ['0.035', 'fraction_of_fen'],
   ['0,035', 'not_amount'],
   ['1.2万', 'not_amount'],
+  ['1.23E+06', 'scientific_number'],
   ['$5', 'not_amount'],
 ])('refuses the amount %s as %s', ([cell, code]) => {
   expect(parseMoney(cell).code).toBe(code);

@@ -1,4 +1,4 @@
-import {zipSync} from 'fflate';
+import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import {beforeEach, expect, test} from 'vitest';
 import {createManager} from '../support/accounts.js';
 import {
@@ -30,7 +30,7 @@ test.for([
   ['a title', ['商品资料,,', '单位：元', '', CLEAN_TEXT]],
   [
     'blank, total and signature rows',
-    [CLEAN_TEXT, ',,', '合 计,,1234.50', '制表人：张伟'],
+    [CLEAN_TEXT, ',,', '------', '合 计,,1234.50', '制表人：张伟'],
   ],
   ['decorated headers', ['*货号, 品名* ,单价（元）', '00123,纱布,1234.50']],
   ['full-width digits', ['货号,品名,单价', '００１２３,纱布,１２３４．５０']],
@@ -69,6 +69,38 @@ test('a workbook keeps 00123 apart from 123', async () => {
     {sku: '00123'},
     {sku: '123'},
   ]);
+});
+
+test('a number that is displayed with leading zeros keeps them', async () => {
+  const workbook = await buildWorkbook([
+    ['货号', '品名', '单价'],
+    [{value: 123, format: '00000'}, '纱布', {value: 1234.5, format: '0.00'}],
+  ]);
+
+  await importFile(manager, 'products', workbook);
+
+  expect(await listItems(manager, '/products')).toMatchObject(CLEAN_PRODUCTS);
+});
+
+test("reports a workbook's formula error", async () => {
+  const sheetPath = 'xl/worksheets/sheet1.xml';
+  const entries = unzipSync(
+    await buildWorkbook([
+      ['货号', '品名', '单价'],
+      ['P1', 'A', 99],
+    ]),
+  );
+  entries[sheetPath] = strToU8(
+    strFromU8(entries[sheetPath]).replace('><v>99<', ' t="e"><v>#N/A<'),
+  );
+
+  const result = await importFile(
+    manager,
+    'products',
+    Buffer.from(zipSync(entries)),
+  );
+
+  expect(listErrors(result)).toEqual([[2, '单价', 'formula_error']]);
 });
 
 test('reads a date cell', async () => {

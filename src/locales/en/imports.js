@@ -25,7 +25,7 @@ export const imports = {
     partners: {
       name: 'Partners',
       title: 'Import partners',
-      contents: 'Suppliers and distributors, with their permits',
+      contents: 'Suppliers and distributors',
       advice:
         'One row per supplier or distributor. Add its licence and permit with their expiry dates (or “No expiry”) and the classes that the permit covers. Repeat the name on another row for another permit.',
       ready: 'Every partner in this file has a valid licence and permit.',
@@ -52,7 +52,7 @@ export const imports = {
     prepare: '1. Prepare your list',
     choose: '2. Choose the file',
     chooseText:
-      'The template or your own spreadsheet, as .xlsx or CSV, with up to 20,000 rows and 20 MB.',
+      'The template or your own spreadsheet, as .xlsx or CSV, with up to 20,000 rows and 20\u00a0MB.',
     review: '3. Check, then import',
     reviewText:
       'See what will be created and updated, and correct how the columns are read. The whole file is imported, or none of it.',
@@ -134,6 +134,10 @@ export const imports = {
     not_date: 'Enter a full date such as 2027-03-01.',
     ambiguous_date:
       'The day, month and year could be read in more than one order. Put the year first, as in 2027-03-01.',
+    date_as_number:
+      'This date is stored as a number. Format the column as Date and save the file again.',
+    scientific_number:
+      'This number is in scientific notation and may be rounded. Format the column as Number and save the file again.',
     negative: 'This can’t be negative.',
     unknown_choice: 'This value isn’t known. Use: {{choices}}',
     expiry_required: 'Enter the expiry date, or “No expiry”.',

@@ -23,7 +23,7 @@ export const imports = {
     partners: {
       name: '供应商与经销商',
       title: '导入供应商与经销商',
-      contents: '供应商、经销商及其证照',
+      contents: '含营业执照和许可证',
       advice:
         '每个供应商或经销商一行。填好营业执照、许可证、有效期（或“长期”）和许可类别。有多个许可证时，另起一行并重复名称。',
       ready: '文件中的供应商与经销商均有有效的营业执照和许可证。',
@@ -119,6 +119,9 @@ export const imports = {
     not_date: '请填写完整日期，如 2027-03-01。',
     ambiguous_date:
       '无法确定年、月、日的顺序。请以四位年份开头，如 2027-03-01。',
+    date_as_number: '日期被存成了数字。请将该列设为日期格式后重新保存。',
+    scientific_number:
+      '该数字为科学计数法，可能已被舍入。请将该列设为数值格式后重新保存。',
     negative: '不能为负数。',
     unknown_choice: '无法识别。可填写：{{choices}}',
     expiry_required: '请填写有效期，没有期限的填“长期”。',
