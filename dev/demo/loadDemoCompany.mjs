@@ -8,9 +8,11 @@ import {
 import {TEST_LOGINS} from '../testLogins.mjs';
 import {createRandom} from './random.mjs';
 import {seedCustomerActivity} from './seedCustomerActivity.mjs';
+import {seedFormerRep} from './seedFormerRep.mjs';
 import {seedMasterData} from './seedMasterData.mjs';
 import {seedScans} from './seedScans.mjs';
 import {seedTeam} from './seedTeam.mjs';
+import {seedTickets} from './seedTickets.mjs';
 import {seedTrade} from './seedTrade.mjs';
 import {seedWarehouse} from './seedWarehouse.mjs';
 
@@ -22,6 +24,8 @@ const SEED_STEPS = [
   seedWarehouse,
   seedCustomerActivity,
   seedScans,
+  seedTickets,
+  seedFormerRep,
 ];
 
 function createDemo(db) {
