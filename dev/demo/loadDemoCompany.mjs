@@ -9,6 +9,7 @@ import {TEST_LOGINS} from '../testLogins.mjs';
 import {createRandom} from './random.mjs';
 import {seedCustomerActivity} from './seedCustomerActivity.mjs';
 import {seedFormerRep} from './seedFormerRep.mjs';
+import {seedFulfilment} from './seedFulfilment.mjs';
 import {seedMasterData} from './seedMasterData.mjs';
 import {seedScans} from './seedScans.mjs';
 import {seedTeam} from './seedTeam.mjs';
@@ -21,6 +22,7 @@ const SEED_STEPS = [
   seedTeam,
   seedMasterData,
   seedTrade,
+  seedFulfilment,
   seedWarehouse,
   seedCustomerActivity,
   seedScans,

@@ -10,7 +10,6 @@ import {
   shipOrder,
   submitOrder,
 } from './orderSteps.mjs';
-import {seedFulfilment} from './seedFulfilment.mjs';
 
 const FIRST_DAY = -182;
 const RESTOCK_INTERVAL_DAYS = 40;
@@ -164,5 +163,4 @@ export async function seedTrade(demo) {
   demo.setDay(0);
   await seedOpenSales(demo, buyers);
   await seedOpenPurchases(demo);
-  await seedFulfilment(demo);
 }
