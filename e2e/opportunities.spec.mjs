@@ -12,6 +12,9 @@ async function openBoard(page, manager) {
     amountFen: 18_000_000,
   });
   await signIn(page, manager, 'opportunities');
+  // The cards move up when the first download ends.
+  await findText(page, TITLE).waitFor();
+  await expect(findText(page, 'Downloading your data')).toBeHidden();
   return opportunity;
 }
 

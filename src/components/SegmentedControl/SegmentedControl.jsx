@@ -55,7 +55,7 @@ const useStyles = createStyleHook(colors => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     borderRadius: 10,
   },
   selected: {backgroundColor: colors.raised, boxShadow: colors.cardShadow},
