@@ -1,4 +1,4 @@
-import {useFormContext} from 'react-hook-form';
+import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Badge, MoneyField, Touchable} from '../../components';
@@ -9,6 +9,8 @@ import {formatMoney} from '../../utils/money';
 export function AmountField({fullAmountFen}) {
   const {t} = useTranslation();
   const form = useFormContext();
+  const amountFen = useWatch({name: 'amountFen'});
+  const canFill = fullAmountFen > 0 && amountFen !== fullAmountFen;
   const fillLabel = t('finance.useBalance', {
     amount: formatMoney(fullAmountFen),
   });
@@ -25,7 +27,7 @@ export function AmountField({fullAmountFen}) {
       min={1}
       isRequired
       trailing={
-        fullAmountFen > 0 && (
+        canFill && (
           <Touchable
             aria-label={fillLabel}
             onPress={fillAmount}

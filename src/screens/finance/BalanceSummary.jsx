@@ -94,13 +94,15 @@ export const BalanceSummary = observer(({kind, view, orders, onSelectView}) => {
 });
 
 const useStyles = createStyleHook(colors => ({
-  legend: {gap: 0, margin: -spacing.xs},
+  legend: {gap: 0, marginHorizontal: -spacing.sm, marginVertical: -spacing.xs},
   bucket: {
     flexGrow: 1,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     gap: spacing.xxs,
-    padding: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xxs,
     borderRadius: radius.badge,
   },
   selectedBucket: {backgroundColor: colors.tints.info},

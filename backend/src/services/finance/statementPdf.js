@@ -45,7 +45,7 @@ function describeParty({name, address, phone}) {
 function buildSummaryTable(statement) {
   const figures = [
     ['期初余额\nOpening balance', statement.openingBalanceFen],
-    ['加：本期订单\nPlus orders', statement.chargedFen],
+    ['加：本期发生\nPlus charges', statement.chargedFen],
     ['减：退货及冲减\nLess credits', statement.creditedFen],
     ['减：付款净额\nLess net payments', statement.paidFen],
     ['期末余额\nClosing balance', statement.closingBalanceFen],
