@@ -8,6 +8,7 @@ import {
 import {TEST_LOGINS} from '../testLogins.mjs';
 import {createRandom} from './random.mjs';
 import {seedCustomerActivity} from './seedCustomerActivity.mjs';
+import {seedFinance} from './seedFinance.mjs';
 import {seedFormerRep} from './seedFormerRep.mjs';
 import {seedFulfilment} from './seedFulfilment.mjs';
 import {seedMasterData} from './seedMasterData.mjs';
@@ -28,6 +29,7 @@ const SEED_STEPS = [
   seedScans,
   seedTickets,
   seedFormerRep,
+  seedFinance,
 ];
 
 function createDemo(db) {
