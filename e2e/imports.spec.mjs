@@ -50,7 +50,7 @@ test('the result says why a record cannot trade, and opens it', async ({
   page,
   manager,
 }) => {
-  await signIn(page, manager, 'import?resource=customers');
+  await signIn(page, manager, 'import/customers');
   await chooseFile(page, '客户名称\n滨江医院');
   await pressButton(page, 'Import 1 record');
 
@@ -63,7 +63,7 @@ test('errors are listed by row and column, and keep the file from being imported
   page,
   manager,
 }) => {
-  await signIn(page, manager, 'import?resource=products');
+  await signIn(page, manager, 'import/products');
 
   await chooseFile(page, '货号,品名,单价\nP1,纱布,1\nP2,棉签,0.035');
 
@@ -76,7 +76,7 @@ test('a GBK file takes one tap, which is remembered', async ({
   page,
   manager,
 }) => {
-  await signIn(page, manager, 'import?resource=products');
+  await signIn(page, manager, 'import/products');
   await chooseFile(page, GBK_BYTES);
   await findText(page, 'Read as GBK').click();
   await expect(findText(page, '纱布 · 00123')).toBeVisible();

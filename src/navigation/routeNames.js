@@ -70,6 +70,7 @@ export const ROUTES = {
   syncStatus: 'SyncStatus',
   unsentChange: 'UnsentChange', // id of the record
   auditLog: 'AuditLog', // recordId | tableName, action, userId, createdUntil
-  importData: 'ImportData', // resource
+  importData: 'ImportData',
+  importFile: 'ImportFile', // resource
   exportData: 'ExportData',
 };

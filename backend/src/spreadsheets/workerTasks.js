@@ -5,9 +5,18 @@ import {ApiError} from '../errors/ApiError.js';
 // Spreadsheet libraries load only in short-lived workers, so they neither
 // block other requests nor stay in the server's memory.
 
+// A third of Node's default, which lowers the server's peak memory.
+const YOUNG_GENERATION_MEGABYTES = 16;
+
 /** Resolves to the result of the module at `url`, which calls `serveWorkerTask`. */
 export async function runWorkerTask(url, input, {resourceLimits, signal} = {}) {
-  const worker = new Worker(url, {workerData: input, resourceLimits});
+  const worker = new Worker(url, {
+    workerData: input,
+    resourceLimits: {
+      maxYoungGenerationSizeMb: YOUNG_GENERATION_MEGABYTES,
+      ...resourceLimits,
+    },
+  });
   try {
     const [{result, refusal}] = await once(worker, 'message', {signal});
     if (refusal) {

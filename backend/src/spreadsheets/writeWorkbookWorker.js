@@ -14,6 +14,17 @@ function buildCell(value, numberFormat) {
   return value === null ? null : {value, format: numberFormat};
 }
 
+/** Only a wholly blank row, as in a template, keeps formats in its blank cells. */
+function buildCells(row, numberFormats) {
+  const isBlank = value => value === null || value === '';
+  const isBlankRow = row.every(isBlank);
+  return row.map((value, index) =>
+    isBlank(value) && !isBlankRow
+      ? null
+      : buildCell(value, numberFormats[index]),
+  );
+}
+
 /** A Chinese character is two units wide. */
 function measureText(text) {
   return text.replaceAll(/\p{Script=Han}/gu, '__').length + 2;
@@ -37,9 +48,7 @@ function buildSheet({name, headers, numberFormats, rows}) {
     })),
     data: [
       headers.map(value => ({value, ...HEADER_STYLE})),
-      ...rows.map(row =>
-        row.map((value, index) => buildCell(value, numberFormats[index])),
-      ),
+      ...rows.map(row => buildCells(row, numberFormats)),
     ],
   };
 }

@@ -1,3 +1,4 @@
+import {ImportFileScreen} from '../../screens/imports/ImportFileScreen';
 import {ImportScreen} from '../../screens/imports/ImportScreen';
 import {ROUTES} from '../routeNames';
 
@@ -7,5 +8,11 @@ export const importScreens = [
     path: 'import',
     permission: 'imports.read',
     component: ImportScreen,
+  },
+  {
+    name: ROUTES.importFile,
+    path: 'import/:resource',
+    permission: 'imports.read',
+    component: ImportFileScreen,
   },
 ];

@@ -4,26 +4,13 @@ import {AppText, Banner, ListRow, RowGroup} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {DetailScreen} from '../common/DetailScreen';
-import {ImportFlow} from './ImportFlow';
 import {getImportKinds} from './importKinds';
 
-export const ImportScreen = observer(({navigation, route}) => {
+export const ImportScreen = observer(({navigation}) => {
   const {t} = useTranslation();
   const {hasPermission} = useStores();
   const kinds = getImportKinds(hasPermission);
-  const kindIndex = kinds.findIndex(
-    ({resource}) => resource === route.params?.resource,
-  );
 
-  if (kindIndex !== -1) {
-    return (
-      <ImportFlow
-        key={route.params.resource}
-        resource={route.params.resource}
-        nextResource={kinds[kindIndex + 1]?.resource}
-      />
-    );
-  }
   return (
     <DetailScreen title={t('imports.title')}>
       <AppText color="secondary">{t('imports.introduction')}</AppText>
@@ -35,7 +22,7 @@ export const ImportScreen = observer(({navigation, route}) => {
             tone={tone}
             title={t(`imports.kinds.${resource}.name`)}
             subtitle={t(`imports.kinds.${resource}.contents`)}
-            onPress={() => navigation.push(ROUTES.importData, {resource})}
+            onPress={() => navigation.navigate(ROUTES.importFile, {resource})}
           />
         ))}
       </RowGroup>
