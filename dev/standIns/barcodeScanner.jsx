@@ -18,7 +18,7 @@ function CameraView({style, onScan}) {
               fills
               isCompact
               variant="plain"
-              icon="barcode"
+
               label={label}
               onPress={() => onScan(text)}
             />

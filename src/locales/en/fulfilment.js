@@ -137,7 +137,7 @@ export const fulfilment = {
     received: '{{qty}} received',
     credited: '{{qty}} credited',
     onHand: '{{qty}} on hand',
-    corrected: 'The received quantity becomes {{qty}}.',
+    corrected: '{{qty}} will remain charged on this order.',
     exceedsOnHand: 'That is more than the {{qty}} still on hand.',
     exceedsMoved: 'That is more than the {{qty}} left on this order.',
   },

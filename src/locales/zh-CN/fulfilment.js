@@ -132,7 +132,7 @@ export const fulfilment = {
     received: '已入库 {{qty}}',
     credited: '已冲减 {{qty}}',
     onHand: '在库 {{qty}}',
-    corrected: '更正后入库数量为 {{qty}}。',
+    corrected: '更正后净入库数量为 {{qty}}。',
     exceedsOnHand: '超过在库数量 {{qty}}。',
     exceedsMoved: '超过本订单可退数量 {{qty}}。',
   },

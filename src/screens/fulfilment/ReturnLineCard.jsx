@@ -36,8 +36,12 @@ const ReturnBatchRow = observer(({kind, item, qty, onChange}) => {
     describeQty(isSale ? 'shipped' : 'received', movedQty),
     returnableQty < movedQty &&
       describeQty('credited', movedQty - returnableQty),
-    !isSale && describeQty('onHand', batch.qtyOnHand),
   ]);
+  const details = [
+    expiryText,
+    quantityText,
+    !isSale && describeQty('onHand', batch.qtyOnHand),
+  ];
 
   return (
     <Column gap="xs">
@@ -47,9 +51,9 @@ const ReturnBatchRow = observer(({kind, item, qty, onChange}) => {
             <AppText variant="bodyStrong">{label}</AppText>
             <BatchBadge batch={batch} />
           </Row>
-          <AppText
-            variant="caption"
-            color="secondary">{`${expiryText}\n${quantityText}`}</AppText>
+          <AppText variant="caption" color="secondary">
+            {details.filter(Boolean).join('\n')}
+          </AppText>
         </Column>
         {maxQty > 0 && (
           <Stepper
