@@ -99,6 +99,6 @@ test("a new company's checklist leads to the template", async ({
   await pressButton(page, 'Get the template');
 
   expect((await download).suggestedFilename()).toBe(
-    'Opening stock template.xlsx',
+    'Opening_stock_template.xlsx',
   );
 });
