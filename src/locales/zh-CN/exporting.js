@@ -1,1 +1,3 @@
-export const exporting = {};
+export const exporting = {
+  export: '导出',
+};

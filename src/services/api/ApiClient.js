@@ -118,11 +118,12 @@ export class ApiClient {
   }
 
   /** @returns {Promise<import('../deviceServices').FileContent>} */
-  async downloadFile(url, params) {
+  async downloadFile(url, params, data) {
     const response = await this.sendAuthorizedRequest({
-      method: 'get',
+      method: data ? 'post' : 'get',
       url,
       params,
+      data,
       responseType: 'arraybuffer',
     });
     return {
