@@ -11,10 +11,11 @@ const MIN_ENGLISH_SIMILARITY = 0.75;
 const TOKEN = /[a-z]+|\d+|\p{Script=Han}/gu;
 const HAN_CHARACTER = /\p{Script=Han}/u;
 const MACHINE_SYNONYM = /[仪计]/g;
+const QUALIFIER = /一次性使用|一次性|医用|无菌/g;
 const LEADING_QUALIFIER = /^(?:一次性使用|医用|无菌|植入式)(?=.{3})/;
 // What follows describes the product: 输液器带针头 is not a needle.
 const DESCRIPTION_START =
-  /\(|(?<![绷胶血脉袖定腹胸吊])带|[含附及]| (?:with|for) /;
+  /\(|(?<![绷胶血脉袖定腹胸吊韧脐气])带|[含附及]| (?:with|for) /;
 /** These kinds stand for any drug or any reagent. */
 const GENERIC_NAME = /^其他/;
 
@@ -29,14 +30,19 @@ function normalizeWord(word) {
         .replace(/e?s$|e$/, '');
 }
 
-/** Each word or Chinese character between spaces, so that `includes` matches whole words. */
-function buildKey(text) {
+/** Words, numbers and single Chinese characters. */
+function splitTokens(text) {
   const tokens =
     normalizeSearchText(text).replace(MACHINE_SYNONYM, '机').match(TOKEN) ?? [];
-  return ` ${tokens.map(normalizeWord).join(' ')} `;
+  return tokens.map(normalizeWord);
 }
 
-/** Returns one `{key, kind}` for each name of each kind. */
+/** Each token between spaces, so that `includes` matches only whole tokens. */
+function buildKey(text) {
+  return ` ${splitTokens(text).join(' ')} `;
+}
+
+/** Returns one `{key, tokens, kind}` for each name of each kind. */
 export function indexKinds(kinds) {
   return kinds.flatMap(kind => {
     const {name, englishName, otherNames} = kind;
@@ -46,7 +52,11 @@ export function indexKinds(kinds) {
       englishName,
       ...otherNames,
     ];
-    return getUniqueValues(names).map(term => ({key: buildKey(term), kind}));
+    return getUniqueValues(names).map(term => ({
+      key: buildKey(term),
+      tokens: splitTokens(term),
+      kind,
+    }));
   });
 }
 
@@ -81,9 +91,8 @@ function isSubsequence(tokens, textTokens) {
 
 /** The longest term that `text` has with words inserted: 防褥疮充气床垫 for 防褥疮床垫. */
 function findInterruptedKind(terms, text) {
-  const textTokens = buildKey(text).trim().split(' ');
+  const textTokens = splitTokens(text);
   const [match] = terms
-    .map(({key, kind}) => ({kind, tokens: key.trim().split(' ')}))
     .filter(
       ({tokens}) =>
         tokens.length >= MIN_INTERRUPTED_TOKEN_COUNT &&
@@ -94,9 +103,9 @@ function findInterruptedKind(terms, text) {
   return match?.kind;
 }
 
-function getBigrams(key) {
-  const characters = [...key.replaceAll(' ', '')];
-  return new Set(
+function getBigrams(text) {
+  const characters = [...splitTokens(text).join('')];
+  return getUniqueValues(
     characters
       .slice(1)
       .map((character, index) => characters[index] + character),
@@ -105,20 +114,22 @@ function getBigrams(key) {
 
 /** Compares by Dice's coefficient, which tolerates a missing or misspelled part. */
 function findSimilarKind(terms, text) {
-  const textBigrams = getBigrams(
-    buildKey(text.replace(/一次性使用|一次性|医用|无菌/g, '')),
-  );
+  const textBigrams = getBigrams(text.replace(QUALIFIER, ''));
+  if (textBigrams.length < 2) {
+    return undefined;
+  }
   let best = {
     similarity: HAN_CHARACTER.test(text)
       ? MIN_CHINESE_SIMILARITY
       : MIN_ENGLISH_SIMILARITY,
   };
-  for (const {key, kind} of terms) {
-    const bigrams = [...getBigrams(key)];
-    const sharedCount = bigrams.filter(bigram =>
-      textBigrams.has(bigram),
+  for (const {tokens, kind} of terms) {
+    const term = tokens.join('');
+    const sharedCount = textBigrams.filter(bigram =>
+      term.includes(bigram),
     ).length;
-    const similarity = (2 * sharedCount) / (bigrams.length + textBigrams.size);
+    const similarity =
+      (2 * sharedCount) / (term.length - 1 + textBigrams.length);
     if (similarity > best.similarity) {
       best = {similarity, kind};
     }

@@ -43,7 +43,7 @@ describe('GET /products/classify', () => {
     ]);
   });
 
-  test.for(['', '%', 'qwerty', 'contract', '红烧肉', '一次性使用'])(
+  test.for(['', '%', 'qwerty', 'contract', '红烧肉', '一次性使用', '医疗'])(
     'has no answer for %j',
     async query => {
       expect(await classifyName(query)).toEqual({
