@@ -1,5 +1,4 @@
 import {
-  createLicensedCustomer,
   createRegisteredProduct,
   createSubmittedOrder,
 } from '../backend/test/support/trading.js';

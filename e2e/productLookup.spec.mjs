@@ -63,14 +63,14 @@ test('a registration proposes the sub-catalogue, and another class gets a hint',
   await pressRow(page, 'Registration: None linked');
   await pressRow(page, '国械注准20233130482');
   await expect(findField(page, 'Catalogue code')).toHaveValue('13');
-  await pressButton(page, 'Class II');
+  await page.getByRole('checkbox', {name: 'Class II', exact: true}).click();
 
   await expect(findText(page, 'says “Class III”')).toBeVisible();
 });
 
 test('a product is saved with its photo', async ({page, manager}) => {
   await startProduct(page, manager, 'Plate');
-  await pressButton(page, 'Class III');
+  await page.getByRole('checkbox', {name: 'Class III', exact: true}).click();
 
   await pressButton(page, 'Take a photo');
   await expect(findButton(page, 'Photo 1 of 1')).toBeVisible();

@@ -26,7 +26,7 @@ async function seedFirstTradeReview(demo) {
   const certificates = [
     {
       type: 'business_licence',
-      number: '91330108MA2GK7L339',
+      number: '91330108MA2B0K7X44',
       issuer: '湖州市市场监督管理局',
       validFrom: demo.getDate(-900),
       validTo: null,
@@ -50,13 +50,11 @@ async function seedFirstTradeReview(demo) {
   const order = await rep.create('/orders', {
     kind: 'sales',
     counterpartyId: customer.id,
-    lines: demo.products
-      .slice(0, 4)
-      .map(({id, priceFen}) => ({
-        productId: id,
-        qty: 2,
-        unitPriceFen: priceFen,
-      })),
+    lines: demo.products.slice(0, 4).map(({id, priceFen}) => ({
+      productId: id,
+      qty: 2,
+      unitPriceFen: priceFen,
+    })),
   });
   await rep.create(`/orders/${order.id}/submit`);
 }
