@@ -1,7 +1,7 @@
 const FORMER_REP = {
   role: 'sales',
-  email: 'sun.hao@example.com',
-  displayName: '孙浩',
+  email: 'zhou.bin@example.com',
+  displayName: '周斌',
 };
 const CUSTOMERS = [
   {name: '湖州南浔仁济医院', type: 'hospital', region: '湖州'},

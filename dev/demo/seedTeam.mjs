@@ -19,13 +19,21 @@ export async function seedTeam(demo) {
   const {dependencies} = demo;
   const [managerLogin, ...staffLogins] = TEST_LOGINS;
   demo.setDay(FOUNDING_DAY);
-  const {user: manager, company} = await createDemoClient(dependencies).create(
+  const session = await createDemoClient(dependencies).create(
     '/auth/register',
     {
       ...managerLogin,
       companyName: '杭州恒康医疗器械有限公司',
       licenceNo: '91330108MA2GK7L339',
       password: TEST_PASSWORD,
+    },
+  );
+  const company = await createDemoClient(dependencies, session).update(
+    '/company',
+    {
+      version: session.company.version,
+      address: '浙江省杭州市滨江区江陵路 88 号 3 幢',
+      phone: '0571-86601288',
     },
   );
   const passwordHash = await hashPassword(TEST_PASSWORD);
@@ -39,7 +47,7 @@ export async function seedTeam(demo) {
 
   demo.addUser = addUser;
   demo.company = company;
-  demo.manager = createDemoClient(dependencies, {user: manager, company});
+  demo.manager = createDemoClient(dependencies, {user: session.user, company});
   for (const login of staffLogins) {
     demo[login.role] = await addUser(login);
   }
