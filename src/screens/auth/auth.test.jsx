@@ -117,9 +117,8 @@ describe('creating a company', () => {
     await pressControl('Create company');
     await pressControl('More', 'tab');
 
-    expect(
-      await screen.findByText(/Manager.*杭州恒康医疗器械有限公司/),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Manager · My profile')).toBeOnTheScreen();
+    expect(screen.getByText('杭州恒康医疗器械有限公司')).toBeOnTheScreen();
   });
 
   test('reports an e-mail that has an account', async () => {
