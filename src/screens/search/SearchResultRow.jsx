@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {CustomerRow} from '../customers/CustomerRow';
 import {OrderRow} from '../orders/OrderRow';
@@ -9,15 +8,8 @@ import {BatchResultRow} from './BatchResultRow';
 
 export function SearchResultRow({kind, record}) {
   const navigation = useNavigation();
-  const {hasPermission} = useStores();
   const {id} = record;
   const createLink = routeName => () => navigation.navigate(routeName, {id});
-
-  // Service staff cannot open stock, so a batch leads them to its tickets.
-  const openBatch = () =>
-    hasPermission('stock.read')
-      ? navigation.navigate(ROUTES.batchDetail, {id})
-      : navigation.navigate(ROUTES.ticketList, {batchId: id});
 
   switch (kind) {
     case 'customers':
@@ -46,6 +38,11 @@ export function SearchResultRow({kind, record}) {
         <OrderRow order={record} onPress={createLink(ROUTES.orderDetail)} />
       );
     default:
-      return <BatchResultRow batch={record} onPress={openBatch} />;
+      return (
+        <BatchResultRow
+          batch={record}
+          onPress={createLink(ROUTES.batchDetail)}
+        />
+      );
   }
 }

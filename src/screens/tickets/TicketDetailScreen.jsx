@@ -47,7 +47,7 @@ const TicketProperties = observer(({ticket}) => {
         {
           label: t('tickets.batch'),
           value: batch && getBatchLabel(batch),
-          onPress: hasPermission('stock.read')
+          onPress: hasPermission('batches.read')
             ? createLink(ROUTES.batchDetail, batchId)
             : undefined,
         },

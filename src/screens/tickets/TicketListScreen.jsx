@@ -87,10 +87,10 @@ export const TicketListScreen = observer(({navigation}) => {
     },
     {
       title: t('tickets.category'),
-      flex: 1.3,
+      flex: 2,
       renderCell: ticket => t(`tickets.categories.${ticket.category}`),
     },
-    {title: t('tickets.assignee'), flex: 1.3, renderCell: getAssigneeName},
+    {title: t('tickets.assignee'), flex: 1.2, renderCell: getAssigneeName},
     {
       title: t('tickets.status'),
       flex: 1.3,
