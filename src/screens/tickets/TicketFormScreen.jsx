@@ -1,3 +1,4 @@
+import {observer} from 'mobx-react-lite';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
@@ -25,12 +26,10 @@ import {UserField} from '../team/UserField';
 import {ResolutionField} from './ResolutionField';
 import {TicketBatchField} from './TicketBatchField';
 
-function TicketForm({
-  ticket,
-  params: {customerId = null, batchId = null} = {},
-}) {
+const TicketForm = observer(({ticket, params = {}}) => {
   const {t} = useTranslation();
   const {tickets, customers, products, batches, user} = useStores();
+  const {customerId = null, batchId = null} = params;
   const newTicket = {
     ...EMPTY_TICKET,
     customerId,
@@ -117,7 +116,7 @@ function TicketForm({
       </Section>
     </RecordFormScreen>
   );
-}
+});
 
 export function TicketFormScreen({route}) {
   const {t} = useTranslation();
