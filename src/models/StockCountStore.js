@@ -51,6 +51,7 @@ export class StockCountStore {
       draft: observableRef,
       isRestored: observable,
       hasSaveFailed: observable,
+      entries: computed,
       stockedLineByKey: computed,
       lines: computed,
       countedEntries: computed,
@@ -94,6 +95,14 @@ export class StockCountStore {
     });
   }
 
+  /** Omits goods of a product that was created offline and then discarded. */
+  get entries() {
+    const {products} = this.workspace;
+    return [...this.entryByKey.values()].filter(entry =>
+      products.getById(entry.batch.productId),
+    );
+  }
+
   get stockedLineByKey() {
     const chosenIds = this.draft?.productIds && new Set(this.draft.productIds);
     const lines = this.workspace.stock.items
@@ -107,18 +116,16 @@ export class StockCountStore {
   /** The batches that the user added, then those in stock of the chosen products. */
   get lines() {
     const {stockedLineByKey, workspace} = this;
-    const addedLines = [...this.entryByKey]
-      .filter(([key]) => !stockedLineByKey.has(key))
-      .map(([, {batch}]) =>
+    const addedLines = this.entries
+      .filter(({batch}) => !stockedLineByKey.has(getBatchKey(batch)))
+      .map(({batch}) =>
         buildLine(workspace.products.getById(batch.productId), batch),
       );
     return [...addedLines, ...stockedLineByKey.values()];
   }
 
   get countedEntries() {
-    return [...this.entryByKey.values()].filter(
-      entry => entry.countedQty !== null,
-    );
+    return this.entries.filter(entry => entry.countedQty !== null);
   }
 
   /** Returns null for a blank line. */

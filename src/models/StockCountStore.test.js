@@ -26,7 +26,7 @@ function buildGoods(batchNo) {
 beforeEach(async () => {
   device = await startStores({role: 'warehouse'});
   const {records} = device.server;
-  product = records.insertRecord('products', {name: 'Plate'});
+  product = records.insertRecord('products', {name: 'Plate', sku: 'LP-1'});
   [batchA, batchB] = ['A', 'B'].map(batchNo =>
     records.insertRecord('batches', {
       productId: product.id,
@@ -126,4 +126,10 @@ test('adds found goods to the count of a batch on file', () => {
   expect(counts.countedEntries).toMatchObject([
     {batch: {id: batchA.id}, countedQty: 100},
   ]);
+});
+
+test('ignores found goods whose product no longer exists', () => {
+  counts.addFoundGoods({...buildGoods('F'), productId: 'discarded-product'});
+
+  expect(counts.countedEntries).toEqual([]);
 });

@@ -43,7 +43,7 @@ export const stock = {
   daysLeft_other: '{{count}} days left',
   blockReasons: {held: 'On hold', recalled: 'Recalled', expired: 'Expired'},
   blockedNotice: '{{status}}. This batch can’t be shipped.',
-  quarantineNotice: '{{qty}} returned and in quarantine, so not for sale.',
+  quarantineNotice: '{{qty}} returned and in quarantine',
   qty: 'Quantity',
   onHandQty: '{{qty}} on hand',
   quarantinedQty: '{{qty}} in quarantine',
@@ -79,6 +79,7 @@ export const stock = {
   },
   returns: {
     record: 'Record a return',
+    searchPlaceholder: 'Name or order number',
     directions: {sales: 'From {{name}}', purchase: 'To {{name}}'},
     withoutOrderHint: 'For goods traded before Lotwise',
     emptyTitle: 'No order to return on',

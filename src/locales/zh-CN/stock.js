@@ -39,7 +39,7 @@ export const stock = {
   daysLeft_other: '{{count}}天后到期',
   blockReasons: {held: '已锁定', recalled: '召回中', expired: '已过期'},
   blockedNotice: '{{status}}，该批次不可出库。',
-  quarantineNotice: '退回的 {{qty}} 件隔离待验，不可销售。',
+  quarantineNotice: '退货隔离待验：{{qty}}',
   qty: '数量',
   onHandQty: '在库 {{qty}}',
   quarantinedQty: '隔离待验 {{qty}}',
@@ -71,6 +71,7 @@ export const stock = {
   },
   returns: {
     record: '登记退货',
+    searchPlaceholder: '单位名称或单号',
     directions: {sales: '{{name}}退回', purchase: '退给{{name}}'},
     withoutOrderHint: '用于启用 Lotwise 之前购销的货品',
     emptyTitle: '没有可退货的订单',

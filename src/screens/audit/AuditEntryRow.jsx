@@ -13,6 +13,14 @@ import {isEmptyValue, useFieldDescriptions} from './useFieldDescriptions';
 const FieldChanges = observer(({entry: {tableName, action, changes}}) => {
   const {getFieldLabel, formatFieldValue} = useFieldDescriptions();
 
+  function isVisibleChange(field, {from, to}) {
+    // Saving a draft replaces its lines, even with equal ones.
+    return field === 'lines'
+      ? formatFieldValue(tableName, field, from) !==
+          formatFieldValue(tableName, field, to)
+      : !isEmptyValue(from) || !isEmptyValue(to);
+  }
+
   function describeChange(field, {from, to}) {
     const newText = formatFieldValue(tableName, field, to);
     return isEmptyValue(from) && action !== 'update'
@@ -23,7 +31,7 @@ const FieldChanges = observer(({entry: {tableName, action, changes}}) => {
   return (
     <Column gap="xxs" style={styles.changes}>
       {Object.entries(changes)
-        .filter(([, {from, to}]) => !isEmptyValue(from) || !isEmptyValue(to))
+        .filter(([field, change]) => isVisibleChange(field, change))
         .map(([field, change]) => (
           <AppText key={field} variant="caption">
             <AppText variant="caption" color="secondary">
@@ -54,7 +62,7 @@ export const AuditEntryRow = observer(({entry, isInHistory}) => {
         t(`audit.tables.${tableName}`),
         t(`audit.actions.${action}`),
       ])}
-      subtitle={recordName}
+      subtitle={(!isInHistory || parentId !== null) && recordName}
       subtitleColor="text"
       style={styles.row}
       onPress={getRoute && !isInHistory ? openRecord : undefined}>

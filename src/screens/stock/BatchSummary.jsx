@@ -29,6 +29,11 @@ export const BatchSummary = observer(({batch, product, trace, onAction}) => {
   const {stock} = useStores();
   const {productionText, expiryText} = useBatchDates(batch);
   const {holdStatus, holdReason, heldAt, quarantinedQty} = batch;
+  const subtitleLines = [
+    joinParts([product.spec, batch.serialNo]),
+    productionText,
+    expiryText,
+  ];
   const isHeld = holdStatus !== 'none';
   const expiryStatus = stock.getExpiryStatus(batch);
 
@@ -42,7 +47,7 @@ export const BatchSummary = observer(({batch, product, trace, onAction}) => {
     <SummaryCard
       {...getProductIcon(product)}
       title={product.name}
-      subtitle={joinParts([product.spec, batch.serialNo])}
+      subtitle={subtitleLines.filter(Boolean).join('\n')}
       badges={
         expiryStatus === 'nearExpiry' && !isHeld && <BatchBadge batch={batch} />
       }
@@ -50,9 +55,6 @@ export const BatchSummary = observer(({batch, product, trace, onAction}) => {
         label: t(labelKey),
         value: formatNumber(qty),
       }))}>
-      <AppText variant="caption" color="secondary">
-        {joinParts([productionText, expiryText])}
-      </AppText>
       {isHeld && (
         <Banner
           tone="danger"

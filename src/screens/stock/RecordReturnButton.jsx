@@ -85,7 +85,7 @@ export const RecordReturnButton = observer(({batch, trace, onAction}) => {
         {...picker.sheetProps}
         title={t('stock.returns.record')}
         records={options}
-        searchPlaceholder={t('finance.searchPlaceholder')}
+        searchPlaceholder={t('stock.returns.searchPlaceholder')}
         emptyState={{
           title: t('stock.returns.emptyTitle'),
           message: t('stock.returns.emptyMessage'),
