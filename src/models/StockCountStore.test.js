@@ -79,7 +79,7 @@ test('resumes after a restart', async () => {
 
 test('reports that the device could not store the count', async () => {
   jest
-    .spyOn(device.deviceServices.storage, 'setItem')
+    .spyOn(device.deviceServices.storage, 'setMany')
     .mockRejectedValue(new Error('disk full'));
 
   counts.setCountedQty(batchA, 48);
