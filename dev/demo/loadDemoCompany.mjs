@@ -39,7 +39,11 @@ function createDemo(db) {
     random: createRandom(2027),
     dependencies: {
       database: {db, runTransaction: callback => callback(db)},
-      getNow: () => now,
+      // Advances with each request, so that a day's history keeps its order.
+      getNow: () => {
+        now = new Date(now.getTime() + 1);
+        return now;
+      },
       tokenKey: crypto.randomUUID(),
     },
     /** Moves the server's clock to `dayOffset` days from today. */
