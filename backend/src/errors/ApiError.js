@@ -1,6 +1,7 @@
 import {accountErrors} from './accountErrors.js';
 import {certificateErrors} from './certificateErrors.js';
 import {commonErrors} from './commonErrors.js';
+import {exportErrors} from './exportErrors.js';
 import {financeErrors} from './financeErrors.js';
 import {fulfilmentErrors} from './fulfilmentErrors.js';
 import {importErrors} from './importErrors.js';
@@ -19,6 +20,7 @@ const STATUS_BY_CODE = {
   ...productErrors,
   ...stockErrors,
   ...importErrors,
+  ...exportErrors,
   ...teamErrors,
 };
 

@@ -19,6 +19,7 @@ const MAX_JSON_SIZE = '1mb';
  * @property {import('zod').ZodObject} [params]
  * @property {import('zod').ZodObject} [query]
  * @property {import('zod').ZodObject} [body]
+ * @property {boolean} [isReadOnly] Marks a POST that only reads.
  * @property {number} [maxFileBytes] Makes the body multipart, with a `file` field.
  * @property {number} [status] Defaults to 200.
  * @property {import('zod').ZodType} [response] The JSON response.

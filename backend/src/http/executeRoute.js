@@ -33,7 +33,7 @@ export async function executeRoute(route, request, dependencies) {
     ipAddress: request.ip,
   };
 
-  if (route.method === 'get' || route.permission === null) {
+  if (route.method === 'get' || route.isReadOnly || route.permission === null) {
     return route.handler(context);
   }
   const result = await runCommand(context, commandContext =>

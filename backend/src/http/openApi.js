@@ -51,6 +51,7 @@ export function buildOpenApiDocument(routes) {
       operationId: route.handler.name,
       summary: route.summary,
       ...describeAccess(route),
+      ...(route.isReadOnly && {'x-read-only': true}),
       request: {
         params: getParamsSchema(route),
         query: route.query,

@@ -8,11 +8,13 @@ import {financeRoutes} from './finance.js';
 import {fulfilmentRoutes} from './fulfilment.js';
 import {healthRoutes} from './health.js';
 import {importRoutes} from './imports.js';
+import {listExportRoutes} from './listExports.js';
 import {mediaRoutes} from './media.js';
 import {operationRoutes} from './operations.js';
 import {opportunityRoutes} from './opportunities.js';
 import {orderRoutes} from './orders.js';
 import {partnerRoutes} from './partners.js';
+import {periodExportRoutes} from './periodExports.js';
 import {productRoutes} from './products.js';
 import {reportRoutes} from './reports.js';
 import {stockRoutes} from './stock.js';
@@ -42,5 +44,7 @@ export const routes = [
   ...auditRoutes,
   ...importRoutes,
   ...exportRoutes,
+  ...listExportRoutes,
+  ...periodExportRoutes,
   ...reportRoutes,
 ];

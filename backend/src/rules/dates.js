@@ -3,6 +3,7 @@
 export const MS_PER_DAY = 86_400_000;
 
 const formatterByTimeZone = new Map();
+const dateTimeFormatterByTimeZone = new Map();
 
 /** The calendar date of `instant` in `timeZone`. */
 export function getCalendarDate(instant, timeZone) {
@@ -12,6 +13,19 @@ export function getCalendarDate(instant, timeZone) {
     formatterByTimeZone.set(timeZone, formatter);
   }
   return formatterByTimeZone.get(timeZone).format(instant);
+}
+
+/** `instant` as YYYY-MM-DD HH:mm in `timeZone`. */
+export function getLocalDateTime(instant, timeZone) {
+  if (!dateTimeFormatterByTimeZone.has(timeZone)) {
+    const formatter = new Intl.DateTimeFormat('sv-SE', {
+      timeZone,
+      dateStyle: 'short',
+      timeStyle: 'short',
+    });
+    dateTimeFormatterByTimeZone.set(timeZone, formatter);
+  }
+  return dateTimeFormatterByTimeZone.get(timeZone).format(instant);
 }
 
 export function addDays(date, dayCount) {

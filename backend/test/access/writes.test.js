@@ -9,7 +9,7 @@ import {
 } from './support/requests.js';
 import {PROTECTED_ROUTES} from './support/routes.js';
 
-const WRITE_ROUTES = PROTECTED_ROUTES.filter(route => route.method !== 'get');
+const WRITE_ROUTES = PROTECTED_ROUTES.filter(route => route.isWrite);
 
 const sharedFixture = await createFixture();
 

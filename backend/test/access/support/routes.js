@@ -88,6 +88,7 @@ function describeRoute(path, method, operation) {
     method,
     path,
     isPublic: operation.security.length === 0,
+    isWrite: method !== 'get' && !operation['x-read-only'],
     roles: operation['x-roles'],
     bodyType,
     rootFields,

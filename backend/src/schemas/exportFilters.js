@@ -1,0 +1,23 @@
+import {z} from 'zod';
+import {statementQuery} from './balances.js';
+import {languageQuery} from './exports.js';
+import {calendarDate, id} from './fields.js';
+
+export const selectionBody = z.object({
+  ids: z
+    .array(id)
+    .min(1)
+    .meta({description: 'The records to export, in the order of their rows.'}),
+});
+
+export const periodExportQuery = statementQuery.safeExtend(languageQuery.shape);
+
+const openPeriodQuery = languageQuery.extend({
+  startOn: calendarDate.optional(),
+  endOn: calendarDate.optional(),
+});
+
+export const stockMoveExportQuery = openPeriodQuery.extend({
+  productId: id.optional(),
+  batchId: id.optional(),
+});

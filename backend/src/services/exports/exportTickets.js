@@ -1,0 +1,53 @@
+import {batches} from '../../models/batches.js';
+import {customers} from '../../models/customers.js';
+import {products} from '../../models/products.js';
+import {serviceTickets} from '../../models/serviceTickets.js';
+import {getLocalDateTime} from '../../rules/dates.js';
+import {ticketLayout} from '../../spreadsheets/layouts/ticketLayout.js';
+import {getCustomerChildScope} from '../customers/customerScope.js';
+import {createExportFile} from './createExportFile.js';
+import {
+  loadReferences,
+  loadSelection,
+  loadUserNamesById,
+} from './exportQueries.js';
+
+export async function exportTickets(context) {
+  const {timeZone} = context.company;
+  const rows = await loadSelection(
+    context,
+    serviceTickets,
+    getCustomerChildScope(context, serviceTickets.customerId),
+  );
+  const customerById = await loadReferences(
+    context,
+    customers,
+    rows,
+    'customerId',
+  );
+  const productById = await loadReferences(
+    context,
+    products,
+    rows,
+    'productId',
+  );
+  const batchById = await loadReferences(context, batches, rows, 'batchId');
+  const userNamesById = await loadUserNamesById(context);
+  const records = rows.map(ticket => {
+    const {sku, name, spec} = productById.get(ticket.productId);
+    const {batchNo, serialNo} = batchById.get(ticket.batchId) ?? {};
+    return {
+      ...ticket,
+      sku,
+      name,
+      spec,
+      batchNo,
+      serialNo,
+      customerName: customerById.get(ticket.customerId).name,
+      assigneeName: userNamesById.get(ticket.assigneeId),
+      createdAt: getLocalDateTime(ticket.createdAt, timeZone),
+      closedAt: ticket.closedAt && getLocalDateTime(ticket.closedAt, timeZone),
+    };
+  });
+  return createExportFile(context, ticketLayout, records);
+}
