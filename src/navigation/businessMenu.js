@@ -58,4 +58,11 @@ export const BUSINESS_MENU = [
     icon: 'file-excel-outline',
     tone: 'success',
   },
+  {
+    routeName: ROUTES.exportData,
+    permission: 'orders.read',
+    labelKey: 'exporting.title',
+    icon: 'tray-arrow-down',
+    tone: 'success',
+  },
 ];

@@ -17,6 +17,7 @@ import {
 import {useIsWideLayout} from '../../hooks/useIsWideLayout';
 import {useStores} from '../../hooks/useStores';
 import {sizes, spacing} from '../../theme';
+import {ExportButton} from '../exporting/ExportButton';
 import {OfflineBanner} from '../sync/OfflineBanner';
 import {ListPlaceholder} from './ListPlaceholder';
 
@@ -40,6 +41,7 @@ const RecordTableRow = observer(({item, columns, ...rowProps}) => (
  * - `detail`: `{routeName, Component, params?}` of the screen that takes the param `id`
  * - `emptyState`: `{icon, title, message}`
  * - `createAction`: `{label, onPress}`, or false if the user may not create
+ * - `exportPath`: the API path that exports `items`
  * - `toolbar` stays above the search input; `header` and `footer` scroll
  */
 export const ListScreen = observer(
@@ -60,6 +62,7 @@ export const ListScreen = observer(
     footer,
     emptyState,
     createAction,
+    exportPath,
   }) => {
     const {sync} = useStores();
     const navigation = useNavigation();
@@ -96,6 +99,9 @@ export const ListScreen = observer(
     const headerActions = (
       <>
         {actions}
+        {exportPath && !isBlank ? (
+          <ExportButton path={exportPath} records={items} fileName={title} />
+        ) : null}
         {isWide && createAction && (
           <Button isCompact icon="plus" {...createAction} />
         )}

@@ -6,6 +6,7 @@ import {ROUTES} from '../../navigation/routeNames';
 import {parseView} from '../../utils/balances';
 import {ListPlaceholder} from '../common/ListPlaceholder';
 import {useListFilters} from '../common/useListFilters';
+import {ExportButton} from '../exporting/ExportButton';
 import {OfflineBanner} from '../sync/OfflineBanner';
 import {BalanceChips} from './BalanceChips';
 import {BalanceRow} from './BalanceRow';
@@ -24,6 +25,8 @@ export const CounterpartyBalanceScreen = observer(({navigation, route}) => {
   const counterparty = orders.getCounterpartyStore(kind).getById(id);
   const view = parseView(filters.values.view);
   const unsettledOrders = finance.getCounterpartyOrders(id);
+  const listedOrders = finance.filterOrders(unsettledOrders, view);
+  const title = counterparty?.name ?? t(`finance.kinds.${kind}`);
   const canRecordTransfer =
     hasPermission('payments.write') &&
     finance.filterOrders(unsettledOrders, 'owed').length > 0;
@@ -73,10 +76,17 @@ export const CounterpartyBalanceScreen = observer(({navigation, route}) => {
   return (
     <>
       <Screen
-        title={counterparty?.name ?? t(`finance.kinds.${kind}`)}
+        title={title}
+        actions={
+          <ExportButton
+            path="/exports/balances"
+            records={listedOrders}
+            fileName={title}
+          />
+        }
         footer={footer}>
         <CardList
-          items={finance.filterOrders(unsettledOrders, view)}
+          items={listedOrders}
           header={header}
           renderRow={order => (
             <BalanceRow

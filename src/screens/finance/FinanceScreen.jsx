@@ -7,6 +7,7 @@ import {groupByCounterparty, parseView} from '../../utils/balances';
 import {ORDER_KINDS} from '../../utils/orders';
 import {ListScreen} from '../common/ListScreen';
 import {useListFilters} from '../common/useListFilters';
+import {ExportButton} from '../exporting/ExportButton';
 import {OrderDetailScreen} from '../orders/OrderDetailScreen';
 import {BalanceChips} from './BalanceChips';
 import {BalanceRow, CounterpartyBalanceRow} from './BalanceRow';
@@ -68,6 +69,13 @@ export const FinanceScreen = observer(({navigation, route: {params = {}}}) => {
       <ListScreen
         {...listProps}
         title={canReadPayables ? t('finance.title') : t('finance.kinds.sales')}
+        actions={
+          <ExportButton
+            path="/exports/balances"
+            records={listedOrders}
+            fileName={t(`finance.kinds.${kind}`)}
+          />
+        }
         toolbar={
           canReadPayables && (
             <SegmentedControl

@@ -81,6 +81,7 @@ export const MonthlySalesScreen = observer(({navigation}) => {
       items={filters.searchRecords(
         finance.getApprovedSales(figures?.month ?? today.slice(0, 7)),
       )}
+      exportPath="/exports/orders"
       hasLoaded={orders.hasLoaded}
       renderRow={(order, rowProps) => <OrderRow order={order} {...rowProps} />}
       columns={columns}

@@ -6,14 +6,14 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
 import {getPeriod, PERIOD_NAMES} from '../../utils/statementPeriods';
 
-function CustomPeriodSheet({period, onSubmit, onClose}) {
+function CustomPeriodSheet({period, submitLabel, onSubmit, onClose}) {
   const {t} = useTranslation();
   const form = useForm({defaultValues: period});
   return (
     <FormSheet
       form={form}
       title={t('finance.statement.periods.custom')}
-      submitLabel={t('finance.statement.show')}
+      submitLabel={submitLabel ?? t('finance.statement.show')}
       onSubmit={onSubmit}
       onClose={onClose}>
       <FieldRow>
@@ -36,35 +36,38 @@ function CustomPeriodSheet({period, onSubmit, onClose}) {
 }
 
 /** `selection` is `{name, period}`. */
-export const StatementPeriodChips = observer(({selection, onChange}) => {
-  const {t} = useTranslation();
-  const {today} = useStores();
-  const sheet = useDisclosure();
-  return (
-    <>
-      <ChipRow>
-        <Chip
-          icon="calendar-range"
-          label={t('finance.statement.periods.custom')}
-          isHighlighted={selection.name === 'custom'}
-          onPress={sheet.open}
-        />
-        {PERIOD_NAMES.map(name => (
+export const StatementPeriodChips = observer(
+  ({selection, submitLabel, onChange}) => {
+    const {t} = useTranslation();
+    const {today} = useStores();
+    const sheet = useDisclosure();
+    return (
+      <>
+        <ChipRow>
           <Chip
-            key={name}
-            label={t(`finance.statement.periods.${name}`)}
-            isSelected={selection.name === name}
-            onPress={() => onChange({name, period: getPeriod(name, today)})}
+            icon="calendar-range"
+            label={t('finance.statement.periods.custom')}
+            isHighlighted={selection.name === 'custom'}
+            onPress={sheet.open}
           />
-        ))}
-      </ChipRow>
-      {sheet.isOpen && (
-        <CustomPeriodSheet
-          period={selection.period}
-          onSubmit={period => onChange({name: 'custom', period})}
-          onClose={sheet.close}
-        />
-      )}
-    </>
-  );
-});
+          {PERIOD_NAMES.map(name => (
+            <Chip
+              key={name}
+              label={t(`finance.statement.periods.${name}`)}
+              isSelected={selection.name === name}
+              onPress={() => onChange({name, period: getPeriod(name, today)})}
+            />
+          ))}
+        </ChipRow>
+        {sheet.isOpen && (
+          <CustomPeriodSheet
+            period={selection.period}
+            submitLabel={submitLabel}
+            onSubmit={period => onChange({name: 'custom', period})}
+            onClose={sheet.close}
+          />
+        )}
+      </>
+    );
+  },
+);

@@ -20,6 +20,7 @@ import {ROUTES} from '../../navigation/routeNames';
 import {formatMoney} from '../../utils/money';
 import {getPeriod} from '../../utils/statementPeriods';
 import {joinParts} from '../../utils/text';
+import {ExportButton} from '../exporting/ExportButton';
 import {OfflineBanner} from '../sync/OfflineBanner';
 import {EntryIcon} from './EntryIcon';
 import {StatementPeriodChips} from './StatementPeriodChips';
@@ -74,17 +75,30 @@ export const StatementScreen = observer(({navigation, route}) => {
   const result = useServerQuery(payments.getStatementQuery(id, period));
   const statement = result.data;
 
+  function getFileName(extension) {
+    return `${t('finance.statement.title')} ${statement.counterparty.name} ${period.startOn} ${period.endOn}.${extension}`;
+  }
+
   function sharePdf() {
     return shareFile({
       url: payments.api.getStatementPdfUrl(id),
       params: period,
-      fileName: `${t('finance.statement.title')} ${statement.counterparty.name} ${period.startOn} ${period.endOn}.pdf`,
+      fileName: getFileName('pdf'),
     });
   }
 
   return (
     <Screen
       title={t('finance.statement.title')}
+      actions={
+        statement && (
+          <ExportButton
+            path={`/exports/statements/${id}`}
+            query={period}
+            fileName={getFileName('xlsx')}
+          />
+        )
+      }
       footer={
         <Button
           icon="share-variant"

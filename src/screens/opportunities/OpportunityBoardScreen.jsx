@@ -19,6 +19,7 @@ import {ROUTES} from '../../navigation/routeNames';
 import {spacing} from '../../theme';
 import {ListPlaceholder} from '../common/ListPlaceholder';
 import {showSavedToast} from '../common/showSavedToast';
+import {ExportButton} from '../exporting/ExportButton';
 import {OfflineBanner} from '../sync/OfflineBanner';
 import {BoardColumn} from './BoardColumn';
 import {DragPreview} from './DraggableCard';
@@ -99,11 +100,18 @@ export const OpportunityBoardScreen = observer(({navigation, route}) => {
       isFullWidth
       title={t('opportunities.title')}
       actions={
-        isWide ? (
-          <Button isCompact icon="plus" {...createAction} />
-        ) : (
-          <IconButton icon="plus" {...createAction} />
-        )
+        <>
+          <ExportButton
+            path="/exports/opportunities"
+            records={columns.flatMap(column => column.opportunities)}
+            fileName={t('opportunities.title')}
+          />
+          {isWide ? (
+            <Button isCompact icon="plus" {...createAction} />
+          ) : (
+            <IconButton icon="plus" {...createAction} />
+          )}
+        </>
       }
       footer={drag.draggedCard && !isWide && <DropBar drag={drag} />}>
       <Column style={styles.banner}>

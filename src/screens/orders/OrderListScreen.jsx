@@ -113,6 +113,7 @@ export const OrderListScreen = observer(({navigation, route}) => {
         )
       }
       items={items}
+      exportPath="/exports/orders"
       hasLoaded={orders.hasLoaded}
       renderRow={(order, rowProps) => <OrderRow order={order} {...rowProps} />}
       columns={columns}

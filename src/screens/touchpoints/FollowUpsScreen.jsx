@@ -8,6 +8,7 @@ import {ATTENTION_DAYS, FOLLOW_UP_VIEWS} from '../../utils/followUps';
 import {joinParts} from '../../utils/text';
 import {ListPlaceholder} from '../common/ListPlaceholder';
 import {CustomerRow} from '../customers/CustomerRow';
+import {ExportButton} from '../exporting/ExportButton';
 import {OfflineBanner} from '../sync/OfflineBanner';
 
 const FollowUpRow = observer(({customer}) => {
@@ -64,13 +65,22 @@ export const FollowUpsScreen = observer(({navigation, route}) => {
     onPress: () => navigation.push(ROUTES.touchpointForm),
   };
 
+  const title = t(
+    view === 'attention'
+      ? 'touchpoints.followUps.attention'
+      : 'touchpoints.followUps.title',
+  );
+
   return (
     <Screen
-      title={t(
-        view === 'attention'
-          ? 'touchpoints.followUps.attention'
-          : 'touchpoints.followUps.title',
-      )}>
+      title={title}
+      actions={
+        <ExportButton
+          path="/exports/follow-ups"
+          records={customersByView[view]}
+          fileName={title}
+        />
+      }>
       <CardList
         items={customersByView[view]}
         renderRow={customer => <FollowUpRow customer={customer} />}
