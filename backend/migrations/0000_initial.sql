@@ -12,6 +12,7 @@ CREATE TYPE "public"."credit_note_kind" AS ENUM('return', 'correction', 'close',
 CREATE TYPE "public"."payment_kind" AS ENUM('payment', 'refund', 'reversal');--> statement-breakpoint
 CREATE TYPE "public"."payment_method" AS ENUM('bank', 'cash', 'cheque', 'other');--> statement-breakpoint
 CREATE TYPE "public"."device_class" AS ENUM('I', 'II', 'III', 'drug');--> statement-breakpoint
+CREATE TYPE "public"."sales_entry_kind" AS ENUM('order', 'return', 'close', 'cancel');--> statement-breakpoint
 CREATE TYPE "public"."ticket_category" AS ENUM('general', 'quality_complaint', 'adverse_event');--> statement-breakpoint
 CREATE TYPE "public"."ticket_status" AS ENUM('open', 'in_progress', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."stock_move_reason" AS ENUM('receive', 'ship', 'adjust', 'customer_return', 'supplier_return', 'dispose', 'opening_stock', 'correction');--> statement-breakpoint
@@ -44,6 +45,7 @@ CREATE TABLE "batches" (
 	"expires_on" date,
 	"qty_on_hand" bigint DEFAULT 0 NOT NULL,
 	"quarantined_qty" bigint DEFAULT 0 NOT NULL,
+	"unit_cost_fen" bigint,
 	"hold_status" "hold_status" DEFAULT 'none' NOT NULL,
 	"hold_reason" text DEFAULT '' NOT NULL,
 	"held_at" timestamp (3) with time zone,
@@ -385,6 +387,21 @@ CREATE TABLE "products" (
 	CONSTRAINT "products_sku_unique" UNIQUE("company_id","sku")
 );
 --> statement-breakpoint
+CREATE TABLE "sales_lines" (
+	"company_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"line_index" integer NOT NULL,
+	"kind" "sales_entry_kind" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"posted_on" date NOT NULL,
+	"order_id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"qty" integer NOT NULL,
+	"amount_fen" bigint NOT NULL,
+	CONSTRAINT "sales_lines_pkey" PRIMARY KEY("company_id","entry_id","line_index")
+);
+--> statement-breakpoint
 CREATE TABLE "service_tickets" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -520,6 +537,7 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_user_fkey" FOREIGN KEY ("company
 ALTER TABLE "payments" ADD CONSTRAINT "payments_reversed_payment_fkey" FOREIGN KEY ("company_id","reversed_payment_id") REFERENCES "public"."payments"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_company_fkey" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_certificate_fkey" FOREIGN KEY ("company_id","certificate_id") REFERENCES "public"."certificates"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sales_lines" ADD CONSTRAINT "sales_lines_order_fkey" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_tickets" ADD CONSTRAINT "tickets_customer_fkey" FOREIGN KEY ("company_id","customer_id") REFERENCES "public"."customers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_tickets" ADD CONSTRAINT "tickets_product_fkey" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_tickets" ADD CONSTRAINT "tickets_batch_fkey" FOREIGN KEY ("company_id","batch_id") REFERENCES "public"."batches"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -540,6 +558,7 @@ CREATE INDEX "audit_entries_parent_index" ON "audit_entries" USING btree ("compa
 CREATE INDEX "audit_entries_created_index" ON "audit_entries" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_table_index" ON "audit_entries" USING btree ("company_id","table_name","created_at");--> statement-breakpoint
 CREATE INDEX "batches_sync_index" ON "batches" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "batches_stocked_index" ON "batches" USING btree ("company_id","product_id","expires_on","qty_on_hand","unit_cost_fen","id") WHERE qty_on_hand > 0;--> statement-breakpoint
 CREATE INDEX "certificates_sync_index" ON "certificates" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "certificates_owner_index" ON "certificates" USING btree ("company_id","owner_id");--> statement-breakpoint
 CREATE INDEX "certificates_chain_index" ON "certificates" USING btree ("company_id","chain_id");--> statement-breakpoint
@@ -555,6 +574,7 @@ CREATE INDEX "customers_credit_code_index" ON "customers" USING btree ("company_
 CREATE INDEX "invites_sync_index" ON "invites" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "opportunities_sync_index" ON "opportunities" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "opportunities_customer_index" ON "opportunities" USING btree ("company_id","customer_id");--> statement-breakpoint
+CREATE INDEX "opportunities_stage_index" ON "opportunities" USING btree ("company_id","stage","closed_on");--> statement-breakpoint
 CREATE INDEX "order_lines_order_index" ON "order_lines" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "order_lines_product_index" ON "order_lines" USING btree ("company_id","product_id");--> statement-breakpoint
 CREATE INDEX "orders_sync_index" ON "orders" USING btree ("company_id","updated_at","id");--> statement-breakpoint
@@ -572,6 +592,9 @@ CREATE INDEX "payments_order_index" ON "payments" USING btree ("company_id","ord
 CREATE INDEX "products_sync_index" ON "products" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "products_images_index" ON "products" USING gin ("image_keys") WHERE image_keys <> '{}';--> statement-breakpoint
 CREATE INDEX "products_certificate_index" ON "products" USING btree ("company_id","certificate_id");--> statement-breakpoint
+CREATE INDEX "sales_lines_posted_index" ON "sales_lines" USING btree ("company_id","posted_on");--> statement-breakpoint
+CREATE INDEX "sales_lines_customer_index" ON "sales_lines" USING btree ("company_id","customer_id","posted_on");--> statement-breakpoint
+CREATE INDEX "sales_lines_product_index" ON "sales_lines" USING btree ("company_id","product_id","posted_on");--> statement-breakpoint
 CREATE INDEX "service_tickets_sync_index" ON "service_tickets" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "tickets_customer_index" ON "service_tickets" USING btree ("company_id","customer_id");--> statement-breakpoint
 CREATE INDEX "tickets_batch_index" ON "service_tickets" USING btree ("company_id","batch_id");--> statement-breakpoint

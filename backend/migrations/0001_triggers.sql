@@ -25,7 +25,7 @@ BEGIN
   END LOOP;
 
   FOREACH target_table IN ARRAY
-    ARRAY['audit_entries', 'credit_notes', 'payments', 'stock_counts', 'stock_documents', 'stock_moves']
+    ARRAY['audit_entries', 'credit_notes', 'payments', 'sales_lines', 'stock_counts', 'stock_documents', 'stock_moves']
   LOOP
     EXECUTE format(
       'CREATE TRIGGER reject_change BEFORE UPDATE OR DELETE ON %I

@@ -2,6 +2,7 @@ import {sql} from 'drizzle-orm';
 import {
   check,
   date,
+  index,
   pgEnum,
   pgTable,
   text,
@@ -13,6 +14,7 @@ import {
   defineRecordColumns,
   defineRecordKeys,
   defineReference,
+  fen,
   instant,
   optionalText,
   stockQty,
@@ -32,6 +34,8 @@ export const batches = pgTable(
     expiresOn: date(),
     qtyOnHand: stockQty(),
     quarantinedQty: stockQty(),
+    // Null while no purchase price is known.
+    unitCostFen: fen(),
     holdStatus: holdStatus().notNull().default('none'),
     holdReason: optionalText(),
     heldAt: instant(),
@@ -43,6 +47,17 @@ export const batches = pgTable(
     unique('batches_identity_unique')
       .on(table.companyId, table.productId, table.batchNo, table.serialNo)
       .nullsNotDistinct(),
+    // Covers the stock reports.
+    index('batches_stocked_index')
+      .on(
+        table.companyId,
+        table.productId,
+        table.expiresOn,
+        table.qtyOnHand,
+        table.unitCostFen,
+        table.id,
+      )
+      .where(sql`qty_on_hand > 0`),
     check('batches_qty_check', sql`quarantined_qty between 0 and qty_on_hand`),
   ],
 );

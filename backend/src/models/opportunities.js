@@ -35,5 +35,10 @@ export const opportunities = pgTable(
     ),
     defineReference('opportunities_owner', table, table.ownerId, users),
     index('opportunities_customer_index').on(table.companyId, table.customerId),
+    index('opportunities_stage_index').on(
+      table.companyId,
+      table.stage,
+      table.closedOn,
+    ),
   ],
 );

@@ -76,3 +76,20 @@ export const STOCK_MOVE_REASONS = [
 export const PAYMENT_KINDS = ['payment', 'refund', 'reversal'];
 export const PAYMENT_METHODS = ['bank', 'cash', 'cheque', 'other'];
 export const CREDIT_NOTE_KINDS = ['return', 'correction', 'close', 'cancel'];
+export const SALES_ENTRY_KINDS = ['order', 'return', 'close', 'cancel'];
+
+// By days to expiry; every batch is in exactly one.
+export const EXPIRY_BUCKETS = [
+  'expired',
+  'days0To30',
+  'days31To90',
+  'days91To180',
+  'daysOver180',
+  'noExpiry',
+];
+export const STOCK_VALUE_VIEWS = [
+  'all',
+  ...EXPIRY_BUCKETS,
+  'nearExpiry',
+  'uncosted',
+];

@@ -18,6 +18,7 @@ const ROLES_BY_PERMISSION = {
   'pipeline.read': ['manager', 'sales'],
   'pipeline.write': ['manager', 'sales'],
   'repActivity.read': ['manager'],
+  'repSales.read': ['manager', 'finance'],
 
   'products.read': ROLES,
   'products.write': ['manager', 'warehouse'],

@@ -50,6 +50,7 @@ export const openingStockRowShape = {
   ...receiveBody.shape.lines.element.shape,
   sku: createProductBody.shape.sku,
   qty: qtyOrZero,
+  unitCostFen: amountFen,
 };
 
 export const openingBalanceRowShape = {

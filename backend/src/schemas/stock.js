@@ -28,6 +28,9 @@ export const batchResponse = recordResponse.extend({
   expiresOn: calendarDate.nullable(),
   qtyOnHand: restrictedQty,
   quarantinedQty: restrictedQty,
+  unitCostFen: z.int().nullable().meta({
+    description: 'Null if unknown, or if the role may not read stock.',
+  }),
   holdStatus: z.enum(HOLD_STATUSES),
   holdReason: z.string(),
   heldAt: timestamp.nullable(),

@@ -1,13 +1,11 @@
-import {and, eq, inArray, isNull} from 'drizzle-orm';
+import {and, eq, isNull} from 'drizzle-orm';
 
 import {certificates} from '../../models/certificates.js';
 import {customers} from '../../models/customers.js';
-import {opportunities} from '../../models/opportunities.js';
 import {orders} from '../../models/orders.js';
 import {partners} from '../../models/partners.js';
 import {products} from '../../models/products.js';
 import {reviewCompanyCertificates} from '../../rules/companyCertificates.js';
-import {OPEN_OPPORTUNITY_STAGES} from '../../rules/enums.js';
 import {getMonth} from '../../rules/monthlySales.js';
 import {hasPermission} from '../../rules/permissions.js';
 import {
@@ -15,12 +13,11 @@ import {
   matchExpiringCertificates,
 } from '../certificates/certificateQueries.js';
 import {matchCompany} from '../common/records.js';
-import {getCustomerChildScope} from '../customers/customerScope.js';
 import {matchLowStock} from '../products/productQueries.js';
+import {sumOpenOpportunities} from '../reports/pipelineReport.js';
 import {countStockAlerts} from '../stock/countStockAlerts.js';
 import {getBalanceFigures, getWaitingOrderFigures} from './orderFigures.js';
 import {getSalesFigures} from './salesFigures.js';
-import {selectTotal} from './totals.js';
 
 function countRecords(context, table, conditions) {
   return context.db.$count(
@@ -43,31 +40,6 @@ function countUnverifiedCertificates(context) {
     isNull(certificates.verifiedAt),
     isNull(certificates.archivedAt),
   ]);
-}
-
-async function sumOpenOpportunities(context) {
-  const totals = await context.db
-    .select({
-      stage: opportunities.stage,
-      ...selectTotal(opportunities.amountFen),
-    })
-    .from(opportunities)
-    .where(
-      and(
-        matchCompany(context, opportunities),
-        getCustomerChildScope(context, opportunities.customerId),
-        inArray(opportunities.stage, OPEN_OPPORTUNITY_STAGES),
-      ),
-    )
-    .groupBy(opportunities.stage);
-  return OPEN_OPPORTUNITY_STAGES.map(
-    stage =>
-      totals.find(total => total.stage === stage) ?? {
-        stage,
-        count: 0,
-        amountFen: 0,
-      },
-  );
 }
 
 async function getCompanyCertificateReview(context) {

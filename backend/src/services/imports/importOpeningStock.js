@@ -45,6 +45,7 @@ function buildEntry({today}, row, product, report) {
     producedOn = null,
     expiresOn = null,
     qty,
+    unitCostFen,
   } = row.values;
   const entry = {
     row,
@@ -55,6 +56,7 @@ function buildEntry({today}, row, product, report) {
     producedOn,
     expiresOn,
     qty,
+    unitCostFen,
   };
   if (!batchNo) {
     report.addError(row, 'batchNo', 'required');
@@ -84,6 +86,8 @@ async function collectEntries(context, rows, report) {
       report.addError(row, 'serialNo', 'duplicate_row', firstEntry.row);
     } else if (differentDate) {
       report.addError(row, differentDate, 'conflicting_value', firstEntry.row);
+    } else if (firstEntry.unitCostFen !== entry.unitCostFen) {
+      report.addError(row, 'unitCostFen', 'conflicting_value', firstEntry.row);
     } else if (firstEntry.qty + entry.qty > MAX_QTY) {
       report.addError(row, 'qty', 'too_large');
     } else {
@@ -152,10 +156,11 @@ async function saveEntries(context, entries, getCertificates) {
   for (const chunk of splitIntoChunks(batchEntries, LINES_PER_DOCUMENT)) {
     await postStockDocument(context, {
       reason: 'opening_stock',
-      moves: chunk.map(({product, batch, qty}) => ({
+      moves: chunk.map(({product, batch, qty, unitCostFen}) => ({
         product,
         batch,
         delta: qty,
+        unitCostFen,
       })),
       checks: chunk.map(({product}) =>
         buildRegistrationCheck(context, product, getCertificates(product)),

@@ -9,6 +9,7 @@ import {
   updateDerivedValues,
   updateRecord,
 } from '../common/records.js';
+import {postSalesEntry} from '../reports/salesLedger.js';
 import {getCounterpartyTable} from './counterparties.js';
 import {formatOrder} from './orderQueries.js';
 
@@ -83,6 +84,7 @@ export async function saveOrder(context, order, changes, action) {
   const updatedOrder = {...row, lines: lines ?? order.lines};
   await updateClaimedStock(context, order, updatedOrder);
   await updateCounterpartyBalance(context, order, updatedOrder);
+  await postSalesEntry(context, order, updatedOrder, action);
   return formatOrder(updatedOrder, context.user);
 }
 

@@ -9,6 +9,7 @@ import {addAuditEntry} from '../common/audit.js';
 import {allocateDocumentNo} from '../common/documentNumbers.js';
 import {matchCompany, matchRecord} from '../common/records.js';
 import {buildDocumentSnapshot} from './documentSnapshot.js';
+import {updateBatchCosts} from './updateBatchCosts.js';
 
 const NUMBER_PREFIX_BY_REASON = {
   receive: 'GR',
@@ -70,7 +71,8 @@ export async function refreshProductStock(context, productIds) {
  * The only way that stock changes: writes a numbered document and its moves,
  * and updates the locked batches and products.
  *
- * A move is `{product, batch, delta, quarantineDelta?, orderLine?, note?}`.
+ * A move is `{product, batch, delta, quarantineDelta?, orderLine?, note?}`,
+ * with `unitCostFen` if opening stock has a known cost.
  * `details` go into the snapshot: the compliance `checks`, `counterparty`, a
  * receipt's `refusals` and `transport`, and a shipment's `delivery`.
  */
@@ -88,6 +90,7 @@ export async function postStockDocument(
     reason,
   };
 
+  await updateBatchCosts(context, reason, moves);
   await updateBatchQuantities(context, moves);
   await refreshProductStock(
     context,

@@ -11,7 +11,13 @@ export function formatBatch(batch, reader) {
   const allowedActions = getAllowedBatchActions(batch, reader);
   return hasPermission(reader, 'stock.read')
     ? {...batch, allowedActions}
-    : {...batch, allowedActions, qtyOnHand: null, quarantinedQty: null};
+    : {
+        ...batch,
+        allowedActions,
+        qtyOnHand: null,
+        quarantinedQty: null,
+        unitCostFen: null,
+      };
 }
 
 /** A batch and the other serial numbers of its batch number. */

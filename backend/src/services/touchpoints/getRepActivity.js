@@ -7,8 +7,8 @@ import {OPEN_OPPORTUNITY_STAGES} from '../../rules/enums.js';
 import {getMonth} from '../../rules/monthlySales.js';
 import {matchCompany} from '../common/records.js';
 import {matchAssignableOwners} from '../customers/customerOwners.js';
-import {sumSalesByOwner} from '../customers/customerSales.js';
 import {selectTotal} from '../dashboard/totals.js';
+import {rankSalesByRep} from '../reports/salesReport.js';
 
 async function countVisitsByUser(context, startDate) {
   const startTime = sql`${startDate}::timestamp at time zone ${context.company.timeZone}`;
@@ -48,7 +48,8 @@ export async function getRepActivity(context) {
   const startDate = `${getMonth(context.today)}-01`;
   const visits = await countVisitsByUser(context, startDate);
   const pipeline = await sumPipelineByOwner(context);
-  const sales = await sumSalesByOwner(context, startDate);
+  const salesRanking = await rankSalesByRep({...context, query: {}});
+  const sales = indexById(salesRanking.items);
   const owners = await context.db
     .select()
     .from(users)
@@ -66,7 +67,7 @@ export async function getRepActivity(context) {
       displayName,
       visitCount: visits.get(id)?.count ?? 0,
       pipelineFen: pipeline.get(id)?.amountFen ?? 0,
-      salesFen: sales.get(id) ?? 0,
+      salesFen: sales.get(id)?.amountFen ?? 0,
     }))
     .sort((first, second) => second.salesFen - first.salesFen);
   return {items};

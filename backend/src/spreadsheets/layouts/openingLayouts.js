@@ -31,6 +31,11 @@ export const openingStockLayout = {
       'Quantity | 数量 | 库存数量 | 期初数量 | 结存数量',
       integerCell,
     ),
+    defineColumn(
+      'unitCostFen',
+      'Unit cost | 成本单价 | 单位成本 | 成本价 | 进价 | Cost',
+      moneyCell,
+    ),
   ],
 };
 
