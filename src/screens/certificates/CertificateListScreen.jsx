@@ -131,6 +131,7 @@ export const CertificateListScreen = observer(({navigation}) => {
       searchPlaceholder={t('certificates.searchPlaceholder')}
       chips={<CertificateChips filters={filters} />}
       items={filters.searchRecords(records)}
+      exportPath="/exports/certificates"
       hasLoaded={certificates.hasLoaded}
       renderRow={(certificate, rowProps) => (
         <CertificateRow showsOwner certificate={certificate} {...rowProps} />

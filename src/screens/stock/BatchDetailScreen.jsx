@@ -2,15 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  IconButton,
-  MenuButton,
-  PropertyList,
-  QueryContent,
-  Screen,
-} from '../../components';
+import {MenuButton, PropertyList, QueryContent, Screen} from '../../components';
 import {useServerQuery} from '../../hooks/useServerQuery';
-import {useShareFile} from '../../hooks/useShareFile';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {getSaleableQty} from '../../utils/batches';
@@ -18,6 +11,7 @@ import {formatNumber} from '../../utils/numbers';
 import {useHistoryAction} from '../audit/useHistoryAction';
 import {DetailScreen} from '../common/DetailScreen';
 import {RecordLoader} from '../common/RecordLoader';
+import {ExportButton} from '../exporting/ExportButton';
 import {TicketSection} from '../tickets/TicketSection';
 import {BatchActionSheet} from './BatchActionSheet';
 import {BatchSummary} from './BatchSummary';
@@ -64,24 +58,6 @@ const BatchProperties = observer(({batch, product}) => {
   );
 });
 
-function ExportTraceButton({batch: {id, batchNo}}) {
-  const {t, i18n} = useTranslation();
-  const shareFile = useShareFile();
-  const shareTrace = () =>
-    shareFile({
-      url: `/batches/${id}/trace-export`,
-      params: {language: i18n.language},
-      fileName: t('stock.trace.fileName', {batchNo}),
-    });
-  return (
-    <IconButton
-      icon="tray-arrow-down"
-      label={t('stock.trace.export')}
-      onPress={shareTrace}
-    />
-  );
-}
-
 const BatchDetail = observer(({batch, product}) => {
   const {t} = useTranslation();
   const {batches, hasPermission} = useStores();
@@ -126,7 +102,13 @@ const BatchDetail = observer(({batch, product}) => {
       title={title}
       actions={
         <>
-          {trace?.recipients.length > 0 && <ExportTraceButton batch={batch} />}
+          {trace?.recipients.length > 0 && (
+            <ExportButton
+              path={`/batches/${batch.id}/trace-export`}
+              fileName={t('stock.trace.fileName', {batchNo: batch.batchNo})}
+              accessibilityLabel={t('stock.trace.export')}
+            />
+          )}
           <MenuButton title={title} actions={[historyAction, ...menuActions]} />
         </>
       }

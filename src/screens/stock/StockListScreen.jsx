@@ -84,6 +84,7 @@ export const StockListScreen = observer(({navigation}) => {
       searchPlaceholder={t('stock.searchPlaceholder')}
       chips={stock.hasLoaded && <StockChips filters={filters} />}
       items={filters.searchRecords(stock.itemsByView[view] ?? stock.items)}
+      exportPath="/exports/stock"
       hasLoaded={stock.hasLoaded}
       renderRow={(item, rowProps) => (
         <StockRow item={item} view={view} {...rowProps} />

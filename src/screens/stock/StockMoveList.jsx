@@ -1,11 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {AppText, EmptyCard, ListRow, Section} from '../../components';
+import {
+  AppText,
+  Column,
+  EmptyCard,
+  ListRow,
+  Row,
+  Section,
+} from '../../components';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
 import {getBatchLabel} from '../../utils/batches';
 import {joinParts} from '../../utils/text';
 import {PagedList} from '../common/PagedList';
+import {ExportButton} from '../exporting/ExportButton';
 import {getDocumentRouteName} from './getDocumentRouteName';
 import {MOVE_REASON_ICONS} from './moveReasonIcons';
 import {SignedQuantity} from './SignedQuantity';
@@ -40,6 +48,7 @@ function StockMoveRow({move, showsBatch}) {
 export function StockMoveList({filter, children}) {
   const {t} = useTranslation();
   const {stock} = useStores();
+  const exportName = t('exporting.kinds.stockMoves.name');
   return (
     <PagedList
       query={stock.getMovesQuery(filter)}
@@ -50,7 +59,17 @@ export function StockMoveList({filter, children}) {
         <EmptyCard icon="swap-vertical" message={t('stock.noMovements')} />
       }>
       {children}
-      <Section title={t('stock.movements')} />
+      <Row>
+        <Column fills>
+          <Section title={t('stock.movements')} />
+        </Column>
+        <ExportButton
+          path="/exports/stock-moves"
+          query={filter}
+          fileName={exportName}
+          accessibilityLabel={t('exporting.exportNamed', {name: exportName})}
+        />
+      </Row>
     </PagedList>
   );
 }

@@ -105,6 +105,7 @@ export const TicketListScreen = observer(({navigation}) => {
       searchPlaceholder={t('tickets.searchPlaceholder')}
       chips={<TicketChips filters={filters} />}
       items={filters.searchRecords(tickets.filterTickets(filters.values))}
+      exportPath="/exports/service-tickets"
       hasLoaded={tickets.hasLoaded}
       renderRow={(ticket, rowProps) => (
         <TicketRow ticket={ticket} {...rowProps} />
