@@ -1,7 +1,13 @@
 const {defineConfig} = require('@playwright/test');
 const which = require('which');
+const {
+  createVariantProject,
+  DEMO_PROJECT,
+} = require('./e2e/screens/support/variants');
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const ACCESSIBILITY_SPEC = 'e2e/screens/accessibility.spec.mjs';
+const ROLES_SPEC = 'e2e/screens/roles.spec.mjs';
 
 function findChromium() {
   const path =
@@ -25,6 +31,12 @@ module.exports = defineConfig({
   timeout: 180_000,
   expect: {timeout: 20_000},
   forbidOnly: Boolean(process.env.CI),
+  projects: [
+    {name: 'flows', testIgnore: [ACCESSIBILITY_SPEC, ROLES_SPEC]},
+    DEMO_PROJECT,
+    createVariantProject('390-en-light', [ACCESSIBILITY_SPEC, ROLES_SPEC]),
+    createVariantProject('1360-zh-dark', ACCESSIBILITY_SPEC),
+  ],
   use: {
     actionTimeout: 20_000,
     viewport: {width: 390, height: 844},

@@ -1,0 +1,54 @@
+import {TEST_LOGINS, TEST_PASSWORD} from '../../../dev/testLogins.mjs';
+import {anonymous, createApiClient} from '../../support/api.mjs';
+
+export function getDemoCredentials(role) {
+  const {email} = TEST_LOGINS.find(login => login.role === role);
+  return {email, password: TEST_PASSWORD};
+}
+
+const allowsAction = action => record => record.allowedActions.includes(action);
+
+// The resource, its filters and a further condition of each record.
+const SELECTOR_BY_NAME = {
+  customer: ['/customers', {q: '杭州滨江人民医院'}],
+  opportunity: ['/opportunities', {stage: 'quoted'}],
+  partner: ['/partners', {q: '苏州安捷'}],
+  product: ['/products', {isLowStock: true}],
+  certificate: ['/certificates', {}, ({imageKeys}) => imageKeys.length > 0],
+  unverifiedCertificate: ['/certificates', {}, ({verifiedAt}) => !verifiedAt],
+  draftSale: ['/orders', {kind: 'sales', status: 'draft'}],
+  submittedSale: ['/orders', {kind: 'sales', status: 'submitted'}],
+  saleToShip: ['/orders', {status: 'approved'}, allowsAction('ship')],
+  purchaseToReceive: ['/orders', {status: 'approved'}, allowsAction('receive')],
+  receivedPurchase: ['/orders', {status: 'fulfilled'}, allowsAction('correct')],
+  unpaidSale: [
+    '/orders',
+    {kind: 'sales', status: 'fulfilled'},
+    order => order.balanceFen > 0 && order.lines.length > 0,
+  ],
+  shipment: ['/stock-documents', {reason: 'ship'}],
+  batch: ['/batches', {holdStatus: 'none'}, ({qtyOnHand}) => qtyOnHand > 1],
+  recalledBatch: ['/batches', {holdStatus: 'recalled'}],
+  stockCount: ['/stock-counts', {}],
+  debtor: ['/customers', {}, ({balanceFen}) => balanceFen > 0],
+  ticket: ['/service-tickets', {category: 'adverse_event'}],
+  salesRep: ['/users', {}, ({role, active}) => role === 'sales' && active],
+};
+
+/** Returns the ids of the demo company's records that the scenes show, by name. */
+export async function findDemoRecordIds() {
+  const manager = createApiClient(
+    await anonymous.create('/auth/login', getDemoCredentials('manager')),
+  );
+  const entries = Object.entries(SELECTOR_BY_NAME).map(
+    async ([name, [path, filters, isMatch = Boolean]]) => {
+      const {items} = await manager.read(path, {...filters, limit: 500});
+      const record = items.find(isMatch);
+      if (!record) {
+        throw new Error(`${path} of the demo company has no ${name}`);
+      }
+      return [name, record.id];
+    },
+  );
+  return Object.fromEntries(await Promise.all(entries));
+}
