@@ -1,3 +1,4 @@
+import {createCreditCode} from './createCreditCode.mjs';
 import {CUSTOMERS, SUPPLIERS} from './data/counterparties.mjs';
 import {PRODUCTS} from './data/products.mjs';
 import {getUsualQty} from './orderSteps.mjs';
@@ -90,7 +91,7 @@ function buildContactDetails({random}, region) {
   return {
     address: `${region}市${random.getItem(STREETS)}${random.getInteger(8, 699)}号`,
     phone: `0571-5550${random.getDigits(4)}`,
-    socialCreditCode: `9133${random.getDigits(4)}MA2${random.getDigits(7)}`,
+    socialCreditCode: createCreditCode(random),
   };
 }
 
