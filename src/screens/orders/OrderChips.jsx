@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {Chip, FilterChip} from '../../components';
+import {Chip} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {DISPLAY_STATUSES, OPEN_STATUSES} from '../../utils/orders';
 import {ToggleChip} from '../common/FilterChips';
@@ -12,10 +12,14 @@ export const OrderChips = observer(({kind, filters, ordersByStatus}) => {
   const counterparty = orders
     .getCounterpartyStore(kind)
     .getById(counterpartyId);
+
   // Only open orders are all cached, so only their counts are exact.
-  const shortcutStatuses = OPEN_STATUSES.filter(
-    status => ordersByStatus.has(status) && status !== filters.values.status,
-  );
+  function getStatusLabel(status) {
+    const label = t(`orders.statuses.${status}`);
+    const count =
+      OPEN_STATUSES.includes(status) && ordersByStatus.get(status)?.length;
+    return count ? t('orders.list.statusCount', {status: label, count}) : label;
+  }
 
   return (
     <>
@@ -32,24 +36,13 @@ export const OrderChips = observer(({kind, filters, ordersByStatus}) => {
           onPress={() => filters.setFilter('counterpartyId', undefined)}
         />
       ) : null}
-      <FilterChip
-        label={t('orders.list.status')}
-        options={DISPLAY_STATUSES.map(value => ({
-          value,
-          label: t(`orders.statuses.${value}`),
-        }))}
-        {...filters.getChipProps('status')}
-      />
-      {shortcutStatuses.map(status => (
+      {DISPLAY_STATUSES.map(status => (
         <ToggleChip
           key={status}
           filters={filters}
           name="status"
           value={status}
-          label={t('orders.list.statusCount', {
-            status: t(`orders.statuses.${status}`),
-            count: ordersByStatus.get(status).length,
-          })}
+          label={getStatusLabel(status)}
         />
       ))}
     </>
