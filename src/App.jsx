@@ -5,10 +5,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {ConfirmProvider, ToastHost} from './components';
-import {
-  DeviceServicesContext,
-  useDeviceServices,
-} from './hooks/useDeviceServices';
+import {DeviceServicesContext} from './hooks/useDeviceServices';
 import {RootStoreContext, useRootStore} from './hooks/useStores';
 import {RootStore} from './models/RootStore';
 import {AppNavigation} from './navigation/AppNavigation';
@@ -18,13 +15,9 @@ import {ThemeContext} from './theme';
 
 const ThemedApp = observer(() => {
   const {isReady, settings} = useRootStore();
-  const {setColorScheme} = useDeviceServices();
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const {colorScheme} = settings.choices;
   const scheme = colorScheme === 'system' ? deviceScheme : colorScheme;
-  useEffect(() => {
-    setColorScheme?.(colorScheme);
-  }, [setColorScheme, colorScheme]);
 
   return (
     <ThemeContext value={scheme}>

@@ -82,6 +82,7 @@ export function createDeviceServices(overrides) {
     basePath: null,
     getLocale: () => 'en-US',
     setColorScheme: jest.fn(),
+    setLanguage: null,
     storage: createStorage(),
     tokenStorage: createTokenStorage(),
     network: createNetwork(),

@@ -34,6 +34,11 @@ body,
   -webkit-font-smoothing: antialiased;
 }
 
+:focus-visible {
+  outline: 2px solid var(--focus-color);
+  outline-offset: 2px;
+}
+
 .date-input {
   position: relative;
 }

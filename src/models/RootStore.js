@@ -40,12 +40,16 @@ export class RootStore {
     const disposers = [
       reaction(
         () => this.settings.language,
-        language => i18n.changeLanguage(language),
+        language => {
+          i18n.changeLanguage(language);
+          this.deviceServices.setLanguage?.(language);
+        },
         {fireImmediately: true},
       ),
       reaction(
         () => this.settings.choices.colorScheme,
         colorScheme => this.deviceServices.setColorScheme?.(colorScheme),
+        {fireImmediately: true},
       ),
       reaction(
         () => this.session.account,

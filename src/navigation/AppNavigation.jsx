@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {useDeviceServices} from '../hooks/useDeviceServices';
 import {useRootStore, useStores, WorkspaceContext} from '../hooks/useStores';
 import {useColors} from '../theme';
+import {joinParts} from '../utils/text';
 import {createLinking} from './createLinking';
 import {HomeTabs} from './HomeTabs';
 import {ROUTES} from './routeNames';
@@ -59,7 +60,10 @@ export const AppNavigation = observer(() => {
       <NavigationContainer
         theme={theme}
         linking={linking}
-        documentTitle={{formatter: () => t('common.appName')}}>
+        documentTitle={{
+          formatter: options =>
+            joinParts([options?.title, t('common.appName')]),
+        }}>
         {isSignedIn ? (
           <WorkspaceStack />
         ) : (

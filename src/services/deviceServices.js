@@ -11,6 +11,8 @@
  * @property {() => string} getLocale A BCP 47 tag.
  * @property {((scheme: 'system' | 'light' | 'dark') => void) | null} setColorScheme
  *   Applies the user's choice to system views such as dialogs and the keyboard.
+ * @property {((language: string) => void) | null} setLanguage Declares the
+ *   language of the app's texts, on a device that needs it for fonts and speech.
  * @property {KeyValueStorage} storage
  * @property {TokenStorage} tokenStorage
  * @property {Network} network

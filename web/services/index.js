@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {setColorScheme, setLanguage} from './appearance';
 import {camera} from './camera';
 import {DateInput} from './DateInput';
 import {files} from './files';
@@ -14,7 +15,8 @@ import {viewCapture} from './viewCapture';
  */
 export const browserServices = {
   getLocale: () => navigator.language,
-  setColorScheme: null,
+  setColorScheme,
+  setLanguage,
   storage: createAsyncStorage('lotwise'),
   network,
   DateInput,

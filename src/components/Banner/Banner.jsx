@@ -42,7 +42,12 @@ export function Banner({
         {children}
         {action && (
           <View style={styles.action}>
-            <TextLink {...action} color={tone} isUnderlined />
+            <TextLink
+              {...action}
+              color={tone}
+              align="flex-start"
+              isUnderlined
+            />
           </View>
         )}
       </Column>

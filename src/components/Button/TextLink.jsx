@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {sizes, spacing} from '../../theme';
+import {radius, sizes, spacing} from '../../theme';
 import {AppText} from '../AppText/AppText';
 import {Touchable} from '../Touchable/Touchable';
 import {usePendingPress} from './usePendingPress';
@@ -8,6 +8,7 @@ import {usePendingPress} from './usePendingPress';
 export function TextLink({
   label,
   color = 'info',
+  align = 'flex-end',
   isUnderlined,
   accessibilityLabel = label,
   onPress,
@@ -17,7 +18,7 @@ export function TextLink({
     <Touchable
       aria-label={accessibilityLabel}
       onPress={handlePress}
-      style={styles.link}>
+      style={[styles.link, {alignItems: align}]}>
       <AppText
         variant="label"
         color={color}
@@ -33,8 +34,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     marginVertical: -spacing.md,
-    alignItems: 'flex-end',
     justifyContent: 'center',
+    borderRadius: radius.badge,
   },
   underline: {textDecorationLine: 'underline'},
 });

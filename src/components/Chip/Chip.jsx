@@ -58,6 +58,7 @@ const useStyles = createStyleHook(colors => ({
     maxWidth: 280,
     justifyContent: 'center',
     borderRadius: radius.pill,
+    outlineOffset: -2,
   },
   chip: {
     minHeight: 36,

@@ -1,7 +1,10 @@
-import {useEffect, useImperativeHandle, useRef} from 'react';
+import {createContext, useEffect, useImperativeHandle, useRef} from 'react';
 import {ScrollView, TextInput} from 'react-native';
 import {KeyboardEvents} from 'react-native-keyboard-controller';
 import {scrollInputIntoView} from './scrollInputIntoView';
+
+/** The ref of the nearest FieldScrollView. */
+export const FieldScrollContext = createContext(null);
 
 /**
  * A ScrollView that keeps the focused input visible. Screen and Sheet shrink it
@@ -22,11 +25,13 @@ export function FieldScrollView({ref, ...scrollProps}) {
   }, []);
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-      {...scrollProps}
-    />
+    <FieldScrollContext value={scrollRef}>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        {...scrollProps}
+      />
+    </FieldScrollContext>
   );
 }

@@ -1,17 +1,20 @@
-// The space for a field's hint or error below its input.
-const BOTTOM_MARGIN = 40;
+// The space for a field's label above its input, and its hint or error below.
+const MARGIN = 40;
 
-/** Scrolls down until `input` is visible, if `scrollView` contains it. */
+/** Scrolls until `input` is visible, if `scrollView` contains it. */
 export function scrollInputIntoView(scrollView, input) {
   const content = scrollView?.getInnerViewRef();
   if (!input || !content?.contains(input)) {
     return;
   }
   const viewport = scrollView.getNativeScrollRef().getBoundingClientRect();
-  const inputBottom = input.getBoundingClientRect().bottom + BOTTOM_MARGIN;
-  const hiddenHeight = inputBottom - viewport.bottom;
-  if (hiddenHeight > 0) {
-    const scrollOffset = viewport.top - content.getBoundingClientRect().top;
-    scrollView.scrollTo({y: scrollOffset + hiddenHeight});
+  const {top, bottom} = input.getBoundingClientRect();
+  const scrollOffset = viewport.top - content.getBoundingClientRect().top;
+  if (bottom + MARGIN > viewport.bottom) {
+    scrollView.scrollTo({y: scrollOffset + bottom + MARGIN - viewport.bottom});
+  } else if (top < viewport.top) {
+    scrollView.scrollTo({
+      y: Math.max(0, scrollOffset + top - MARGIN - viewport.top),
+    });
   }
 }

@@ -24,10 +24,18 @@ test('scrolls an input below the viewport into view', () => {
   expect(scrollView.scrollTo).toHaveBeenCalledWith({y: 290});
 });
 
+test('scrolls an input above the viewport into view', () => {
+  const scrollView = buildScrollView({containsInput: true});
+
+  scrollInputIntoView(scrollView, buildElement({top: 95, bottom: 143}));
+
+  expect(scrollView.scrollTo).toHaveBeenCalledWith({y: 5});
+});
+
 test('does not scroll for a visible input', () => {
   const scrollView = buildScrollView({containsInput: true});
 
-  scrollInputIntoView(scrollView, buildElement({bottom: 300}));
+  scrollInputIntoView(scrollView, buildElement({top: 252, bottom: 300}));
 
   expect(scrollView.scrollTo).not.toHaveBeenCalled();
 });

@@ -9,7 +9,11 @@ import {Field, useField} from './Field';
 export function SegmentedField({name, label, hint, options, isRequired}) {
   const {field, errorMessage} = useField({name, isRequired});
   return (
-    <Field label={label} hint={hint} errorMessage={errorMessage}>
+    <Field
+      ref={field.ref}
+      label={label}
+      hint={hint}
+      errorMessage={errorMessage}>
       <SegmentedControl
         label={label}
         options={options}
@@ -40,7 +44,11 @@ export function ChipField({
   }
 
   return (
-    <Field label={label} hint={hint} errorMessage={errorMessage}>
+    <Field
+      ref={field.ref}
+      label={label}
+      hint={hint}
+      errorMessage={errorMessage}>
       <View role="group" aria-label={label} style={styles.chips}>
         {options.map(option => (
           <Chip

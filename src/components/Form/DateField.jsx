@@ -30,7 +30,11 @@ export function DateField({
   const canClear = Boolean(field.value) && !isRequired;
 
   return (
-    <Field label={label} hint={hint} errorMessage={errorMessage}>
+    <Field
+      ref={field.ref}
+      label={label}
+      hint={hint}
+      errorMessage={errorMessage}>
       <View>
         <DateInput
           mode={mode}

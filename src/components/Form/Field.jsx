@@ -1,8 +1,10 @@
-import {Children} from 'react';
+import {Children, useContext, useImperativeHandle, useRef} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../AppText/AppText';
+import {FieldScrollContext} from '../FieldScrollView/FieldScrollView';
+import {scrollInputIntoView} from '../FieldScrollView/scrollInputIntoView';
 import {Row} from '../Layout/Layout';
 
 function isBlank(value) {
@@ -24,10 +26,19 @@ export function useField({name, isRequired, validate}) {
   return {field, errorMessage: fieldState.error?.message};
 }
 
-/** A control with its label above, and its error or hint below. */
-export function Field({label, hint, errorMessage, children}) {
+/**
+ * A control with its label above, and its error or hint below. A control without
+ * a text input passes `field.ref` as `ref`, so that an error scrolls it into view.
+ */
+export function Field({ref, label, hint, errorMessage, children}) {
+  const scrollRef = useContext(FieldScrollContext);
+  const viewRef = useRef(null);
+  useImperativeHandle(ref, () => ({
+    focus: () => scrollInputIntoView(scrollRef?.current, viewRef.current),
+  }));
+
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} collapsable={false} style={styles.field}>
       <AppText aria-hidden variant="label" color="secondary">
         {label}
       </AppText>

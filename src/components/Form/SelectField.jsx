@@ -60,7 +60,11 @@ export function SelectField({
   }
 
   return (
-    <Field label={label} hint={hint} errorMessage={errorMessage}>
+    <Field
+      ref={field.ref}
+      label={label}
+      hint={hint}
+      errorMessage={errorMessage}>
       <SelectButton
         label={label}
         valueText={options.find(option => option.value === field.value)?.label}

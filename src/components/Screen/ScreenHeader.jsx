@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {createContext, useContext} from 'react';
+import {createContext, useContext, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useIsWideLayout} from '../../hooks/useIsWideLayout';
@@ -16,6 +16,13 @@ export function ScreenHeader({title, overline, actions}) {
   const navigation = useNavigation();
   const placement = useContext(ScreenPlacementContext);
   const wideStyle = useIsWideLayout() && styles.wideHeader;
+
+  // The navigator names a browser's tab after this option.
+  useEffect(() => {
+    if (placement !== 'pane') {
+      navigation.setOptions({title});
+    }
+  }, [navigation, placement, title]);
 
   if (placement !== 'stack') {
     return (

@@ -15,6 +15,7 @@ export function Stepper({label, value, min = 0, max = MAX_QTY, onChange}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const [isCleared, setIsCleared] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
   const text = isCleared && value === 0 ? '' : String(value);
 
   function handleChangeText(newText) {
@@ -25,9 +26,18 @@ export function Stepper({label, value, min = 0, max = MAX_QTY, onChange}) {
     }
   }
 
+  function handleBlur() {
+    setIsFocused(false);
+    setIsCleared(false);
+  }
+
   return (
     <View
-      style={[styles.stepper, (value < min || value > max) && styles.invalid]}>
+      style={[
+        styles.stepper,
+        isFocused && styles.focused,
+        (value < min || value > max) && styles.invalid,
+      ]}>
       <IconButton
         icon="minus"
         size={18}
@@ -43,7 +53,8 @@ export function Stepper({label, value, min = 0, max = MAX_QTY, onChange}) {
         maxFontSizeMultiplier={1.3}
         selectTextOnFocus
         onChangeText={handleChangeText}
-        onBlur={() => setIsCleared(false)}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
         style={[styles.input, {width: Math.max(text.length, 2) * DIGIT_WIDTH}]}
       />
       <IconButton
@@ -61,11 +72,12 @@ const useStyles = createStyleHook(colors => ({
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderWidth: 1,
+    borderWidth: 1.5,
     borderRadius: radius.control,
     borderColor: colors.field,
     backgroundColor: colors.field,
   },
+  focused: {borderColor: colors.primary},
   invalid: {borderColor: colors.danger},
   input: {
     ...typography.bodyStrong,
@@ -74,5 +86,7 @@ const useStyles = createStyleHook(colors => ({
     padding: 0,
     textAlign: 'center',
     color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
   },
 }));

@@ -70,7 +70,11 @@ export const RecordField = observer(
     }
 
     return (
-      <Field label={label} hint={hint} errorMessage={errorMessage}>
+      <Field
+        ref={field.ref}
+        label={label}
+        hint={hint}
+        errorMessage={errorMessage}>
         <SelectButton
           label={label}
           valueText={selectedRecord && getTitle(selectedRecord)}

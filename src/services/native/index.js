@@ -21,6 +21,7 @@ export const nativeServices = {
   getLocale: () => new Intl.DateTimeFormat().resolvedOptions().locale,
   setColorScheme: scheme =>
     Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
+  setLanguage: null,
   storage: createAsyncStorage('lotwise'),
   tokenStorage,
   network,
