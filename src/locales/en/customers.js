@@ -30,7 +30,6 @@ export const customers = {
   refundDue: 'Refund due',
   annualSales: 'Sales, 12 mo',
   openPipeline: 'Open pipeline',
-  history: 'Change history',
   sections: 'Customer details',
   tabs: {
     timeline: 'Timeline',

@@ -112,7 +112,6 @@ export const orders = {
     receive: 'Receive goods',
     ship: 'Ship goods',
     correct: 'Correct a receipt',
-    history: 'History',
   },
   approval: {
     title: 'Approve {{amount}}?',

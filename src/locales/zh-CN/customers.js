@@ -24,7 +24,6 @@ export const customers = {
   refundDue: '应退款',
   annualSales: '近一年销售额',
   openPipeline: '在跟商机',
-  history: '修改记录',
   sections: '客户详情',
   tabs: {
     timeline: '动态',

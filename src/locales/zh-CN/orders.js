@@ -106,7 +106,6 @@ export const orders = {
     receive: '收货入库',
     ship: '发货出库',
     correct: '入库更正',
-    history: '操作记录',
   },
   approval: {
     title: '审批 {{amount}} 的订单？',

@@ -3,12 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 
-/** The MenuButton action that opens the history of `record`, or false if the role may not. */
+/**
+ * The MenuButton action that opens the history of `record`, or false if there is
+ * no record yet or the role may not read it.
+ */
 export function useHistoryAction(record) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {hasPermission} = useStores();
   return (
+    Boolean(record) &&
     hasPermission('audit.read') && {
       label: t('audit.history'),
       icon: 'history',

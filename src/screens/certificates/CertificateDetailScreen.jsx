@@ -14,6 +14,7 @@ import {
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {isExpiring} from '../../utils/certificates';
+import {useHistoryAction} from '../audit/useHistoryAction';
 import {DetailScreen} from '../common/DetailScreen';
 import {RecordLoader} from '../common/RecordLoader';
 import {useArchiveAction} from '../common/useArchiveAction';
@@ -27,6 +28,7 @@ import {ValidityBadge} from './ValidityBadge';
 
 function CertificateMenu({certificate}) {
   const {t} = useTranslation();
+  const historyAction = useHistoryAction(certificate);
   const navigation = useNavigation();
   const {certificates} = useStores();
   const archiveAction = useArchiveAction(
@@ -43,7 +45,7 @@ function CertificateMenu({certificate}) {
   return (
     <MenuButton
       title={certificate.number}
-      actions={[editAction, archiveAction]}
+      actions={[editAction, historyAction, archiveAction]}
     />
   );
 }

@@ -7,7 +7,12 @@ import {ROUTES} from '../../navigation/routeNames';
 export function CertificatePackRow({order}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  if (order.kind !== 'sales' || order.lines.length === 0 || order.syncStatus) {
+  if (
+    order.kind !== 'sales' ||
+    order.status === 'cancelled' ||
+    order.lines.length === 0 ||
+    order.syncStatus
+  ) {
     return null;
   }
   return (

@@ -1,4 +1,4 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -7,7 +7,6 @@ import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {joinParts} from '../../utils/text';
-import {CertificatePackRow} from './CertificatePackRow';
 import {getCheckFix, getCheckKey} from './checkFixes';
 import {VerificationCard} from './VerificationCard';
 
@@ -127,26 +126,22 @@ function CheckRows({checks}) {
   );
 }
 
-/** On an order's own screen, adds what the manager must verify and the certificate pack. */
-export const ComplianceChecklist = observer(({checks = []}) => {
-  const {name, params} = useRoute();
-  const {certificates, orders} = useStores();
-  // The wide layout shows an order beside the list, under the list's route.
-  const order = orders.getById(
-    name === ROUTES.orderDetail ? params.id : params?.selectedId,
-  );
-  if (!order) {
-    return <CheckRows checks={checks} />;
-  }
-  return (
-    <Column gap="md">
-      {certificates.getCertificatesToVerify(checks).map(certificate => (
-        <VerificationCard key={certificate.id} certificate={certificate} />
-      ))}
-      <CheckRows checks={checks} />
-      <CertificatePackRow order={order} />
-    </Column>
-  );
-});
+/** `offersVerification` adds a card for each certificate that the user must verify. */
+export const ComplianceChecklist = observer(
+  ({checks = [], offersVerification}) => {
+    const {certificates} = useStores();
+    if (!offersVerification) {
+      return <CheckRows checks={checks} />;
+    }
+    return (
+      <Column gap="md">
+        {certificates.getCertificatesToVerify(checks).map(certificate => (
+          <VerificationCard key={certificate.id} certificate={certificate} />
+        ))}
+        <CheckRows checks={checks} />
+      </Column>
+    );
+  },
+);
 
 const styles = StyleSheet.create({status: {maxWidth: '35%'}});

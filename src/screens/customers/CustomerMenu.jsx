@@ -12,11 +12,13 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
 import {OWNER_ROLES} from '../../models/CustomerStore';
 import {ROUTES} from '../../navigation/routeNames';
+import {useHistoryAction} from '../audit/useHistoryAction';
 import {useArchiveAction} from '../common/useArchiveAction';
 import {UserPicker} from '../team/UserPicker';
 
 export const CustomerMenu = observer(({customer}) => {
   const {t} = useTranslation();
+  const historyAction = useHistoryAction(customer);
   const navigation = useNavigation();
   const requestConfirmation = useConfirm();
   const {customers, hasPermission} = useStores();
@@ -51,11 +53,7 @@ export const CustomerMenu = observer(({customer}) => {
       icon: 'account-switch-outline',
       onPress: ownerPicker.open,
     },
-    hasPermission('audit.read') && {
-      label: t('customers.history'),
-      icon: 'history',
-      onPress: () => navigation.push(ROUTES.auditLog, {recordId: customer.id}),
-    },
+    historyAction,
     canWrite && archiveAction,
   ];
   return (

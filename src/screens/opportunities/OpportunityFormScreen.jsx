@@ -8,6 +8,7 @@ import {
   ChipField,
   DateField,
   FieldRow,
+  MenuButton,
   MoneyField,
   TextField,
 } from '../../components';
@@ -16,6 +17,7 @@ import {useStores} from '../../hooks/useStores';
 import {EMPTY_OPPORTUNITY} from '../../models/OpportunityStore';
 import {ROUTES} from '../../navigation/routeNames';
 import {pickFields} from '../../utils/collections';
+import {useHistoryAction} from '../audit/useHistoryAction';
 import {RecordFormScreen} from '../common/RecordFormScreen';
 import {RecordLoader} from '../common/RecordLoader';
 import {showSavedToast} from '../common/showSavedToast';
@@ -35,6 +37,7 @@ function getFields(values) {
 
 function OpportunityForm({opportunity, customerId}) {
   const {t} = useTranslation();
+  const historyAction = useHistoryAction(opportunity);
   const navigation = useNavigation();
   const offerOrder = useOrderOffer();
   const {opportunities} = useStores();
@@ -67,6 +70,9 @@ function OpportunityForm({opportunity, customerId}) {
       title={t(
         opportunity ? 'opportunities.opportunity' : 'opportunities.create',
       )}
+      actions={
+        <MenuButton title={opportunity?.title} actions={[historyAction]} />
+      }
       submitLabel={t('opportunities.save')}
       onSaved={handleSaved}>
       <Card gap="lg">

@@ -16,8 +16,10 @@ import {ROUTES} from '../../navigation/routeNames';
 import {formatMoney} from '../../utils/money';
 import {isOpenOrder, partitionActions} from '../../utils/orders';
 import {joinParts} from '../../utils/text';
+import {useHistoryAction} from '../audit/useHistoryAction';
 import {DetailScreen} from '../common/DetailScreen';
 import {RecordLoader} from '../common/RecordLoader';
+import {CertificatePackRow} from '../compliance/CertificatePackRow';
 import {ComplianceChecklist} from '../compliance/ComplianceChecklist';
 import {useOrderCompliance} from '../compliance/useOrderCompliance';
 import {BillingSheet} from '../finance/BillingSheet';
@@ -79,14 +81,8 @@ const OrderProperties = observer(({order}) => {
 
 const OrderHeaderActions = observer(({order, title, menuActions}) => {
   const {t} = useTranslation();
+  const historyAction = useHistoryAction(order);
   const navigation = useNavigation();
-  const {hasPermission} = useStores();
-  const historyAction = hasPermission('audit.read') &&
-    order.orderNo !== null && {
-      label: t('orders.actions.history'),
-      icon: 'history',
-      onPress: () => navigation.push(ROUTES.auditLog, {recordId: order.id}),
-    };
   return (
     <>
       {order.lines.length > 0 && (
@@ -119,7 +115,7 @@ const OrderDetail = observer(({order}) => {
     order.paidFen > 0;
   const checklist = checks.length > 0 && (
     <Section title={t('orders.certificates')}>
-      <ComplianceChecklist checks={checks} />
+      <ComplianceChecklist checks={checks} offersVerification />
     </Section>
   );
 
@@ -163,6 +159,7 @@ const OrderDetail = observer(({order}) => {
           />
         )}
         {order.approvedAt && checklist}
+        <CertificatePackRow order={order} />
         <OrderProperties order={order} />
       </DetailScreen>
       {sheetAction === 'pay' && (

@@ -13,6 +13,7 @@ import {ROUTES} from '../../navigation/routeNames';
 import {formatMoney} from '../../utils/money';
 import {formatNumber} from '../../utils/numbers';
 import {joinParts} from '../../utils/text';
+import {useHistoryAction} from '../audit/useHistoryAction';
 import {CertificateSection} from '../certificates/CertificateSection';
 import {
   callPhone,
@@ -63,6 +64,7 @@ function PartnerSummary({partner}) {
 
 const PartnerDetail = observer(({partner}) => {
   const {t} = useTranslation();
+  const historyAction = useHistoryAction(partner);
   const navigation = useNavigation();
   const {partners, hasPermission} = useStores();
   const canWrite = hasPermission('partners.write');
@@ -73,11 +75,6 @@ const PartnerDetail = observer(({partner}) => {
     label: t('partners.edit'),
     icon: 'pencil-outline',
     onPress: () => navigation.push(ROUTES.partnerForm, {id: partner.id}),
-  };
-  const historyAction = hasPermission('audit.read') && {
-    label: t('customers.history'),
-    icon: 'history',
-    onPress: () => navigation.push(ROUTES.auditLog, {recordId: partner.id}),
   };
   const orderAction = hasPermission('purchaseOrders.write') && {
     label: t('partners.createOrder'),

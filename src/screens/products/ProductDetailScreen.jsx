@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner, Button, ListRow, MenuButton, RowGroup} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
+import {useHistoryAction} from '../audit/useHistoryAction';
 import {CertificateSection} from '../certificates/CertificateSection';
 import {DetailScreen} from '../common/DetailScreen';
 import {RecordLoader} from '../common/RecordLoader';
@@ -19,6 +20,7 @@ import {
 
 const ProductDetail = observer(({product}) => {
   const {t} = useTranslation();
+  const historyAction = useHistoryAction(product);
   const navigation = useNavigation();
   const {products, partners, certificates, hasPermission} = useStores();
   const canWrite = hasPermission('products.write');
@@ -59,7 +61,7 @@ const ProductDetail = observer(({product}) => {
         canWrite && (
           <MenuButton
             title={product.name}
-            actions={[editAction, archiveAction]}
+            actions={[editAction, historyAction, archiveAction]}
           />
         )
       }

@@ -1,8 +1,14 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {IconButton, PropertyList, SummaryCard} from '../../components';
+import {
+  IconButton,
+  MenuButton,
+  PropertyList,
+  SummaryCard,
+} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
+import {useHistoryAction} from '../audit/useHistoryAction';
 import {CertificateSection} from '../certificates/CertificateSection';
 import {DetailScreen} from '../common/DetailScreen';
 
@@ -10,17 +16,21 @@ export const CompanyProfileScreen = observer(({navigation}) => {
   const {t} = useTranslation();
   const {company, hasPermission} = useStores();
   const {name, licenceNo, address, phone, timeZone, nearExpiryDays} = company;
+  const historyAction = useHistoryAction(company);
   return (
     <DetailScreen
       title={t('team.company.title')}
       actions={
-        hasPermission('company.write') && (
-          <IconButton
-            icon="pencil-outline"
-            label={t('team.company.edit')}
-            onPress={() => navigation.navigate(ROUTES.companyForm)}
-          />
-        )
+        <>
+          {hasPermission('company.write') && (
+            <IconButton
+              icon="pencil-outline"
+              label={t('team.company.edit')}
+              onPress={() => navigation.navigate(ROUTES.companyForm)}
+            />
+          )}
+          <MenuButton title={name} actions={[historyAction]} />
+        </>
       }>
       <SummaryCard icon="domain" title={name} subtitle={licenceNo} />
       <PropertyList

@@ -1,7 +1,9 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
+import {MenuButton} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {formatNumber} from '../../utils/numbers';
+import {useHistoryAction} from '../audit/useHistoryAction';
 import {DetailScreen} from '../common/DetailScreen';
 import {RecordLoader} from '../common/RecordLoader';
 import {HandOverBanner} from './HandOverBanner';
@@ -10,6 +12,7 @@ import {MemberSummaryCard} from './MemberSummaryCard';
 
 const MemberDetail = observer(({member}) => {
   const {t} = useTranslation();
+  const historyAction = useHistoryAction(member);
   const {handOver} = useStores().team;
   const stats = Object.entries(handOver.getUserRecords(member.id))
     .filter(([, records]) => records.length > 0)
@@ -21,7 +24,11 @@ const MemberDetail = observer(({member}) => {
     item => item.formerOwnerId === member.id,
   );
   return (
-    <DetailScreen title={t('team.member')}>
+    <DetailScreen
+      title={t('team.member')}
+      actions={
+        <MenuButton title={member.displayName} actions={[historyAction]} />
+      }>
       <MemberSummaryCard member={member} stats={stats} />
       {hasUnassignedItems && <HandOverBanner />}
       <MemberActions member={member} />

@@ -6,6 +6,7 @@ import {
   Banner,
   Card,
   IconButton,
+  MenuButton,
   PropertyList,
   Section,
   SummaryCard,
@@ -16,6 +17,7 @@ import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {getBatchLabel} from '../../utils/batches';
 import {joinParts} from '../../utils/text';
+import {useHistoryAction} from '../audit/useHistoryAction';
 import {DetailScreen} from '../common/DetailScreen';
 import {RecordLoader} from '../common/RecordLoader';
 import {TicketActionBar} from './TicketActionBar';
@@ -63,6 +65,7 @@ const TicketProperties = observer(({ticket}) => {
 
 const TicketDetail = observer(({ticket}) => {
   const {t} = useTranslation();
+  const historyAction = useHistoryAction(ticket);
   const navigation = useNavigation();
   const {formatDateTime} = useFormat();
   const {users, hasPermission} = useStores();
@@ -73,13 +76,21 @@ const TicketDetail = observer(({ticket}) => {
     <DetailScreen
       title={t('tickets.ticket')}
       actions={
-        canWrite && (
-          <IconButton
-            icon="pencil-outline"
-            label={t('tickets.edit')}
-            onPress={() => navigation.push(ROUTES.ticketForm, {id: ticket.id})}
+        <>
+          {canWrite && (
+            <IconButton
+              icon="pencil-outline"
+              label={t('tickets.edit')}
+              onPress={() =>
+                navigation.push(ROUTES.ticketForm, {id: ticket.id})
+              }
+            />
+          )}
+          <MenuButton
+            title={ticket.ticketNo ?? t('tickets.ticket')}
+            actions={[historyAction]}
           />
-        )
+        </>
       }
       footer={canWrite && <TicketActionBar ticket={ticket} />}>
       <SummaryCard
