@@ -3,6 +3,11 @@ import {languageQuery} from '../schemas/exports.js';
 import {exportCertificates} from '../services/exports/exportCertificates.js';
 import {exportTickets} from '../services/exports/exportTickets.js';
 import {exportBalances} from '../services/exports/financeExports.js';
+import {
+  exportSelectedCustomers,
+  exportSelectedPartners,
+  exportSelectedProducts,
+} from '../services/exports/masterLists.js';
 import {exportOrders} from '../services/exports/orderExports.js';
 import {
   exportFollowUps,
@@ -22,6 +27,27 @@ const selectionRoute = {
 };
 
 export const listExportRoutes = [
+  {
+    ...selectionRoute,
+    path: '/exports/products',
+    summary: 'Export selected products',
+    permission: 'products.read',
+    handler: exportSelectedProducts,
+  },
+  {
+    ...selectionRoute,
+    path: '/exports/customers',
+    summary: 'Export selected customers',
+    permission: 'customers.read',
+    handler: exportSelectedCustomers,
+  },
+  {
+    ...selectionRoute,
+    path: '/exports/partners',
+    summary: 'Export selected partners',
+    permission: 'partners.read',
+    handler: exportSelectedPartners,
+  },
   {
     ...selectionRoute,
     path: '/exports/certificates',

@@ -1,7 +1,9 @@
 import {
+  auditEntryExportQuery,
   periodExportQuery,
   stockMoveExportQuery,
 } from '../schemas/exportFilters.js';
+import {exportAuditEntries} from '../services/exports/exportAuditEntries.js';
 import {
   exportPayments,
   exportStatement,
@@ -91,5 +93,13 @@ export const periodExportRoutes = [
     summary: 'Export the touchpoints of a period',
     permission: 'pipeline.read',
     handler: exportTouchpoints,
+  },
+  {
+    ...periodRoute,
+    path: '/exports/audit-entries',
+    summary: 'Export the audit log',
+    permission: 'audit.read',
+    query: auditEntryExportQuery,
+    handler: exportAuditEntries,
   },
 ];

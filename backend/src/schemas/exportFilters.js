@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {auditEntryListQuery} from './audit.js';
 import {statementQuery} from './balances.js';
 import {languageQuery} from './exports.js';
 import {calendarDate, id} from './fields.js';
@@ -21,3 +22,13 @@ export const stockMoveExportQuery = openPeriodQuery.extend({
   productId: id.optional(),
   batchId: id.optional(),
 });
+
+export const auditEntryExportQuery = auditEntryListQuery
+  .pick({
+    recordId: true,
+    tableName: true,
+    action: true,
+    userId: true,
+    createdUntil: true,
+  })
+  .extend(openPeriodQuery.shape);

@@ -5,6 +5,9 @@ const HEADER_STYLE = {fontWeight: 'bold', backgroundColor: '#E5F0FF'};
 const MEASURED_ROW_COUNT = 200;
 const MIN_COLUMN_WIDTH = 12;
 const MAX_COLUMN_WIDTH = 60;
+const WIDEST_NUMBER_FORMAT = new Intl.NumberFormat('en', {
+  minimumFractionDigits: 2,
+});
 
 // The text format keeps 00123 and =A1 as they are, also when the cell is edited.
 function buildCell(value, numberFormat) {
@@ -30,11 +33,19 @@ function measureText(text) {
   return text.replaceAll(/\p{Script=Han}/gu, '__').length + 2;
 }
 
-function measureColumn(rows, index) {
-  const widths = rows
-    .map(row => row[index])
-    .filter(value => typeof value === 'string')
-    .map(measureText);
+/** Excel shows #### for a date or number that is wider than its column. */
+function measureCell(value, numberFormat) {
+  if (value instanceof Date) {
+    return measureText(numberFormat);
+  }
+  if (typeof value === 'number') {
+    return measureText(WIDEST_NUMBER_FORMAT.format(value));
+  }
+  return measureText(value ?? '');
+}
+
+function measureColumn(rows, index, numberFormat) {
+  const widths = rows.map(row => measureCell(row[index], numberFormat));
   return Math.min(Math.max(MIN_COLUMN_WIDTH, ...widths), MAX_COLUMN_WIDTH);
 }
 
@@ -44,7 +55,7 @@ function buildSheet({name, headers, numberFormats, rows}) {
     sheet: name,
     stickyRowsCount: 1,
     columns: headers.map((_, index) => ({
-      width: measureColumn(measuredRows, index),
+      width: measureColumn(measuredRows, index, numberFormats[index]),
     })),
     data: [
       headers.map(value => ({value, ...HEADER_STYLE})),

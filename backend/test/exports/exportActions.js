@@ -1,14 +1,8 @@
-import readExcelFile from 'read-excel-file/node';
+import {readWorkbook} from '../support/workbooks.js';
 
-/** Returns each sheet as an array of `{header: cell}` objects. */
 async function readSheets(request) {
   const {body} = await request.responseType('blob').expect(200);
-  const sheets = await readExcelFile(body);
-  return sheets.map(({data: [headers, ...rows]}) =>
-    rows.map(row =>
-      Object.fromEntries(headers.map((header, index) => [header, row[index]])),
-    ),
-  );
+  return readWorkbook(body);
 }
 
 export function exportQuery(client, name, query) {

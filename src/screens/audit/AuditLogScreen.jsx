@@ -3,6 +3,7 @@ import {EmptyState, NoMatchState, Screen} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {PagedList} from '../common/PagedList';
 import {useListFilters} from '../common/useListFilters';
+import {ExportButton} from '../exporting/ExportButton';
 import {AuditEntryRow} from './AuditEntryRow';
 import {AuditFilters} from './AuditFilters';
 
@@ -17,6 +18,8 @@ export function AuditLogScreen({route}) {
     'createdUntil',
   ]);
   const recordId = route.params?.recordId;
+  const query = {recordId, ...filters.values};
+  const title = t(recordId ? 'audit.history' : 'audit.title');
 
   const empty = filters.hasFilters ? (
     <NoMatchState onClear={filters.clearFilters} />
@@ -28,9 +31,17 @@ export function AuditLogScreen({route}) {
     />
   );
   return (
-    <Screen title={t(recordId ? 'audit.history' : 'audit.title')}>
+    <Screen
+      title={title}
+      actions={
+        <ExportButton
+          path="/exports/audit-entries"
+          query={query}
+          fileName={title}
+        />
+      }>
       <PagedList
-        query={audit.getEntriesQuery({recordId, ...filters.values})}
+        query={audit.getEntriesQuery(query)}
         renderRow={entry => (
           <AuditEntryRow entry={entry} isInHistory={Boolean(recordId)} />
         )}

@@ -138,6 +138,7 @@ export const CustomerListScreen = observer(({navigation, route}) => {
       searchPlaceholder={t('customers.searchPlaceholder')}
       chips={<CustomerChips filters={filters} />}
       items={filters.searchRecords(filterByFields(ownerRecords, fieldFilters))}
+      exportPath="/exports/customers"
       hasLoaded={customers.hasLoaded}
       renderRow={(customer, rowProps) => (
         <CustomerRow customer={customer} {...rowProps} />

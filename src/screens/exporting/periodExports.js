@@ -61,5 +61,12 @@ export const PERIOD_EXPORTS_BY_SECTION = {
       icon: 'message-text-outline',
       tone: 'info',
     },
+    {
+      name: 'auditEntries',
+      path: '/exports/audit-entries',
+      permission: 'audit.read',
+      icon: 'history',
+      tone: 'neutral',
+    },
   ],
 };

@@ -100,6 +100,7 @@ export const PartnerListScreen = observer(({navigation, route}) => {
       searchPlaceholder={t('partners.searchPlaceholder')}
       chips={<PartnerChips filters={filters} />}
       items={filters.searchRecords(records)}
+      exportPath="/exports/partners"
       hasLoaded={partners.hasLoaded}
       renderRow={(partner, rowProps) => (
         <PartnerRow partner={partner} {...rowProps} />

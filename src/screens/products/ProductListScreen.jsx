@@ -130,6 +130,7 @@ export const ProductListScreen = observer(({navigation, route}) => {
       searchPlaceholder={t('products.searchPlaceholder')}
       chips={<ProductChips filters={filters} />}
       items={filters.searchRecords(records)}
+      exportPath="/exports/products"
       hasLoaded={products.hasLoaded}
       renderRow={(product, rowProps) => (
         <ProductRow product={product} {...rowProps} />

@@ -13,7 +13,7 @@ function getNamedRecord({tableName, recordId, parentId}) {
     : {tableName, id: recordId};
 }
 
-async function selectRecordNames(context, tableName, ids) {
+export async function selectRecordNames(context, tableName, ids) {
   const {table, nameColumn} = findAuditedTable(tableName) ?? {};
   if (!nameColumn) {
     return [];
@@ -24,7 +24,7 @@ async function selectRecordNames(context, tableName, ids) {
     .where(and(matchCompany(context, table), inArray(table.id, ids)));
 }
 
-async function addRecordNames(context, entries) {
+export async function addRecordNames(context, entries) {
   const nameById = new Map([[context.company.id, context.company.name]]);
   const recordsByTable = groupBy(
     entries.map(getNamedRecord),
@@ -49,18 +49,22 @@ function matchCreatedUntil(date, timeZone) {
   );
 }
 
-export function listAuditEntries(context) {
+export function matchAuditFilters(context) {
   const {recordId, tableName, action, userId, createdUntil} = context.query;
+  return and(
+    recordId &&
+      or(
+        eq(auditEntries.recordId, recordId),
+        eq(auditEntries.parentId, recordId),
+      ),
+    matchFields(auditEntries, {tableName, action, userId}),
+    createdUntil && matchCreatedUntil(createdUntil, context.company.timeZone),
+  );
+}
+
+export function listAuditEntries(context) {
   return listRecords(context, auditEntries, {
-    conditions: [
-      recordId &&
-        or(
-          eq(auditEntries.recordId, recordId),
-          eq(auditEntries.parentId, recordId),
-        ),
-      matchFields(auditEntries, {tableName, action, userId}),
-      createdUntil && matchCreatedUntil(createdUntil, context.company.timeZone),
-    ],
+    conditions: [matchAuditFilters(context)],
     formatRows: rows => addRecordNames(context, rows),
   });
 }

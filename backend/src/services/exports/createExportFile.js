@@ -1,14 +1,23 @@
 import {writeWorkbook} from '../../spreadsheets/writeWorkbook.js';
+import {assertRowCount} from './exportQueries.js';
 
-/** The result of an export route: one sheet, in the request's `language`. */
-export async function createExportFile(
-  {query, today},
-  {titles, columns},
-  records,
-) {
-  const name = titles[query.language];
+/**
+ * The result of an export route, in the request's `language`. Each of `sheets`
+ * is a layout with its `records`; the first names the file.
+ */
+export async function createWorkbookFile({query: {language}, today}, sheets) {
+  assertRowCount(Math.max(...sheets.map(({records}) => records.length)));
+  const namedSheets = sheets.map(sheet => ({
+    ...sheet,
+    name: sheet.titles[language],
+  }));
   return {
-    content: await writeWorkbook([{name, columns, records}], query.language),
-    fileName: `${name} ${today}.xlsx`,
+    content: await writeWorkbook(namedSheets, language),
+    fileName: `${namedSheets[0].name} ${today}.xlsx`,
   };
+}
+
+/** The same for a single sheet. */
+export function createExportFile(context, layout, records) {
+  return createWorkbookFile(context, [{...layout, records}]);
 }

@@ -10,8 +10,7 @@ import {
 } from '../../spreadsheets/layouts/financeLayouts.js';
 import {getStatement} from '../finance/getStatement.js';
 import {getOrderChildScope, getOrderScope} from '../orders/orderQueries.js';
-import {createExportFile} from './createExportFile.js';
-import {createWorkbookFile} from './createWorkbookFile.js';
+import {createExportFile, createWorkbookFile} from './createExportFile.js';
 import {
   loadReferences,
   loadSelection,

@@ -3,7 +3,6 @@ import {contacts} from '../../models/contacts.js';
 import {customers} from '../../models/customers.js';
 import {partners} from '../../models/partners.js';
 import {products} from '../../models/products.js';
-import {users} from '../../models/users.js';
 import {groupBy} from '../../rules/collections.js';
 import {selectRegistration} from '../../rules/compliance.js';
 import {
@@ -30,6 +29,7 @@ import {
 } from '../imports/rowGroups.js';
 import {matchLowStock} from '../products/productQueries.js';
 import {createExportFile} from './createExportFile.js';
+import {loadSelection, loadUserNamesById, selectRows} from './exportQueries.js';
 
 const GROUP_BY_CERTIFICATE_TYPE = {
   business_licence: licenceGroup,
@@ -38,18 +38,14 @@ const GROUP_BY_CERTIFICATE_TYPE = {
 
 function selectList(context, table, conditions) {
   const {q, isArchived = false} = context.query;
-  return context.db
-    .select()
-    .from(table)
-    .where(
-      and(
-        matchCompany(context, table),
-        matchSearch(table, q),
-        matchFlag(isArchived, isNotNull(table.archivedAt)),
-        ...conditions,
-      ),
-    )
-    .orderBy(table.searchKey, table.id);
+  return selectRows(context, table, {
+    conditions: [
+      matchSearch(table, q),
+      matchFlag(isArchived, isNotNull(table.archivedAt)),
+      ...conditions,
+    ],
+    orderBy: [table.searchKey],
+  });
 }
 
 function markNoExpiry(certificate) {
@@ -105,21 +101,7 @@ async function loadContactsByCustomerId(context) {
   return groupBy(rows, contact => contact.customerId);
 }
 
-async function loadUserNamesById(context) {
-  const team = await context.db
-    .select()
-    .from(users)
-    .where(matchCompany(context, users));
-  return new Map(team.map(user => [user.id, user.displayName]));
-}
-
-export async function exportProducts(context) {
-  const {sku, specialty, deviceClass, certificateId, isLowStock} =
-    context.query;
-  const records = await selectList(context, products, [
-    matchFields(products, {sku, specialty, deviceClass, certificateId}),
-    matchFlag(isLowStock, matchLowStock()),
-  ]);
+async function createProductFile(context, records) {
   const getCertificates = indexProductCertificates(
     await selectCertificates(context, 'product'),
   );
@@ -137,13 +119,22 @@ export async function exportProducts(context) {
   return createExportFile(context, productLayout, rows);
 }
 
-export async function exportCustomers(context) {
-  const {type, stage, ownerId} = context.query;
-  const records = await selectList(context, customers, [
-    getCustomerScope(context),
-    matchFields(customers, {type, stage}),
-    matchOwner(context, customers.ownerId, ownerId),
+export async function exportProducts(context) {
+  const {sku, specialty, deviceClass, certificateId, isLowStock} =
+    context.query;
+  const records = await selectList(context, products, [
+    matchFields(products, {sku, specialty, deviceClass, certificateId}),
+    matchFlag(isLowStock, matchLowStock()),
   ]);
+  return createProductFile(context, records);
+}
+
+export async function exportSelectedProducts(context) {
+  const records = await loadSelection(context, products);
+  return createProductFile(context, records);
+}
+
+async function createCustomerFile(context, records) {
   const certificatesByOwnerId = await loadCertificatesByOwnerId(
     context,
     'customer',
@@ -160,11 +151,26 @@ export async function exportCustomers(context) {
   return createExportFile(context, customerLayout, rows);
 }
 
-export async function exportPartners(context) {
-  const {kind, category, region} = context.query;
-  const records = await selectList(context, partners, [
-    matchFields(partners, {kind, category, region}),
+export async function exportCustomers(context) {
+  const {type, stage, ownerId} = context.query;
+  const records = await selectList(context, customers, [
+    getCustomerScope(context),
+    matchFields(customers, {type, stage}),
+    matchOwner(context, customers.ownerId, ownerId),
   ]);
+  return createCustomerFile(context, records);
+}
+
+export async function exportSelectedCustomers(context) {
+  const records = await loadSelection(
+    context,
+    customers,
+    getCustomerScope(context),
+  );
+  return createCustomerFile(context, records);
+}
+
+async function createPartnerFile(context, records) {
   const certificatesByOwnerId = await loadCertificatesByOwnerId(
     context,
     'partner',
@@ -173,4 +179,17 @@ export async function exportPartners(context) {
     buildCounterpartyRows(partner, certificatesByOwnerId.get(partner.id)),
   );
   return createExportFile(context, partnerLayout, rows);
+}
+
+export async function exportPartners(context) {
+  const {kind, category, region} = context.query;
+  const records = await selectList(context, partners, [
+    matchFields(partners, {kind, category, region}),
+  ]);
+  return createPartnerFile(context, records);
+}
+
+export async function exportSelectedPartners(context) {
+  const records = await loadSelection(context, partners);
+  return createPartnerFile(context, records);
 }

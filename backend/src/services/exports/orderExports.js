@@ -7,7 +7,7 @@ import {
   orderLineLayout,
 } from '../../spreadsheets/layouts/orderLayouts.js';
 import {getOrderScope} from '../orders/orderQueries.js';
-import {createWorkbookFile} from './createWorkbookFile.js';
+import {createWorkbookFile} from './createExportFile.js';
 import {
   loadReferences,
   loadSelection,

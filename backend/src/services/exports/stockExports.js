@@ -11,8 +11,7 @@ import {
 } from '../../spreadsheets/layouts/stockLayouts.js';
 import {matchFields} from '../common/lists.js';
 import {formatStockMoves} from '../stock/formatStockMoves.js';
-import {createExportFile} from './createExportFile.js';
-import {createWorkbookFile} from './createWorkbookFile.js';
+import {createExportFile, createWorkbookFile} from './createExportFile.js';
 import {
   loadReferences,
   loadSelection,

@@ -28,7 +28,7 @@ const certificateTypeCell = defineChoiceCell({
   other: 'Other certificate | 其他证照 | 其他',
 });
 
-const customerTypeCell = defineChoiceCell({
+export const customerTypeCell = defineChoiceCell({
   hospital: 'Hospital | 医院 | 医疗机构 | 卫生院',
   distributor: 'Distributor | 经销商 | 经营企业 | 代理商',
   pharmacy: 'Pharmacy | 药店 | 药房',
@@ -36,14 +36,14 @@ const customerTypeCell = defineChoiceCell({
   other: 'Other | 其他',
 });
 
-const customerStageCell = defineChoiceCell({
+export const customerStageCell = defineChoiceCell({
   prospect: 'Prospect | 潜在',
   active: 'Active | 合作中',
   dormant: 'Dormant | 沉睡',
   lost: 'Lost | 已流失',
 });
 
-const partnerKindCell = defineChoiceCell({
+export const partnerKindCell = defineChoiceCell({
   supplier: 'Supplier | 供应商 | 生产企业 | 厂家',
   distributor: 'Distributor | 经销商',
   both: 'Supplier and distributor | 供应商兼经销商',
