@@ -8,6 +8,7 @@ export * from './Button/TextLink';
 export * from './Card/Card';
 export * from './CardList/CardList';
 export * from './Chart/BarChart';
+export * from './Chart/DonutChart';
 export * from './Chart/StackedBar';
 export * from './Chip/Chip';
 export * from './Chip/FilterChip';

@@ -3,7 +3,7 @@ import {isToday} from 'date-fns/isToday';
 import {parseISO} from 'date-fns/parseISO';
 import {useTranslation} from 'react-i18next';
 import {formatDateValue} from '../utils/dates';
-import {formatCompactMoney} from '../utils/money';
+import {formatCompactMoney, formatReportMoney} from '../utils/money';
 
 /** The formatters that depend on the language. */
 export function useFormat() {
@@ -33,5 +33,6 @@ export function useFormat() {
     formatMonth: value => formatDateValue(value, 'month', language),
     formatShortMonth: value => formatDateValue(value, 'shortMonth', language),
     formatCompactMoney: fen => formatCompactMoney(fen, language),
+    formatReportMoney: fen => formatReportMoney(fen, language),
   };
 }

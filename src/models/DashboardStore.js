@@ -5,7 +5,11 @@ export class DashboardStore {
     this.api = createDashboardApi(workspace.client);
   }
 
-  getFiguresQuery() {
-    return {key: 'dashboard', fetch: () => this.api.getDashboard()};
+  /** Without `month`, the sales are those of the current month. */
+  getFiguresQuery(month) {
+    return {
+      key: month ? `dashboard/${month}` : 'dashboard',
+      fetch: () => this.api.getDashboard({month}),
+    };
   }
 }

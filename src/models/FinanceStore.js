@@ -66,16 +66,6 @@ export class FinanceStore {
     return orders.filter(order => getViewAmountFen(order, view, today) > 0);
   }
 
-  /** The sales orders approved in `month` (YYYY-MM), latest first. */
-  getApprovedSales(month) {
-    const sales = this.workspace.orders
-      .getOrdersOfKind('sales')
-      .filter(
-        order => order.approvedOn?.startsWith(month) && !order.isOpeningBalance,
-      );
-    return sortBy(sales, order => order.approvedAt, 'descending');
-  }
-
   /** What `order` adds to the total of `view`. */
   getAmountFen(order, view) {
     return getViewAmountFen(order, view, this.workspace.today);

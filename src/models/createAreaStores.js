@@ -12,6 +12,7 @@ import {OrderStore} from './OrderStore';
 import {PartnerStore} from './PartnerStore';
 import {PaymentStore} from './PaymentStore';
 import {ProductStore} from './ProductStore';
+import {ReportStore} from './ReportStore';
 import {StockCountStore} from './StockCountStore';
 import {StockStore} from './StockStore';
 import {TeamStore} from './TeamStore';
@@ -42,5 +43,6 @@ export function createAreaStores(workspace) {
     team: new TeamStore(workspace),
     audit: new AuditStore(workspace),
     dashboard: new DashboardStore(workspace),
+    reports: new ReportStore(workspace),
   };
 }

@@ -45,6 +45,13 @@ export const BUSINESS_MENU = [
     tone: 'success',
   },
   {
+    routeName: ROUTES.reports,
+    permission: 'orders.read',
+    labelKey: 'reports.title',
+    icon: 'chart-box-outline',
+    tone: 'accent',
+  },
+  {
     routeName: ROUTES.auditLog,
     permission: 'audit.read',
     labelKey: 'audit.title',

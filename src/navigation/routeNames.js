@@ -50,10 +50,12 @@ export const ROUTES = {
 
   finance: 'Finance', // kind, grouping: counterparty, view: overdue | deposit | refund | an ageing bucket
   counterpartyBalance: 'CounterpartyBalance', // id of the customer or partner
-  monthlySales: 'MonthlySales',
   statement: 'Statement', // id of the customer or partner
   transferForm: 'TransferForm', // kind, counterpartyId
-  reports: 'Reports',
+
+  reports: 'Reports', // report, period, breakdown
+  salesEntries: 'SalesEntries', // period, title, and the filters of its API route
+  ranking: 'Ranking', // name, title, and the filters of its API route
 
   ticketList: 'TicketList', // status, assigneeId, category, customerId, batchId
   ticketDetail: 'TicketDetail', // id

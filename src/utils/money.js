@@ -33,12 +33,14 @@ export function formatShortMoney(fen) {
   return formatMoney(fen).replace(/\.00$/, '');
 }
 
+function findCompactUnit(yuan, language) {
+  return COMPACT_UNITS[language].find(unit => yuan >= unit.yuan);
+}
+
 /** Rounded: 61800000 → "¥618k" or "¥61.8万". */
 export function formatCompactMoney(fen, language) {
   const yuan = Math.abs(fen) / 100;
-  const unit = COMPACT_UNITS[language].find(
-    candidate => yuan >= candidate.yuan,
-  );
+  const unit = findCompactUnit(yuan, language);
   if (!unit) {
     return formatShortMoney(fen);
   }
@@ -48,6 +50,15 @@ export function formatCompactMoney(fen, language) {
     Number(unitCount.toFixed(unitCount < 100 ? 1 : 0)) +
     unit.suffix
   );
+}
+
+/** Exact, except that Chinese rounds a large amount: 128460050 → "¥128.46万". */
+export function formatReportMoney(fen, language) {
+  const yuan = Math.abs(fen) / 100;
+  const unit = language === 'zh-CN' && findCompactUnit(yuan, language);
+  return unit
+    ? getPrefix(fen) + Number((yuan / unit.yuan).toFixed(2)) + unit.suffix
+    : formatShortMoney(fen);
 }
 
 /** Parses yuan as text, never as a float. Returns `{value}` in fen, or `{errorCode}`. */

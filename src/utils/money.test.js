@@ -1,4 +1,9 @@
-import {formatCompactMoney, formatMoney, parseMoney} from './money';
+import {
+  formatCompactMoney,
+  formatMoney,
+  formatReportMoney,
+  parseMoney,
+} from './money';
 
 test.each([
   ['19.99', 1999],
@@ -34,4 +39,13 @@ test.each([
   ['zh-CN', '¥61.8万'],
 ])('abbreviates a large amount in %s as %s', (language, expectedText) => {
   expect(formatCompactMoney(61_800_000, language)).toBe(expectedText);
+});
+
+test.each([
+  [128_460_050, 'en', '¥1,284,600.50'],
+  [128_460_050, 'zh-CN', '¥128.46万'],
+  [-2_000_000, 'zh-CN', '−¥2万'],
+  [999_999, 'zh-CN', '¥9,999.99'],
+])('a report shows %i fen in %s as %s', (fen, language, expected) => {
+  expect(formatReportMoney(fen, language)).toBe(expected);
 });

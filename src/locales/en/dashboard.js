@@ -1,8 +1,8 @@
 export const dashboard = {
   sales: 'Sales',
   salesChange: {
-    up: '+{{percent}}% on {{month}}’s pace',
-    down: '−{{percent}}% on {{month}}’s pace',
+    toDate: '{{change}} on {{month}}’s pace',
+    wholeMonth: '{{change}} on {{month}}',
   },
   overdueReceivables: 'Overdue receivables',
   expiringCertificates: 'Certificates expiring',
@@ -56,6 +56,8 @@ export const dashboard = {
     payables_other: '{{count}} purchases to pay',
   },
   inTotal: '{{amount}} in total',
+  moreWork: 'Show {{count}} more',
+  lessWork: 'Show fewer',
   noWork: 'Nothing is waiting for you.',
   missing: {
     licence: {

@@ -156,14 +156,6 @@ export const finance = {
     noEntries: 'No orders or payments in this period. Try a longer one.',
     share: 'Share PDF',
   },
-  sales: {
-    title: 'Sales this month',
-    approvedOrders: 'Approved orders',
-    credits: 'Returned or cancelled',
-    approvedOn: 'Approved',
-    emptyTitle: 'No sales yet this month',
-    emptyMessage: 'A sales order counts from the day it is approved.',
-  },
   errors: {
     payment_exceeds_balance: 'That is more than the {{balanceFen}} still owed.',
     refund_exceeds_refund_due:

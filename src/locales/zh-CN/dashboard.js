@@ -1,8 +1,8 @@
 export const dashboard = {
   sales: '本月销售额',
   salesChange: {
-    up: '较{{month}}同期 +{{percent}}%',
-    down: '较{{month}}同期 −{{percent}}%',
+    toDate: '较{{month}}同期 {{change}}',
+    wholeMonth: '较{{month}} {{change}}',
   },
   overdueReceivables: '逾期应收',
   expiringCertificates: '证照临期',
@@ -42,6 +42,8 @@ export const dashboard = {
     payables_other: '{{count}}张订单待付款',
   },
   inTotal: '合计{{amount}}',
+  moreWork: '展开其余 {{count}} 项',
+  lessWork: '收起',
   noWork: '暂无待办事项。',
   missing: {
     licence: {title: '尚未录入本公司的营业执照', action: '录入营业执照'},

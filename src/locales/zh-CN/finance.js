@@ -151,14 +151,6 @@ export const finance = {
     noEntries: '本期没有订单或收付款，可选择更长的期间。',
     share: '分享 PDF',
   },
-  sales: {
-    title: '本月销售',
-    approvedOrders: '已审批订单',
-    credits: '退货及取消',
-    approvedOn: '审批日期',
-    emptyTitle: '本月暂无销售',
-    emptyMessage: '销售订单自审批通过之日起计入。',
-  },
   errors: {
     payment_exceeds_balance: '超过了未结金额{{balanceFen}}。',
     refund_exceeds_refund_due: '超过了待退金额{{refundDueFen}}。',

@@ -1,6 +1,5 @@
 import {CounterpartyBalanceScreen} from '../../screens/finance/CounterpartyBalanceScreen';
 import {FinanceScreen} from '../../screens/finance/FinanceScreen';
-import {MonthlySalesScreen} from '../../screens/finance/MonthlySalesScreen';
 import {StatementScreen} from '../../screens/finance/StatementScreen';
 import {TransferFormScreen} from '../../screens/finance/TransferFormScreen';
 import {ROUTES} from '../routeNames';
@@ -11,12 +10,6 @@ export const financeScreens = [
     path: 'finance',
     permission: 'payments.read',
     component: FinanceScreen,
-  },
-  {
-    name: ROUTES.monthlySales,
-    path: 'sales',
-    permission: 'orders.read',
-    component: MonthlySalesScreen,
   },
   {
     name: ROUTES.counterpartyBalance,

@@ -6,35 +6,37 @@ import {useStores} from '../../hooks/useStores';
 import {OfflineBanner} from '../sync/OfflineBanner';
 
 /** The body of a screen: `children`, then the items of a usePagedQuery `query`, or `empty`. */
-export const PagedList = observer(({query, renderRow, empty, children}) => {
-  const {t} = useTranslation();
-  const {sync} = useStores();
-  const result = usePagedQuery(query);
-  return (
-    <CardList
-      items={result.items}
-      renderRow={renderRow}
-      header={
-        <>
-          <OfflineBanner />
-          {children}
-        </>
-      }
-      empty={
-        <Column>
-          <QueryContent result={result}>{() => empty}</QueryContent>
-        </Column>
-      }
-      footer={
-        result.hasOlderItems && (
-          <Button
-            variant="secondary"
-            label={t('common.loadOlder')}
-            onPress={result.loadOlderItems}
-          />
-        )
-      }
-      onRefresh={() => Promise.all([sync.syncNow(), result.refresh()])}
-    />
-  );
-});
+export const PagedList = observer(
+  ({query, renderRow, empty, nextPageLabel, children}) => {
+    const {t} = useTranslation();
+    const {sync} = useStores();
+    const result = usePagedQuery(query);
+    return (
+      <CardList
+        items={result.items}
+        renderRow={renderRow}
+        header={
+          <>
+            <OfflineBanner />
+            {children}
+          </>
+        }
+        empty={
+          <Column>
+            <QueryContent result={result}>{() => empty}</QueryContent>
+          </Column>
+        }
+        footer={
+          result.hasOlderItems && (
+            <Button
+              variant="secondary"
+              label={nextPageLabel ?? t('common.loadOlder')}
+              onPress={result.loadOlderItems}
+            />
+          )
+        }
+        onRefresh={() => Promise.all([sync.syncNow(), result.refresh()])}
+      />
+    );
+  },
+);

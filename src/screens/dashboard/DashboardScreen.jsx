@@ -3,12 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {Banner, Column, ErrorState, IconButton, Row} from '../../components';
-import {useFormat} from '../../hooks/useFormat';
 import {useIsWideLayout} from '../../hooks/useIsWideLayout';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
-import {joinParts} from '../../utils/text';
 import {DetailScreen} from '../common/DetailScreen';
 import {StockAlertsCard} from '../stock/StockAlertsCard';
 import {HandOverBanner} from '../team/HandOverBanner';
@@ -24,6 +22,10 @@ import {SetupChecklist} from './SetupChecklist';
 import {ShortcutRow} from './ShortcutRow';
 import {WorkList} from './WorkList';
 
+const WORK_ROW_COUNT = 5;
+// Keeps the open opportunities on a phone's first screen.
+const SHORT_WORK_ROW_COUNT = 2;
+
 function DashboardContent({figures}) {
   const isWide = useIsWideLayout();
   const {setup, companyCertificates, salesTrend, opportunitiesByStage} =
@@ -37,31 +39,36 @@ function DashboardContent({figures}) {
     </>
   );
   const work = isNewCompany ? (
-    <>
-      <HandOverBanner />
-      <SetupChecklist figures={figures} />
-    </>
+    <SetupChecklist figures={figures} />
   ) : (
     <>
       <ShortcutRow />
-      <HandOverBanner />
-      {companyCertificates && (
-        <MissingCertificateBanner {...companyCertificates} />
-      )}
-      <WorkList figures={figures} />
+      <WorkList
+        figures={figures}
+        collapsedRowCount={
+          opportunitiesByStage && !isWide
+            ? SHORT_WORK_ROW_COUNT
+            : WORK_ROW_COUNT
+        }
+      />
       <MyTicketsSection />
     </>
   );
-  const stockAlerts = figures.stockAlerts && (
-    <StockAlertsCard stockAlerts={figures.stockAlerts} />
-  );
-  const renewals = companyCertificates?.permitsToRenew.map(permit => (
-    <RenewalBanner key={permit.id} permit={permit} />
-  ));
   const opportunities = opportunitiesByStage && (
+    <OpportunitiesCard stageTotals={opportunitiesByStage} />
+  );
+  const reminders = (
     <>
-      <OpportunitiesCard stageTotals={opportunitiesByStage} />
-      <RepActivitySection />
+      {companyCertificates?.permitsToRenew.map(permit => (
+        <RenewalBanner key={permit.id} permit={permit} />
+      ))}
+      {companyCertificates && !isNewCompany && (
+        <MissingCertificateBanner {...companyCertificates} />
+      )}
+      <HandOverBanner />
+      {figures.stockAlerts && (
+        <StockAlertsCard stockAlerts={figures.stockAlerts} />
+      )}
     </>
   );
 
@@ -70,28 +77,27 @@ function DashboardContent({figures}) {
       <Column gap="md" style={styles.mainColumn}>
         {overview}
         {opportunities}
+        <RepActivitySection />
       </Column>
       <Column gap="md" style={styles.sideColumn}>
         {work}
-        {stockAlerts}
-        {renewals}
+        {reminders}
       </Column>
     </Row>
   ) : (
     <>
       {overview}
       {work}
-      {stockAlerts}
-      {renewals}
       {opportunities}
+      {reminders}
+      <RepActivitySection />
     </>
   );
 }
 
 export const DashboardScreen = observer(({navigation}) => {
   const {t} = useTranslation();
-  const {formatMonth} = useFormat();
-  const {dashboard, company, sync, today} = useStores();
+  const {dashboard, company, sync, hasPermission} = useStores();
   const isWide = useIsWideLayout();
   const {
     data: figures,
@@ -102,14 +108,24 @@ export const DashboardScreen = observer(({navigation}) => {
   return (
     <DetailScreen
       title={t('common.tabs.dashboard')}
-      overline={joinParts([formatMonth(figures?.month ?? today), company.name])}
+      overline={company.name}
       actions={
-        <IconButton
-          hasSurface
-          icon="magnify"
-          label={t('common.search')}
-          onPress={() => navigation.navigate(ROUTES.search)}
-        />
+        <>
+          {hasPermission('orders.read') && (
+            <IconButton
+              hasSurface
+              icon="chart-box-outline"
+              label={t('reports.title')}
+              onPress={() => navigation.navigate(ROUTES.reports)}
+            />
+          )}
+          <IconButton
+            hasSurface
+            icon="magnify"
+            label={t('common.search')}
+            onPress={() => navigation.navigate(ROUTES.search)}
+          />
+        </>
       }
       isFullWidth={isWide}
       onRefresh={refresh}>

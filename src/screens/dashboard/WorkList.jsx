@@ -1,16 +1,49 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
-import {EmptyCard, ListRow, RowGroup} from '../../components';
+import {
+  AppText,
+  EmptyCard,
+  Icon,
+  ListRow,
+  RowContainer,
+  RowGroup,
+} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {sizes, spacing} from '../../theme';
 import {formatShortMoney} from '../../utils/money';
 import {getWorkItems} from './workItems';
 
-export const WorkList = observer(({figures}) => {
+function ExpandRow({isExpanded, hiddenCount, onPress}) {
+  const {t} = useTranslation();
+  return (
+    <RowContainer
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      style={styles.expandRow}>
+      <AppText variant="label" color="info">
+        {isExpanded
+          ? t('dashboard.lessWork')
+          : t('dashboard.moreWork', {count: hiddenCount})}
+      </AppText>
+      <Icon
+        name={isExpanded ? 'chevron-up' : 'chevron-down'}
+        size={18}
+        color="info"
+      />
+    </RowContainer>
+  );
+}
+
+/** Starts with the `collapsedRowCount` most urgent rows, unless that would hide only one. */
+export const WorkList = observer(({figures, collapsedRowCount}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {user, touchpoints, tickets} = useStores();
+  const [isExpanded, setIsExpanded] = useState(false);
   const items = getWorkItems(user.role, {
     ...figures,
     tickets,
@@ -26,21 +59,43 @@ export const WorkList = observer(({figures}) => {
       />
     );
   }
+
+  const hiddenCount = items.length - collapsedRowCount;
+  const isCollapsible = hiddenCount > 1;
+  const visibleItems =
+    isCollapsible && !isExpanded ? items.slice(0, collapsedRowCount) : items;
   return (
     <RowGroup>
-      {items.map(({name, icon, tone, count, amountFen, routeName, params}) => (
-        <ListRow
-          key={name}
-          icon={icon}
-          tone={tone}
-          title={t(`dashboard.work.${name}`, {count})}
-          subtitle={
-            amountFen > 0 &&
-            t('dashboard.inTotal', {amount: formatShortMoney(amountFen)})
-          }
-          onPress={() => navigation.navigate(routeName, params)}
+      {visibleItems.map(
+        ({name, icon, tone, count, amountFen, routeName, params}) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            tone={tone}
+            title={t(`dashboard.work.${name}`, {count})}
+            subtitle={
+              amountFen > 0 &&
+              t('dashboard.inTotal', {amount: formatShortMoney(amountFen)})
+            }
+            onPress={() => navigation.navigate(routeName, params)}
+          />
+        ),
+      )}
+      {isCollapsible && (
+        <ExpandRow
+          isExpanded={isExpanded}
+          hiddenCount={hiddenCount}
+          onPress={() => setIsExpanded(!isExpanded)}
         />
-      ))}
+      )}
     </RowGroup>
   );
+});
+
+const styles = StyleSheet.create({
+  expandRow: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
 });

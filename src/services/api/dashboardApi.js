@@ -3,6 +3,6 @@
 export function createDashboardApi(client) {
   return {
     /** @returns {Promise<Schemas['Dashboard']>} */
-    getDashboard: () => client.get('/dashboard'),
+    getDashboard: query => client.get('/dashboard', query),
   };
 }

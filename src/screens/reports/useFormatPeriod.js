@@ -1,0 +1,15 @@
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../hooks/useFormat';
+import {parsePeriod} from '../../utils/periods';
+
+export function useFormatPeriod() {
+  const {t} = useTranslation();
+  const {formatMonth} = useFormat();
+
+  return function formatPeriod(period) {
+    const {unit, year, number} = parsePeriod(period);
+    return unit === 'month'
+      ? formatMonth(period)
+      : t(`reports.period.${unit}`, {year, number});
+  };
+}
