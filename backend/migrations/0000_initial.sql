@@ -553,61 +553,78 @@ ALTER TABLE "touchpoints" ADD CONSTRAINT "touchpoints_customer_fkey" FOREIGN KEY
 ALTER TABLE "touchpoints" ADD CONSTRAINT "touchpoints_user_fkey" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_fkey" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_sync_index" ON "audit_entries" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_created_index" ON "audit_entries" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_record_index" ON "audit_entries" USING btree ("company_id","record_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_parent_index" ON "audit_entries" USING btree ("company_id","parent_id");--> statement-breakpoint
-CREATE INDEX "audit_entries_created_index" ON "audit_entries" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_table_index" ON "audit_entries" USING btree ("company_id","table_name","created_at");--> statement-breakpoint
 CREATE INDEX "batches_sync_index" ON "batches" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "batches_created_index" ON "batches" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "batches_stocked_index" ON "batches" USING btree ("company_id","product_id","expires_on","qty_on_hand","unit_cost_fen","id") WHERE qty_on_hand > 0;--> statement-breakpoint
 CREATE INDEX "certificates_sync_index" ON "certificates" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "certificates_created_index" ON "certificates" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "certificates_owner_index" ON "certificates" USING btree ("company_id","owner_id");--> statement-breakpoint
 CREATE INDEX "certificates_chain_index" ON "certificates" USING btree ("company_id","chain_id");--> statement-breakpoint
 CREATE INDEX "certificates_expiry_index" ON "certificates" USING btree ("company_id","valid_to");--> statement-breakpoint
 CREATE INDEX "certificates_images_index" ON "certificates" USING gin ("image_keys") WHERE image_keys <> '{}';--> statement-breakpoint
 CREATE INDEX "contacts_sync_index" ON "contacts" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "contacts_created_index" ON "contacts" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "contacts_customer_index" ON "contacts" USING btree ("company_id","customer_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_family_index" ON "refresh_tokens" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "customers_sync_index" ON "customers" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "customers_created_index" ON "customers" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "customers_owner_index" ON "customers" USING btree ("company_id","owner_id");--> statement-breakpoint
 CREATE INDEX "customers_name_index" ON "customers" USING btree ("company_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "customers_credit_code_index" ON "customers" USING btree ("company_id",lower("social_credit_code"));--> statement-breakpoint
 CREATE INDEX "invites_sync_index" ON "invites" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "invites_created_index" ON "invites" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "opportunities_sync_index" ON "opportunities" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "opportunities_created_index" ON "opportunities" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "opportunities_customer_index" ON "opportunities" USING btree ("company_id","customer_id");--> statement-breakpoint
 CREATE INDEX "opportunities_stage_index" ON "opportunities" USING btree ("company_id","stage","closed_on");--> statement-breakpoint
 CREATE INDEX "order_lines_order_index" ON "order_lines" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "order_lines_product_index" ON "order_lines" USING btree ("company_id","product_id");--> statement-breakpoint
 CREATE INDEX "orders_sync_index" ON "orders" USING btree ("company_id","updated_at","id");--> statement-breakpoint
-CREATE INDEX "orders_counterparty_index" ON "orders" USING btree ("company_id","counterparty_id");--> statement-breakpoint
 CREATE INDEX "orders_created_index" ON "orders" USING btree ("company_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "orders_approved_index" ON "orders" USING btree ("company_id","approved_on");--> statement-breakpoint
+CREATE INDEX "orders_counterparty_index" ON "orders" USING btree ("company_id","counterparty_id","created_at");--> statement-breakpoint
+CREATE INDEX "orders_customer_index" ON "orders" USING btree ("company_id","customer_id");--> statement-breakpoint
+CREATE INDEX "orders_waiting_index" ON "orders" USING btree ("company_id","kind","status") WHERE status in ('submitted', 'approved');--> statement-breakpoint
 CREATE INDEX "orders_owed_index" ON "orders" USING btree ("company_id","kind") WHERE balance_fen > 0;--> statement-breakpoint
 CREATE INDEX "partner_products_product_index" ON "partner_products" USING btree ("company_id","product_id");--> statement-breakpoint
 CREATE INDEX "partners_sync_index" ON "partners" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "partners_created_index" ON "partners" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "credit_notes_sync_index" ON "credit_notes" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "credit_notes_created_index" ON "credit_notes" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "credit_notes_order_index" ON "credit_notes" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "credit_notes_issued_index" ON "credit_notes" USING btree ("company_id","issued_on");--> statement-breakpoint
 CREATE INDEX "payments_sync_index" ON "payments" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "payments_created_index" ON "payments" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "payments_order_index" ON "payments" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "products_sync_index" ON "products" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "products_created_index" ON "products" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "products_images_index" ON "products" USING gin ("image_keys") WHERE image_keys <> '{}';--> statement-breakpoint
 CREATE INDEX "products_certificate_index" ON "products" USING btree ("company_id","certificate_id");--> statement-breakpoint
 CREATE INDEX "sales_lines_posted_index" ON "sales_lines" USING btree ("company_id","posted_on");--> statement-breakpoint
 CREATE INDEX "sales_lines_customer_index" ON "sales_lines" USING btree ("company_id","customer_id","posted_on");--> statement-breakpoint
 CREATE INDEX "sales_lines_product_index" ON "sales_lines" USING btree ("company_id","product_id","posted_on");--> statement-breakpoint
 CREATE INDEX "service_tickets_sync_index" ON "service_tickets" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "service_tickets_created_index" ON "service_tickets" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "tickets_customer_index" ON "service_tickets" USING btree ("company_id","customer_id");--> statement-breakpoint
 CREATE INDEX "tickets_batch_index" ON "service_tickets" USING btree ("company_id","batch_id");--> statement-breakpoint
 CREATE INDEX "tickets_status_index" ON "service_tickets" USING btree ("company_id","status");--> statement-breakpoint
 CREATE INDEX "stock_counts_sync_index" ON "stock_counts" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "stock_counts_created_index" ON "stock_counts" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "stock_documents_sync_index" ON "stock_documents" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "stock_documents_created_index" ON "stock_documents" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "stock_documents_order_index" ON "stock_documents" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "stock_documents_posted_index" ON "stock_documents" USING btree ("company_id","posted_on");--> statement-breakpoint
 CREATE INDEX "stock_moves_sync_index" ON "stock_moves" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "stock_moves_created_index" ON "stock_moves" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "stock_moves_batch_index" ON "stock_moves" USING btree ("company_id","batch_id");--> statement-breakpoint
 CREATE INDEX "stock_moves_product_index" ON "stock_moves" USING btree ("company_id","product_id","created_at");--> statement-breakpoint
 CREATE INDEX "stock_moves_order_index" ON "stock_moves" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "touchpoints_sync_index" ON "touchpoints" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "touchpoints_created_index" ON "touchpoints" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "touchpoints_customer_index" ON "touchpoints" USING btree ("company_id","customer_id","at");--> statement-breakpoint
 CREATE INDEX "touchpoints_time_index" ON "touchpoints" USING btree ("company_id","at");--> statement-breakpoint
-CREATE INDEX "users_sync_index" ON "users" USING btree ("company_id","updated_at","id");
+CREATE INDEX "users_sync_index" ON "users" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "users_created_index" ON "users" USING btree ("company_id","created_at","id");

@@ -3,6 +3,11 @@ import {drizzle} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// An idle connection is worth keeping, because it holds the prepared statements.
+const IDLE_TIMEOUT_MS = 600_000;
+// Compiling a report's query takes longer than running it, and the default page
+// cost is that of a spinning disk. `options` in DATABASE_URL replaces these.
+const SESSION_OPTIONS = '-c jit=off -c random_page_cost=1.1 -c work_mem=16MB';
 const DEADLOCK_DETECTED = '40P01';
 
 // libpq's default for a URL without a user; pg reads only the USER variable.
@@ -16,6 +21,8 @@ export function connectDatabase(databaseUrl, logger) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    options: SESSION_OPTIONS,
   });
   // A connection keeps one Drizzle instance, so that its prepared queries are
   // reused by later transactions.

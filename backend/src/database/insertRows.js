@@ -1,5 +1,6 @@
 import {and, eq, getTableColumns, is, sql, SQL} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
+import {runPreparedStatement} from './statements.js';
 
 // Rows travel as one JSON parameter, because building a statement with a
 // parameter for every value blocks the event loop for seconds.
@@ -27,7 +28,11 @@ function buildSource(columns, rows) {
     ([key, column]) =>
       sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
   );
-  return sql`json_to_recordset(${JSON.stringify(rows)}) as source(${joinList(definitions)})`;
+  // Without the limit, the planner assumes 100 rows and may scan a whole table.
+  return sql`(
+    select * from json_to_recordset(${JSON.stringify(rows)}) as (${joinList(definitions)})
+    limit ${rows.length}
+  ) source`;
 }
 
 function selectValue(key) {
@@ -54,29 +59,45 @@ export async function insertRows(db, table, rows) {
   const columns = getUsedColumns(table, rows);
   const names = columns.map(([key]) => sql.identifier(toSnakeCase(key)));
   for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
-    await db.execute(sql`
+    await runPreparedStatement(
+      db,
+      sql`
       insert into ${table} (${joinList(names)})
       select ${joinList(columns.map(selectValueOrDefault))}
-      from ${buildSource(columns, chunk)}`);
+      from ${buildSource(columns, chunk)}`,
+    );
   }
   if (rows.length > ROWS_PER_STATEMENT) {
     await refreshStatistics(db, table);
   }
 }
 
-/** Every row has `id` and the same other keys. */
-export async function updateRows(db, table, companyId, rows) {
+async function assignRows(db, table, companyId, rows, buildValue) {
   const columns = getUsedColumns(table, rows);
   const assignments = columns
     .filter(([key]) => key !== 'id')
-    .map(([key]) => [key, selectValue(key)]);
+    .map(([key]) => [key, buildValue(key)]);
   for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
-    await db
-      .update(table)
-      .set(Object.fromEntries(assignments))
-      .from(buildSource(columns, chunk))
-      .where(
-        and(eq(table.companyId, companyId), eq(table.id, selectValue('id'))),
-      );
+    await runPreparedStatement(
+      db,
+      db
+        .update(table)
+        .set(Object.fromEntries(assignments))
+        .from(buildSource(columns, chunk))
+        .where(
+          and(eq(table.companyId, companyId), eq(table.id, selectValue('id'))),
+        ),
+    );
   }
+}
+
+/** Every row has a distinct `id` and the same other keys. */
+export function updateRows(db, table, companyId, rows) {
+  return assignRows(db, table, companyId, rows, selectValue);
+}
+
+/** Like `updateRows`, but adds each value to the stored one. */
+export function incrementRows(db, table, companyId, rows) {
+  const addValue = key => sql`${table[key]} + ${selectValue(key)}`;
+  return assignRows(db, table, companyId, rows, addValue);
 }

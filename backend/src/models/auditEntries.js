@@ -24,11 +24,6 @@ export const auditEntries = pgTable(
     defineReference('audit_entries_user', table, table.userId, users),
     index('audit_entries_record_index').on(table.companyId, table.recordId),
     index('audit_entries_parent_index').on(table.companyId, table.parentId),
-    index('audit_entries_created_index').on(
-      table.companyId,
-      table.createdAt,
-      table.id,
-    ),
     index('audit_entries_table_index').on(
       table.companyId,
       table.tableName,

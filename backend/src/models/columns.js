@@ -45,13 +45,18 @@ export function definePrimaryKey(tableName, table) {
   });
 }
 
-/** The primary key, and the index that lists page by. */
+/** The primary key, and the indexes that lists page by. */
 export function defineRecordKeys(tableName, table) {
   return [
     definePrimaryKey(tableName, table),
     index(`${tableName}_sync_index`).on(
       table.companyId,
       table.updatedAt,
+      table.id,
+    ),
+    index(`${tableName}_created_index`).on(
+      table.companyId,
+      table.createdAt,
       table.id,
     ),
   ];

@@ -91,13 +91,12 @@ export const orders = pgTable(
     index('orders_counterparty_index').on(
       table.companyId,
       table.counterpartyId,
-    ),
-    index('orders_created_index').on(
-      table.companyId,
       table.createdAt,
-      table.id,
     ),
-    index('orders_approved_index').on(table.companyId, table.approvedOn),
+    index('orders_customer_index').on(table.companyId, table.customerId),
+    index('orders_waiting_index')
+      .on(table.companyId, table.kind, table.status)
+      .where(sql`status in ('submitted', 'approved')`),
     index('orders_owed_index')
       .on(table.companyId, table.kind)
       .where(sql`balance_fen > 0`),

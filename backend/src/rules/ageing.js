@@ -1,4 +1,4 @@
-import {addDays, isExpired} from './dates.js';
+import {isExpired, MS_PER_DAY} from './dates.js';
 
 const OVERDUE_BUCKETS = [
   {name: 'days1To30', minDayCount: 1},
@@ -19,8 +19,9 @@ export function getAgeing(orders, today) {
   for (const {balanceFen, dueFen, dueOn} of orders) {
     totalFen += balanceFen;
     if (isExpired(dueOn, today)) {
+      const dayCount = (Date.parse(today) - Date.parse(dueOn)) / MS_PER_DAY;
       const {name} = OVERDUE_BUCKETS.findLast(
-        bucket => addDays(dueOn, bucket.minDayCount) <= today,
+        bucket => dayCount >= bucket.minDayCount,
       );
       fenByBucket[name] += dueFen;
       fenByBucket.notDue += balanceFen - dueFen;

@@ -1,39 +1,38 @@
-import {and, inArray} from 'drizzle-orm';
+import {or, sql} from 'drizzle-orm';
 import {ApiError} from '../../errors/ApiError.js';
 import {certificates} from '../../models/certificates.js';
 import {products} from '../../models/products.js';
 import {checkCompliance} from '../../rules/compliance.js';
 import {getOrderWritePermission} from '../../rules/orderActions.js';
 import {assertPermission} from '../../rules/permissions.js';
-import {getRecords, matchCompany} from '../common/records.js';
+import {
+  getRecords,
+  matchCompany,
+  matchIds,
+  selectRecords,
+} from '../common/records.js';
 import {loadCounterparty} from '../orders/counterparties.js';
 import {loadOrder} from '../orders/orderQueries.js';
 
 function selectCertificates(context, counterparty, productRows) {
-  const {db, company} = context;
-  const inCompany = matchCompany(context, certificates);
   const ownerIds = [
-    company.id,
+    context.company.id,
     counterparty.id,
     ...productRows.map(product => product.id),
   ];
   const linkedIds = productRows
     .map(product => product.certificateId)
     .filter(Boolean);
-  const linkedChainIds = db
-    .select({chainId: certificates.chainId})
-    .from(certificates)
-    .where(and(inCompany, inArray(certificates.id, linkedIds)));
-  return db
-    .select()
-    .from(certificates)
-    .where(and(inCompany, inArray(certificates.ownerId, ownerIds)))
-    .union(
-      db
-        .select()
-        .from(certificates)
-        .where(and(inCompany, inArray(certificates.chainId, linkedChainIds))),
-    );
+  const isInLinkedChain = sql`${certificates.chainId} = any(array(
+    select chain_id from ${certificates}
+    where ${matchCompany(context, certificates)} and ${matchIds(certificates.id, linkedIds)}
+  ))`;
+  return selectRecords(
+    context,
+    certificates,
+    or(matchIds(certificates.ownerId, ownerIds), isInLinkedChain),
+    sql`order by id`,
+  );
 }
 
 /**

@@ -1,5 +1,6 @@
 import {and, desc, eq, gte, like, sql} from 'drizzle-orm';
 import {prepareQuery} from '../../database/prepareQuery.js';
+import {getColumnList, runStatement} from '../../database/statements.js';
 import {normalizeSearchText} from '../../rules/searchKey.js';
 import {matchCompany} from './records.js';
 
@@ -68,21 +69,20 @@ export async function listRecords(
   const {db, query, user} = context;
   const {timeField, orderBy, afterCursor} = getPageOrder(table, query);
 
+  const condition = and(
+    matchCompany(context, table),
+    query.updatedSince && gte(table.updatedAt, query.updatedSince),
+    matchSearch(table, query.q),
+    afterCursor,
+    ...conditions,
+  );
+
   const [{syncedAt}] = await selectSyncedAt(db);
-  const rows = await db
-    .select()
-    .from(table)
-    .where(
-      and(
-        matchCompany(context, table),
-        query.updatedSince && gte(table.updatedAt, query.updatedSince),
-        matchSearch(table, query.q),
-        afterCursor,
-        ...conditions,
-      ),
-    )
-    .orderBy(...orderBy)
-    .limit(query.limit + 1);
+  const rows = await runStatement(
+    db,
+    sql`select ${getColumnList(table)} from ${table} where ${condition}
+      order by ${sql.join(orderBy, sql`, `)} limit ${query.limit + 1}`,
+  );
 
   const pageRows = rows.slice(0, query.limit);
   const lastRow = pageRows.at(-1);

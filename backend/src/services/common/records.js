@@ -1,4 +1,8 @@
-import {and, eq, getTableName, inArray, sql} from 'drizzle-orm';
+import {and, eq, getTableName, sql} from 'drizzle-orm';
+import {
+  getColumnList,
+  runPreparedStatement,
+} from '../../database/statements.js';
 import {ApiError} from '../../errors/ApiError.js';
 import {indexById} from '../../rules/collections.js';
 import {addAuditEntry} from './audit.js';
@@ -11,6 +15,28 @@ export function matchRecord(context, table, id) {
   return and(matchCompany(context, table), eq(table.id, id));
 }
 
+/** Like `inArray`, but with one parameter, so the statement is the same for any `ids`. */
+export function matchIds(column, ids) {
+  return sql`${column} = any(${sql.param(ids)})`;
+}
+
+/** The company's rows of `table` that match `condition`, which is a lookup by an indexed key. */
+export function selectRecords(context, table, condition, clauses) {
+  return runPreparedStatement(
+    context.db,
+    sql`select ${getColumnList(table)} from ${table}
+      where ${matchCompany(context, table)} and ${condition} ${clauses}`,
+  );
+}
+
+async function runReturningRecord({db}, table, statement) {
+  const [record] = await runPreparedStatement(
+    db,
+    sql`${statement.getSQL()} returning ${getColumnList(table)}`,
+  );
+  return record;
+}
+
 /**
  * Returns a Map by id. Throws `not_found` for an id outside the company or the
  * `scope` condition. `lock` locks in id order, which prevents deadlocks.
@@ -21,13 +47,13 @@ export async function getRecords(
   ids,
   {scope, lock = false} = {},
 ) {
-  const query = context.db
-    .select()
-    .from(table)
-    .where(and(matchCompany(context, table), inArray(table.id, ids), scope))
-    .orderBy(table.id);
   const recordById = indexById(
-    await (lock ? query.for('no key update') : query),
+    await selectRecords(
+      context,
+      table,
+      and(matchIds(table.id, ids), scope),
+      lock ? sql`order by id for no key update` : sql`order by id`,
+    ),
   );
 
   const missingId = ids.find(id => !recordById.has(id));
@@ -52,10 +78,17 @@ export async function getRecord(context, table, id, options) {
 
 /** A key of `values` that is not a column of `table` is only audited. */
 export async function insertRecord(context, table, values) {
-  const [record] = await context.db
-    .insert(table)
-    .values({...values, companyId: context.company.id, createdAt: context.now})
-    .returning();
+  const record = await runReturningRecord(
+    context,
+    table,
+    context.db
+      .insert(table)
+      .values({
+        ...values,
+        companyId: context.company.id,
+        createdAt: context.now,
+      }),
+  );
   addAuditEntry(context, {
     table,
     recordId: record.id,
@@ -90,13 +123,15 @@ export function updateRecord(
  * Applies the side effect of another record's change. Devices pull it, but
  * `version` stays, so it cannot conflict with a user's edit.
  */
-export async function updateDerivedValues(context, table, id, values) {
-  const [record] = await context.db
-    .update(table)
-    .set(values)
-    .where(matchRecord(context, table, id))
-    .returning();
-  return record;
+export function updateDerivedValues(context, table, id, values) {
+  return runReturningRecord(
+    context,
+    table,
+    context.db
+      .update(table)
+      .set(values)
+      .where(matchRecord(context, table, id)),
+  );
 }
 
 /** `current` is the record in its API form. An undefined version is not checked. */

@@ -1,40 +1,39 @@
-import {and, desc, eq, isNull, sql} from 'drizzle-orm';
+import {and, eq, isNull, sql} from 'drizzle-orm';
+import {runPreparedStatement} from '../../database/statements.js';
 import {contacts} from '../../models/contacts.js';
 import {orders} from '../../models/orders.js';
 import {stockDocuments} from '../../models/stockMoves.js';
-import {matchCompany, matchRecord} from '../common/records.js';
+import {matchCompany, selectRecords} from '../common/records.js';
+
+// Bounds the search for a customer with years of orders.
+const RECENT_SHIPMENT_COUNT = 20;
 
 async function findLastDelivery(context, customerId) {
-  const [shipment] = await context.db
-    .select({delivery: sql`${stockDocuments.snapshot} -> 'delivery'`})
-    .from(stockDocuments)
-    .innerJoin(orders, matchRecord(context, orders, stockDocuments.orderId))
-    .where(
-      and(
-        matchCompany(context, stockDocuments),
-        eq(stockDocuments.reason, 'ship'),
-        eq(orders.counterpartyId, customerId),
-      ),
-    )
-    .orderBy(desc(stockDocuments.createdAt))
-    .limit(1);
+  const [shipment] = await runPreparedStatement(
+    context.db,
+    sql`select snapshot -> 'delivery' as delivery
+      from (
+        select snapshot, stock_documents.created_at
+        from ${orders}
+        join ${stockDocuments} on ${matchCompany(context, stockDocuments)} and order_id = orders.id
+        where ${matchCompany(context, orders)} and counterparty_id = ${customerId} and reason = 'ship'
+        order by orders.created_at desc, stock_documents.created_at desc
+        limit ${RECENT_SHIPMENT_COUNT}
+      ) shipments
+      order by created_at desc
+      limit 1`,
+  );
   return shipment?.delivery;
 }
 
 async function findFirstContact(context, customerId) {
-  const [contact] = await context.db
-    .select({contactName: contacts.name, contactPhone: contacts.phone})
-    .from(contacts)
-    .where(
-      and(
-        matchCompany(context, contacts),
-        eq(contacts.customerId, customerId),
-        isNull(contacts.archivedAt),
-      ),
-    )
-    .orderBy(contacts.createdAt)
-    .limit(1);
-  return contact;
+  const [contact] = await selectRecords(
+    context,
+    contacts,
+    and(eq(contacts.customerId, customerId), isNull(contacts.archivedAt)),
+    sql`order by created_at`,
+  );
+  return contact && {contactName: contact.name, contactPhone: contact.phone};
 }
 
 /** The carrier and consignee of the customer's last shipment, or else its first contact. */

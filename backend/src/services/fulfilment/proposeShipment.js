@@ -1,4 +1,4 @@
-import {and, gt, inArray} from 'drizzle-orm';
+import {and, gt} from 'drizzle-orm';
 import {batches} from '../../models/batches.js';
 import {groupBy} from '../../rules/collections.js';
 import {assertOrderAction} from '../../rules/orderActions.js';
@@ -10,25 +10,20 @@ import {
   sortByFefo,
   subtractAllocations,
 } from '../../rules/saleableStock.js';
-import {matchCompany} from '../common/records.js';
+import {matchIds, selectRecords} from '../common/records.js';
 import {formatOrder, loadOrder} from '../orders/orderQueries.js';
 import {proposeDelivery} from './proposeDelivery.js';
 
 export async function proposeShipment(context) {
-  const {db, user, today, params} = context;
+  const {user, today, params} = context;
   const order = await loadOrder(context, params.id);
   assertOrderAction(order, user, 'ship');
   const productIds = order.lines.map(line => line.productId);
-  const stockedBatches = await db
-    .select()
-    .from(batches)
-    .where(
-      and(
-        matchCompany(context, batches),
-        inArray(batches.productId, productIds),
-        gt(batches.qtyOnHand, 0),
-      ),
-    );
+  const stockedBatches = await selectRecords(
+    context,
+    batches,
+    and(matchIds(batches.productId, productIds), gt(batches.qtyOnHand, 0)),
+  );
 
   const batchesByProductId = groupBy(stockedBatches, batch => batch.productId);
   const lines = [];

@@ -1,4 +1,5 @@
 import {sql} from 'drizzle-orm';
+import {runPreparedStatement} from '../../database/statements.js';
 import {customers} from '../../models/customers.js';
 import {assertExcessConfirmed, getCreditPosition} from '../../rules/credit.js';
 import {assertCompliance, loadTrade} from '../certificates/orderCompliance.js';
@@ -17,13 +18,16 @@ async function checkCreditLimit(context, order) {
 }
 
 async function recordCustomerOrder(context, customerId) {
-  await context.db
-    .update(customers)
-    .set({
-      lastOrderAt: context.now,
-      stage: sql`case stage when 'prospect' then 'active' else stage end`,
-    })
-    .where(matchRecord(context, customers, customerId));
+  await runPreparedStatement(
+    context.db,
+    context.db
+      .update(customers)
+      .set({
+        lastOrderAt: context.now,
+        stage: sql`case stage when 'prospect' then 'active' else stage end`,
+      })
+      .where(matchRecord(context, customers, customerId)),
+  );
 }
 
 export async function approveOrder(context) {

@@ -1,4 +1,6 @@
+import {randomUUID} from 'node:crypto';
 import {and, eq} from 'drizzle-orm';
+import {insertRows} from '../../database/insertRows.js';
 import {opportunities} from '../../models/opportunities.js';
 import {orderLines, orders} from '../../models/orders.js';
 import {products} from '../../models/products.js';
@@ -56,21 +58,16 @@ function getCounterpartyValues({kind, orderNo}, counterparty) {
 }
 
 async function insertLines(context, orderId, lines) {
-  if (lines.length === 0) {
-    return [];
-  }
-  const companyId = context.company.id;
-  const rows = await context.db
-    .insert(orderLines)
-    .values(
-      lines.map((line, lineIndex) => ({
-        ...line,
-        companyId,
-        orderId,
-        lineIndex,
-      })),
-    )
-    .returning();
+  const rows = lines.map(({id = randomUUID(), ...line}, lineIndex) => ({
+    ...line,
+    companyId: context.company.id,
+    id,
+    orderId,
+    lineIndex,
+    fulfilledQty: 0,
+    returnedQty: 0,
+  }));
+  await insertRows(context.db, orderLines, rows);
   return rows.map(formatOrderLine);
 }
 

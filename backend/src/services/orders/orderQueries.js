@@ -1,4 +1,14 @@
-import {and, gte, inArray, isNotNull, isNull, lt, ne, or} from 'drizzle-orm';
+import {
+  and,
+  gte,
+  inArray,
+  isNotNull,
+  isNull,
+  lt,
+  ne,
+  or,
+  sql,
+} from 'drizzle-orm';
 import {orderLines, orders} from '../../models/orders.js';
 import {groupBy} from '../../rules/collections.js';
 import {
@@ -6,7 +16,13 @@ import {
   getAllowedActions,
 } from '../../rules/orderActions.js';
 import {listRecords, matchFields, matchFlag} from '../common/lists.js';
-import {assertVersion, getRecords, matchCompany} from '../common/records.js';
+import {
+  assertVersion,
+  getRecords,
+  matchCompany,
+  matchIds,
+  selectRecords,
+} from '../common/records.js';
 import {getCustomerChildScope} from '../customers/customerScope.js';
 
 /** A sales user reaches no purchase order, because its `customerId` is null. */
@@ -37,16 +53,12 @@ export function formatOrderLine({companyId, lineIndex, ...line}) {
 
 async function attachLines(context, rows) {
   const orderIds = rows.map(row => row.id);
-  const lines = await context.db
-    .select()
-    .from(orderLines)
-    .where(
-      and(
-        matchCompany(context, orderLines),
-        inArray(orderLines.orderId, orderIds),
-      ),
-    )
-    .orderBy(orderLines.lineIndex);
+  const lines = await selectRecords(
+    context,
+    orderLines,
+    matchIds(orderLines.orderId, orderIds),
+    sql`order by line_index`,
+  );
   const linesByOrderId = groupBy(
     lines.map(formatOrderLine),
     line => line.orderId,

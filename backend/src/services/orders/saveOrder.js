@@ -1,73 +1,47 @@
-import {and, eq, sql} from 'drizzle-orm';
+import {incrementRows, updateRows} from '../../database/insertRows.js';
 import {orderLines, orders} from '../../models/orders.js';
 import {products} from '../../models/products.js';
 import {groupBy, indexById, sumBy} from '../../rules/collections.js';
 import {getAccountBalanceFen, getClaimedQty} from '../../rules/orderTotals.js';
-import {
-  matchCompany,
-  matchRecord,
-  updateDerivedValues,
-  updateRecord,
-} from '../common/records.js';
+import {updateDerivedValues, updateRecord} from '../common/records.js';
 import {postSalesEntry} from '../reports/salesLedger.js';
 import {getCounterpartyTable} from './counterparties.js';
 import {formatOrder} from './orderQueries.js';
 
-async function updateLineProgress(context, lines) {
-  await context.db
-    .update(orderLines)
-    .set({
-      fulfilledQty: sql`line."fulfilledQty"`,
-      returnedQty: sql`line."returnedQty"`,
-    })
-    .from(
-      sql`json_to_recordset(${JSON.stringify(lines)})
-        as line(id uuid, "fulfilledQty" int, "returnedQty" int)`,
-    )
-    .where(matchRecord(context, orderLines, sql`line.id`));
+function updateLineProgress({db, company}, lines) {
+  const rows = lines.map(({id, fulfilledQty, returnedQty}) => ({
+    id,
+    fulfilledQty,
+    returnedQty,
+  }));
+  return updateRows(db, orderLines, company.id, rows);
 }
 
-async function updateClaimedStock(context, previousOrder, order) {
+function updateClaimedStock({db, company}, previousOrder, order) {
   const previousLineById = indexById(previousOrder.lines);
-  const claims = [...groupBy(order.lines, line => line.productId)]
-    .map(([productId, lines]) => ({
-      productId,
-      delta: sumBy(
+  const changes = [...groupBy(order.lines, line => line.productId)]
+    .map(([id, lines]) => ({
+      id,
+      claimedQty: sumBy(
         lines,
         line =>
           getClaimedQty(order, line) -
           getClaimedQty(previousOrder, previousLineById.get(line.id)),
       ),
     }))
-    .filter(claim => claim.delta !== 0);
-  if (claims.length === 0) {
-    return;
-  }
-  await context.db
-    .update(products)
-    .set({claimedQty: sql`${products.claimedQty} + claim.delta`})
-    .from(
-      sql`json_to_recordset(${JSON.stringify(claims)}) as claim("productId" uuid, delta int)`,
-    )
-    .where(
-      and(
-        matchCompany(context, products),
-        eq(products.id, sql`claim."productId"`),
-      ),
-    );
+    .filter(change => change.claimedQty !== 0);
+  return incrementRows(db, products, company.id, changes);
 }
 
-async function updateCounterpartyBalance(context, previousOrder, order) {
+async function updateCounterpartyBalance({db, company}, previousOrder, order) {
   const deltaFen =
     getAccountBalanceFen(order) - getAccountBalanceFen(previousOrder);
   if (deltaFen === 0) {
     return;
   }
-  const table = getCounterpartyTable(order.kind);
-  await context.db
-    .update(table)
-    .set({balanceFen: sql`${table.balanceFen} + ${deltaFen}`})
-    .where(matchRecord(context, table, order.counterpartyId));
+  await incrementRows(db, getCounterpartyTable(order.kind), company.id, [
+    {id: order.counterpartyId, balanceFen: deltaFen},
+  ]);
 }
 
 /**

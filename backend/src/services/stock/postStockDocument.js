@@ -1,13 +1,14 @@
 import {randomUUID} from 'node:crypto';
-import {and, inArray, sql} from 'drizzle-orm';
-import {insertRows} from '../../database/insertRows.js';
+import {and, sql} from 'drizzle-orm';
+import {incrementRows, insertRows} from '../../database/insertRows.js';
+import {runPreparedStatement} from '../../database/statements.js';
 import {batches} from '../../models/batches.js';
 import {products} from '../../models/products.js';
 import {stockDocuments, stockMoves} from '../../models/stockMoves.js';
 import {getUniqueValues, groupBy, sumBy} from '../../rules/collections.js';
 import {addAuditEntry} from '../common/audit.js';
 import {allocateDocumentNo} from '../common/documentNumbers.js';
-import {matchCompany, matchRecord} from '../common/records.js';
+import {matchCompany, matchIds} from '../common/records.js';
 import {buildDocumentSnapshot} from './documentSnapshot.js';
 import {updateBatchCosts} from './updateBatchCosts.js';
 
@@ -22,25 +23,15 @@ const NUMBER_PREFIX_BY_REASON = {
   correction: 'RC',
 };
 
-async function updateBatchQuantities(context, moves) {
+function updateBatchQuantities({db, company}, moves) {
   const changes = [...groupBy(moves, move => move.batch.id)].map(
     ([id, batchMoves]) => ({
       id,
-      delta: sumBy(batchMoves, move => move.delta),
-      quarantineDelta: sumBy(batchMoves, move => move.quarantineDelta ?? 0),
+      qtyOnHand: sumBy(batchMoves, move => move.delta),
+      quarantinedQty: sumBy(batchMoves, move => move.quarantineDelta ?? 0),
     }),
   );
-  await context.db
-    .update(batches)
-    .set({
-      qtyOnHand: sql`${batches.qtyOnHand} + change.delta`,
-      quarantinedQty: sql`${batches.quarantinedQty} + change."quarantineDelta"`,
-    })
-    .from(
-      sql`json_to_recordset(${JSON.stringify(changes)})
-        as change(id uuid, delta bigint, "quarantineDelta" bigint)`,
-    )
-    .where(matchRecord(context, batches, sql`change.id`));
+  return incrementRows(db, batches, company.id, changes);
 }
 
 /** Recomputes the stock values of locked products from their batches. */
@@ -48,7 +39,7 @@ export async function refreshProductStock(context, productIds) {
   const fromStockedBatches = sql`from batches
     where (company_id, product_id) = (products.company_id, products.id)
       and qty_on_hand > 0`;
-  await context.db
+  const statement = context.db
     .update(products)
     .set({
       qtyOnHand: sql`(select coalesce(sum(qty_on_hand), 0) ${fromStockedBatches})`,
@@ -63,8 +54,9 @@ export async function refreshProductStock(context, productIds) {
       )`,
     })
     .where(
-      and(matchCompany(context, products), inArray(products.id, productIds)),
+      and(matchCompany(context, products), matchIds(products.id, productIds)),
     );
+  await runPreparedStatement(context.db, statement);
 }
 
 /**
@@ -106,9 +98,9 @@ export async function postStockDocument(
     order,
     ...details,
   });
-  await db
-    .insert(stockDocuments)
-    .values({...sharedValues, id, documentNo, postedOn: today, snapshot});
+  await insertRows(db, stockDocuments, [
+    {...sharedValues, id, documentNo, postedOn: today, snapshot},
+  ]);
   await insertRows(
     db,
     stockMoves,

@@ -1,0 +1,57 @@
+import {DrizzleQueryError, getTableColumns, sql} from 'drizzle-orm';
+import {PgDialect} from 'drizzle-orm/pg-core';
+import pg from 'pg';
+
+// Drizzle renders a table's column list for every query, and converts a result
+// cell by cell. For the statements that most requests run, the list is rendered
+// once, and pg builds the records.
+
+// Limits the memory that prepared statements take in each connection.
+const MAX_PREPARED_STATEMENT_COUNT = 300;
+
+const dialect = new PgDialect({casing: 'snake_case'});
+const columnListByTable = new Map();
+const statementNameByText = new Map();
+
+// The same values as the models' columns give.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.DATE, text => text);
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, text => new Date(text));
+
+/** Every column of `table` under its model name, for `select` or `returning`. */
+export function getColumnList(table) {
+  if (!columnListByTable.has(table)) {
+    const columns = Object.entries(getTableColumns(table)).map(
+      ([key, column]) => sql`${column} as ${sql.identifier(key)}`,
+    );
+    const {sql: text} = dialect.sqlToQuery(sql.join(columns, sql`, `));
+    columnListByTable.set(table, sql.raw(text));
+  }
+  return columnListByTable.get(table);
+}
+
+function getStatementName(text) {
+  const {size} = statementNameByText;
+  if (!statementNameByText.has(text) && size < MAX_PREPARED_STATEMENT_COUNT) {
+    statementNameByText.set(text, `statement_${size}`);
+  }
+  return statementNameByText.get(text);
+}
+
+/** Returns the rows of `statement`, which PostgreSQL plans for its values. */
+export async function runStatement(db, statement, {isPrepared} = {}) {
+  const {sql: text, params} = dialect.sqlToQuery(statement.getSQL());
+  const name = isPrepared ? getStatementName(text) : undefined;
+  try {
+    const {rows} = await db.$client.query({name, text, types}, params);
+    return rows;
+  } catch (error) {
+    throw new DrizzleQueryError(text, params, error);
+  }
+}
+
+/** For a statement whose best plan does not depend on its values, such as a lookup by key. */
+export function runPreparedStatement(db, statement) {
+  return runStatement(db, statement, {isPrepared: true});
+}
