@@ -110,6 +110,14 @@ const CATALOGUE_SCENES = [
 
 const ORDER_SCENES = [
   {screen: 'orderList'},
+  {
+    screen: 'orderList',
+    state: 'selected',
+    record: 'submittedSale',
+    recordParam: 'selectedId',
+    params: {status: 'submitted'},
+  },
+  {screen: 'orderDetail', state: 'refused', record: 'blockedSale'},
   {screen: 'orderDetail', state: 'draft', record: 'draftSale'},
   {screen: 'orderDetail', state: 'submitted', record: 'submittedSale'},
   {
@@ -169,7 +177,6 @@ const STOCK_SCENES = [
 
 const FINANCE_SCENES = [
   {screen: 'finance'},
-  {screen: 'monthlySales'},
   {screen: 'counterpartyBalance', record: 'debtor'},
   {screen: 'statement', record: 'debtor'},
   {
@@ -179,6 +186,18 @@ const FINANCE_SCENES = [
     beforeOpen: app => app.failRequests('/statements'),
   },
   {screen: 'transferForm', params: {kind: 'sales'}},
+  ...['sales', 'pipeline', 'ageing', 'stock'].map(report => ({
+    screen: 'reports',
+    state: report,
+    params: {report},
+  })),
+  {
+    screen: 'ranking',
+    startScreen: 'reports',
+    params: {breakdown: 'customers'},
+    afterOpen: app => app.pressRow('reports.others'),
+  },
+  {screen: 'salesEntries'},
 ];
 
 const COMPANY_SCENES = [
@@ -201,6 +220,7 @@ const COMPANY_SCENES = [
     beforeOpen: app => app.failRequests('/audit-entries'),
   },
   {screen: 'syncStatus'},
+  {screen: 'exportData'},
   {screen: 'importData'},
   {screen: 'importFile', params: {resource: 'products'}},
   {

@@ -10,7 +10,8 @@ import {DEMO_SCENES} from './demoScenes.mjs';
  * @property {string} [account] A role of the demo company, `newCompany` or
  *   `signedOut`. The default is `manager`.
  * @property {string} [startScreen] The screen to open, if `afterOpen` leads to `screen`.
- * @property {string} [record] The name of the demo record for the param `id`.
+ * @property {string} [record] The name of the demo record.
+ * @property {string} [recordParam] The route param for its id. The default is `id`.
  * @property {object} [params] Other route params.
  * @property {(app: AppDriver) => Promise} [beforeOpen]
  * @property {(app: AppDriver) => Promise} [afterOpen]

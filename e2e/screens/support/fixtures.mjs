@@ -53,18 +53,24 @@ export const test = baseTest.extend({
   showScene: async ({getApp, demoRecordIds}, provide) => {
     let app;
     await provide(async scene => {
-      const {screen, startScreen = screen, record, params} = scene;
+      const {
+        screen,
+        startScreen = screen,
+        record,
+        recordParam = 'id',
+        params,
+      } = scene;
       app = await getApp(scene.account ?? 'manager');
       await scene.beforeOpen?.(app);
       await app.openScreen(startScreen, {
         ...params,
-        ...(record && {id: demoRecordIds[record]}),
+        ...(record && {[recordParam]: demoRecordIds[record]}),
       });
       if (scene.afterOpen) {
         await scene.afterOpen(app);
-        await app.page.mouse.move(0, 0);
         await app.waitUntilIdle();
       }
+      await app.page.mouse.move(0, 0);
       await expect(app.page).toHaveURL(getScreenUrlPattern(screen));
       return app;
     });
