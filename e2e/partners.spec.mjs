@@ -80,7 +80,7 @@ test('the supplier filter includes partners of both kinds', async ({
   await manager.create('/partners', {name: 'Yongan Ltd', kind: 'distributor'});
   await signIn(page, manager, 'partners');
 
-  await pressButton(page, 'Kind');
+  await pressButton(page, 'Type');
   await page.getByRole('radio', {name: 'Supplier', exact: true}).click();
 
   await expect(page.getByRole('button', {name: 'Ltd'})).toHaveText([

@@ -93,7 +93,7 @@ export const audit = {
     invoiceNo: 'Invoice number',
     issuedOn: 'Date',
     jobTitle: 'Job title',
-    kind: 'Kind',
+    kind: 'Type',
     lat: 'Latitude',
     licenceNo: 'Business licence number',
     lng: 'Longitude',

@@ -20,7 +20,7 @@ export const certificates = {
     'Compare these details with the original. Orders that need it can’t be approved until you verify it.',
   unverifiedMessage:
     'Orders can be submitted. A manager verifies it before approving them.',
-  searchPlaceholder: 'Search by number, name or pinyin',
+  searchPlaceholder: 'Number, name or pinyin',
   emptyTitle: 'No certificates yet',
   emptyMessage:
     'Keep licences, permits and registrations here. Lotwise checks them on every order and warns you before they expire.',

@@ -41,7 +41,7 @@ export const common = {
   noMatchHint: 'Try another spelling or fewer filters.',
   nothingToChoose: 'Nothing to choose yet',
   offline: 'Offline',
-  syncedAt: 'Synced: {{time}}',
+  syncedAt: 'Synced {{time}}',
   reason: 'Reason',
   remove: 'Remove',
   retry: 'Retry',

@@ -9,7 +9,7 @@ export const compliance = {
     title: 'Certificate pack',
     summary: 'Licences and registrations in one PDF',
     description:
-      'One PDF with the current scans of our licences and of the registrations on {{orderNo}}.',
+      'One PDF with the current scans of your licences and of the registrations on {{orderNo}}.',
     omitted_one:
       '{{count}} certificate has no current scan. The PDF names it on its first page.',
     omitted_other:

@@ -16,7 +16,7 @@ export const counts = {
   differenceCount_one: '{{count}} difference',
   differenceCount_other: '{{count}} differences',
   progress: '{{countedCount}} of {{lineCount}} counted',
-  hint: 'Started: {{time}}. Saved on this device as you go. Enter 0 for a batch that is gone; a blank one stays as it is.',
+  hint: 'Started {{time}} and saved on this device. Enter 0 for a batch that is gone; a blank one stays as it is.',
   saveFailed:
     'This device couldn’t save your count. Confirm it before you close the app, or free up some storage.',
   hideCounted: 'Hide counted',
@@ -53,7 +53,7 @@ export const counts = {
     'Stock changed from {{previousQty}} to {{qty}} after you counted it.',
   recount: 'Count it again',
   reasonFor: 'Reason for {{batchNo}}',
-  reasonPlaceholder: 'For example, damaged in storage',
+  reasonPlaceholder: 'For example, damaged',
   fillReasons: 'Use one reason',
   fillReasonsMessage: 'It goes on every difference that has no reason yet.',
   reasonsMissing_one: '{{count}} difference needs a reason.',

@@ -29,7 +29,7 @@ export const customers = {
   followUp: 'Follow-up',
   refundDue: 'Refund due',
   annualSales: 'Sales, 12 mo',
-  openPipeline: 'Open pipeline',
+  openPipeline: 'Pipeline',
   sections: 'Customer details',
   tabs: {
     timeline: 'Timeline',

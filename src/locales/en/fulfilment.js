@@ -99,7 +99,7 @@ export const fulfilment = {
     title: 'Delivery note',
     carrier: 'Carrier',
     contactName: 'Contact',
-    contactPhone: 'Contact’s phone',
+    contactPhone: 'Phone',
     address: 'Delivery address',
     transportConditions: 'Transport conditions',
     defaultConditions: 'Each product’s storage conditions',

@@ -17,7 +17,7 @@ export const media = {
   scan: {
     title: 'Scans',
     take: 'Scan certificate',
-    takeAnother: 'Scan another page',
+    takeAnother: 'Scan another',
     position: 'Page {{number}} of {{total}}',
     deniedMessage:
       'Without it you can’t scan a certificate. You can still choose a photo or type the details.',

@@ -1,6 +1,7 @@
 export const partners = {
   title: 'Partners',
   partner: 'Partner',
+  choose: 'Choose a partner',
   create: 'New partner',
   addAsCustomer: 'Add as customer',
   addedAsCustomer: 'Added as a customer, with its certificates',
@@ -10,7 +11,7 @@ export const partners = {
   emptyTitle: 'No partners yet',
   emptyMessage:
     'The suppliers and distributors that your company works with belong here.',
-  kind: 'Kind',
+  kind: 'Type',
   category: 'Category',
   categoryPlaceholder: 'Implants, reagents, drugs',
   contactName: 'Contact person',
@@ -18,8 +19,8 @@ export const partners = {
   profile: 'Profile',
   contactSection: 'Contact',
   termsSection: 'Trading terms',
-  payable: 'We owe',
-  refundDue: 'Refund due to us',
+  payable: 'You owe',
+  refundDue: 'Refund due',
   products: 'Products traded',
   noProducts: 'No products are listed for this partner yet.',
   seeAllProducts: 'See all {{count}}',

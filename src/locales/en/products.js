@@ -1,6 +1,7 @@
 export const products = {
   title: 'Products',
   product: 'Product',
+  choose: 'Choose a product',
   create: 'New product',
   edit: 'Edit product',
   save: 'Save product',
@@ -50,9 +51,9 @@ export const products = {
   lowStockCount: 'Low stock {{count}}',
   onHand: 'On hand',
   saleable: 'Saleable',
-  claimed: 'Claimed',
+  claimed: 'To ship',
   saleableQty: '{{qty}} saleable',
-  claimedQty: '{{qty}} claimed',
+  claimedQty: '{{qty}} to ship',
   openStock: 'Batches and movements',
   buy: 'Buy this product',
   needsClass:

@@ -1,5 +1,5 @@
 export const stock = {
-  searchPlaceholder: 'Name, SKU, batch number or pinyin',
+  searchPlaceholder: 'Name, SKU or batch',
   batchSearchPlaceholder: 'Batch or serial number',
   emptyTitle: 'No stock yet',
   emptyMessage:
@@ -26,9 +26,10 @@ export const stock = {
   productStock: 'Product stock',
   openProduct: 'Product details',
   belowMinimum: 'Low stock: {{qty}} below the minimum.',
-  reorder: 'Start a purchase order',
+  reorder: 'Buy this product',
   batch: 'Batch',
   batches: 'Batches',
+  details: 'Details',
   batchCount_one: '{{count}} batch',
   batchCount_other: '{{count}} batches',
   noBatches:

@@ -8,7 +8,7 @@ export const tickets = {
   close: 'Close ticket',
   reopen: 'Reopen ticket',
   seeAll: 'See all {{count}} tickets',
-  searchPlaceholder: 'Issue, customer, product or batch',
+  searchPlaceholder: 'Issue, customer or batch',
   emptyTitle: 'No service tickets yet',
   emptyMessage:
     'Repairs, quality complaints and adverse events that customers report appear here.',

@@ -28,7 +28,7 @@ export const audit = {
     media: '图片',
     users: '成员',
     invites: '邀请码',
-    companies: '公司',
+    companies: '企业',
   },
   actions: {
     create: '新建',
@@ -88,7 +88,7 @@ export const audit = {
     fulfilledFen: '已交货金额',
     holdReason: '停售原因',
     imageKeys: '图片',
-    invoiceNo: '发票号',
+    invoiceNo: '发票号码',
     issuedOn: '日期',
     jobTitle: '职务',
     kind: '类型',

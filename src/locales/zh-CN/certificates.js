@@ -1,6 +1,6 @@
 export const certificates = {
   title: '证照',
-  certificate: '证照详情',
+  certificate: '证照',
   add: '添加证照',
   create: '新建证照',
   edit: '编辑证照',
@@ -21,7 +21,7 @@ export const certificates = {
   searchPlaceholder: '搜索编号、名称或拼音',
   emptyTitle: '还没有证照',
   emptyMessage:
-    '在这里保存营业执照、许可证和注册证。每张订单都会自动核验，到期前会提醒你。',
+    '在这里保存营业执照、许可证和注册证。每张订单都会自动核查，到期前会提醒你。',
   noRegistrationsTitle: '还没有注册证',
   noRegistrationsMessage: '请先保存产品，再到产品详情中添加注册证。',
   neededToTrade: '交易前需提供',
@@ -38,7 +38,7 @@ export const certificates = {
   noExpiry: '长期有效',
   noExpiryHint: '仅限注明“长期”或未载明截止日期的证照',
   validity: '效期状态',
-  specialty: '科室',
+  specialty: '专科',
   coveredClasses: '涵盖类别',
   coveredClassesHint:
     '请按证照载明的内容选择。第三类经营许可证不涵盖第二类，第二类需另行备案。',
@@ -70,7 +70,7 @@ export const certificates = {
   },
   ownerTypes: {
     customer: '客户',
-    partner: '合作伙伴',
+    partner: '往来单位',
     product: '产品',
     company: '本企业',
   },
@@ -100,7 +100,7 @@ export const certificates = {
     registration: '添加注册证',
   },
   summaries: {
-    valid: '{{name}}有效期至{{date}}',
+    valid: '{{name}}至{{date}}',
     noExpiry: '{{name}}长期有效',
     expiring: '{{name}}{{date}}到期',
     expired: '{{name}}已于{{date}}到期',
@@ -112,7 +112,7 @@ export const certificates = {
   validities: {
     valid: '有效期至{{date}}',
     expiring_zero: '今天到期',
-    expiring_other: '{{count}} 天后到期',
+    expiring_other: '{{count}}天后到期',
     expired: '已于{{date}}到期',
     unverified: '待审核',
     not_yet_valid: '{{date}}起生效',

@@ -10,9 +10,9 @@ export const compliance = {
     summary: '企业证照和产品注册证合为一份 PDF',
     description:
       '将本企业证照及 {{orderNo}} 所含产品注册证的现行扫描件合为一份 PDF。',
-    omitted_other: '{{count}} 份证照没有现行扫描件，将在 PDF 首页列明。',
+    omitted_other: '{{count}}份证照没有现行扫描件，将在 PDF 首页列明。',
     share: '分享 PDF',
-    statuses: {included_other: '{{count}} 页', no_scan: '无扫描件'},
+    statuses: {included_other: '{{count}}页', no_scan: '无扫描件'},
   },
   goods: {I: '第一类器械', II: '第二类器械', III: '第三类器械', drug: '药品'},
   statuses: {
@@ -53,7 +53,7 @@ export const compliance = {
   },
   errors: {
     certificate_pack_too_large:
-      '这些证照共有 {{scanCount}} 页扫描件，超过 {{maxScanCount}} 页的上限。',
+      '这些证照共有{{scanCount}}页扫描件，超过{{maxScanCount}}页的上限。',
     certificate_invalid: '此订单所需的证照缺失或已失效。',
   },
 };

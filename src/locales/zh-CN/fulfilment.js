@@ -1,5 +1,5 @@
 export const fulfilment = {
-  unitCount_other: '{{qty}} 件',
+  unitCount_other: '{{qty}}件',
   qtyOfOpen: '{{qty}} / {{openQty}}',
   remainder: '剩余 {{qty}} 保留在订单中，可下次处理。',
   exceedsOpenQty: '超过本行剩余数量 {{qty}}。',
@@ -16,10 +16,10 @@ export const fulfilment = {
     unavailable: '没有待入库的商品',
     qty: '数量',
     serialNumbers: '序列号',
-    serialNumbersHint: '每行一个，每个序列号计 1 件。',
+    serialNumbersHint: '每行一个，每个序列号计1件。',
     repeatedSerialNo: '序列号 {{serialNo}} 重复。',
     tooManyEntries:
-      '一张入库单最多 {{maxCount}} 个批次或序列号，其余请分次入库。',
+      '一张入库单最多{{maxCount}}个批次或序列号，其余请分次入库。',
     addBatch: '添加批次',
     batchHeading: '批次 {{number}}',
     removeBatch: '移除批次 {{number}}',

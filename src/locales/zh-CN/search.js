@@ -1,5 +1,5 @@
 export const search = {
-  placeholder: '名称、拼音、SKU、单号或批号',
+  placeholder: '名称、拼音、编号、单号或批号',
   emptyTitle: '全局搜索',
   cacheOnly: '无法连接服务器，较早的记录可能搜不到。',
   kinds: {

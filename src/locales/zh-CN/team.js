@@ -56,7 +56,7 @@ export const team = {
   },
   work: {customers: '客户', opportunities: '商机', tickets: '工单'},
   workCounts: {
-    customers_other: '{{count}}个客户',
+    customers_other: '{{count}}家客户',
     opportunities_other: '{{count}}个商机',
     tickets_other: '{{count}}张工单',
   },
