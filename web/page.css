@@ -34,7 +34,8 @@ body,
   -webkit-font-smoothing: antialiased;
 }
 
-:focus-visible {
+/* No specificity, so that an input that draws its own frame can override it. */
+:where(:focus-visible) {
   outline: 2px solid var(--focus-color);
   outline-offset: 2px;
 }

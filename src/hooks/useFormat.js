@@ -26,9 +26,17 @@ export function useFormat() {
     return `${day} ${formatDateValue(isoTime, 'time', language)}`;
   }
 
+  /** Omits today's date, so that it reads well inside a sentence. */
+  function formatShortDateTime(isoTime) {
+    return isToday(parseISO(isoTime))
+      ? formatDateValue(isoTime, 'time', language)
+      : formatDateTime(isoTime);
+  }
+
   return {
     formatShortDate,
     formatDateTime,
+    formatShortDateTime,
     formatDate: value => formatDateValue(value, 'date', language),
     formatMonth: value => formatDateValue(value, 'month', language),
     formatShortMonth: value => formatDateValue(value, 'shortMonth', language),

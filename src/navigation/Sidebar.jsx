@@ -62,10 +62,10 @@ function SidebarLink({icon, label, variant = 'body', isSelected, onPress}) {
 
 const SyncStatusLink = observer(({onPress}) => {
   const {t} = useTranslation();
-  const {formatDateTime} = useFormat();
+  const {formatShortDateTime} = useFormat();
   const {sync} = useStores();
   const syncedLabel = sync.lastSyncedAt
-    ? t('common.syncedAt', {time: formatDateTime(sync.lastSyncedAt)})
+    ? t('common.syncedAt', {time: formatShortDateTime(sync.lastSyncedAt)})
     : t('common.loading');
   return (
     <SidebarLink

@@ -10,5 +10,6 @@ export const sizes = {
   sidebarWidth: 228,
   detailPaneWidth: 400,
   contentWidth: 720,
+  narrowLayoutWidth: 360,
   wideLayoutWidth: 900,
 };

@@ -34,7 +34,7 @@ export function SelectButton({
           style={styles.value}>
           {text}
         </AppText>
-        {!isDisabled && <Icon name={icon} />}
+        <Icon name={isDisabled ? 'lock-outline' : icon} />
       </InputFrame>
     </Pressable>
   );

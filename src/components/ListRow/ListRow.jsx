@@ -1,4 +1,5 @@
 import {Pressable, View} from 'react-native';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {createStyleHook, sizes, spacing} from '../../theme';
 import {AppText} from '../AppText/AppText';
 import {Icon, IconTile} from '../Icon/Icon';
@@ -47,11 +48,20 @@ export function ListRow({
   subtitleColor = 'secondary',
   trailing,
   children,
+  style,
   ...containerProps
 }) {
+  const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   return (
-    <RowContainer {...containerProps}>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+    <RowContainer
+      style={[isNarrow && styles.narrow, style]}
+      {...containerProps}>
+      {icon ? (
+        <IconTile icon={icon} tone={tone} size={isNarrow ? 32 : undefined} />
+      ) : (
+        leading
+      )}
       <Column fills>
         <AppText variant="bodyStrong" color={titleColor} numberOfLines={2}>
           {title}
@@ -82,6 +92,7 @@ const useStyles = createStyleHook(colors => ({
     paddingVertical: spacing.md,
     outlineOffset: -2,
   },
+  narrow: {gap: spacing.sm},
   hovered: {backgroundColor: colors.highlight},
   selected: {backgroundColor: colors.tints.info},
   pressed: {backgroundColor: colors.field},

@@ -1,10 +1,12 @@
 import {Pressable, View} from 'react-native';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {createStyleHook, radius, sizes, spacing} from '../../theme';
 import {AppText} from '../AppText/AppText';
 
 /** `options` are `{value, label}`. */
 export function SegmentedControl({label, options, value, onChange}) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -22,7 +24,7 @@ export function SegmentedControl({label, options, value, onChange}) {
             ]}>
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
-                variant="label"
+                variant={isNarrow ? 'badge' : 'label'}
                 color={isSelected ? 'text' : 'secondary'}
                 numberOfLines={1}>
                 {option.label}

@@ -122,7 +122,14 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'center',
     paddingBottom: spacing.xl,
   },
-  backdrop: {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0},
+  backdrop: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    outlineWidth: 0,
+  },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,

@@ -6,6 +6,7 @@ import {MAX_QTY, parseWholeNumber} from '../../utils/numbers';
 import {IconButton} from '../Button/IconButton';
 
 const DIGIT_WIDTH = 13;
+const MIN_DIGIT_COUNT = 3;
 
 /**
  * A whole number that is typed or stepped. The buttons stop at `min` and `max`;
@@ -55,7 +56,10 @@ export function Stepper({label, value, min = 0, max = MAX_QTY, onChange}) {
         onChangeText={handleChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
-        style={[styles.input, {width: Math.max(text.length, 2) * DIGIT_WIDTH}]}
+        style={[
+          styles.input,
+          {width: Math.max(text.length, MIN_DIGIT_COUNT) * DIGIT_WIDTH},
+        ]}
       />
       <IconButton
         icon="plus"

@@ -1,3 +1,4 @@
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {AppText} from '../AppText/AppText';
 import {Card, Divider} from '../Card/Card';
 import {IconTile} from '../Icon/Icon';
@@ -14,10 +15,11 @@ export function SummaryCard({
   stats = [],
   children,
 }) {
+  const isNarrow = useIsNarrowLayout();
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon={icon} tone={tone} size={52} />
+        <IconTile icon={icon} tone={tone} size={isNarrow ? 40 : 52} />
         <Column fills gap="xxs">
           <AppText selectable variant="heading">
             {title}

@@ -129,7 +129,11 @@ export const CertificateListScreen = observer(({navigation}) => {
       title={t('certificates.title')}
       filters={filters}
       searchPlaceholder={t('certificates.searchPlaceholder')}
-      chips={<CertificateChips filters={filters} />}
+      chips={
+        certificates.records.length > 0 && (
+          <CertificateChips filters={filters} />
+        )
+      }
       items={filters.searchRecords(records)}
       exportPath="/exports/certificates"
       hasLoaded={certificates.hasLoaded}

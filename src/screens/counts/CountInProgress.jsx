@@ -57,7 +57,7 @@ function useDiscardAction() {
 export const CountInProgress = observer(({draft}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {formatDateTime} = useFormat();
+  const {formatShortDateTime} = useFormat();
   const {counts} = useStores();
   const filters = useListFilters();
   const foundSheet = useDisclosure();
@@ -135,7 +135,7 @@ export const CountInProgress = observer(({draft}) => {
         renderRow={line => <CountLineRow line={line} />}
         header={
           <AppText variant="caption" color="secondary">
-            {t('counts.hint', {time: formatDateTime(draft.startedAt)})}
+            {t('counts.hint', {time: formatShortDateTime(draft.startedAt)})}
           </AppText>
         }
         empty={

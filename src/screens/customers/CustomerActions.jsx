@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, ListRow, Row, Sheet, SheetContent} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {joinParts} from '../../utils/text';
@@ -13,6 +14,7 @@ export const CustomerActions = observer(({customer}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {contacts, hasPermission} = useStores();
+  const isNarrow = useIsNarrowLayout();
   const phoneSheet = useDisclosure();
   const callees = [
     ...contacts
@@ -61,7 +63,12 @@ export const CustomerActions = observer(({customer}) => {
     <Row wraps>
       {actions.map(action => (
         <View key={action.icon} style={styles.action}>
-          <Button isCompact variant="secondary" {...action} />
+          <Button
+            isCompact
+            variant="secondary"
+            {...action}
+            icon={isNarrow ? undefined : action.icon}
+          />
         </View>
       ))}
       <Sheet {...phoneSheet.sheetProps} title={t('customers.actions.call')}>

@@ -12,7 +12,7 @@ export const CustomerPicker = observer(pickerProps => {
     <RecordPicker
       store={customers}
       records={customers.activeRecords}
-      title={t('customers.customer')}
+      title={t('customers.choose')}
       searchPlaceholder={t('customers.searchPlaceholder')}
       emptyState={{
         icon: 'account-group-outline',

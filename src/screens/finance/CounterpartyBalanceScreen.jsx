@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {Button, CardList, ChipRow, Column, Row, Screen} from '../../components';
+import {Button, CardList, ChipRow, Row, Screen} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {parseView} from '../../utils/balances';
@@ -51,24 +51,20 @@ export const CounterpartyBalanceScreen = observer(({navigation, route}) => {
   );
   const footer = (
     <Row gap="md" align="stretch">
-      <Column fills>
+      <Button
+        fills
+        variant="secondary"
+        label={t('finance.statement.title')}
+        onPress={() => navigation.push(ROUTES.statement, {id})}
+      />
+      {canRecordTransfer && (
         <Button
           fills
-          variant="secondary"
-          label={t('finance.statement.title')}
-          onPress={() => navigation.push(ROUTES.statement, {id})}
+          label={t(`finance.transfer.record.${kind}`)}
+          onPress={() =>
+            navigation.push(ROUTES.transferForm, {kind, counterpartyId: id})
+          }
         />
-      </Column>
-      {canRecordTransfer && (
-        <Column fills>
-          <Button
-            fills
-            label={t(`finance.transfer.record.${kind}`)}
-            onPress={() =>
-              navigation.push(ROUTES.transferForm, {kind, counterpartyId: id})
-            }
-          />
-        </Column>
       )}
     </Row>
   );

@@ -84,7 +84,7 @@ export const TransferFormScreen = observer(({route: {params = {}}}) => {
       }
       onSubmit={recordTransfer}>
       <OfflineBanner />
-      <Card>
+      <Card gap="lg">
         <CounterpartyField kind={kind} />
         <AmountField
           fullAmountFen={sumBy(owedOrders, order => order.balanceFen)}

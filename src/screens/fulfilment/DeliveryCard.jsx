@@ -10,7 +10,7 @@ export function DeliveryCard() {
   });
   return (
     <Section title={t('fulfilment.delivery.title')}>
-      <Card>
+      <Card gap="lg">
         <TextField {...getFieldProps('carrier')} maxLength={100} />
         <FieldRow>
           <TextField {...getFieldProps('contactName')} maxLength={100} />

@@ -12,6 +12,9 @@ import {OrderStatusBadge} from '../orders/OrderStatusBadge';
 const FooterNote = observer(({action, note}) => {
   const {t} = useTranslation();
   const {sync} = useStores();
+  if (sync.isOnline && !note) {
+    return null;
+  }
   return (
     <AppText
       variant="caption"

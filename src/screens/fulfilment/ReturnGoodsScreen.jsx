@@ -46,9 +46,12 @@ function ReturnForm({action, initialOrder, items}) {
       action={action}
       order={order}
       qty={sumBy(entries, entry => entry.qty)}
-      note={t(`fulfilment.creditNote.${order.kind}`, {
-        amount: formatMoney(getCreditFen(order, lines)),
-      })}
+      note={
+        entries.length > 0 &&
+        t(`fulfilment.creditNote.${order.kind}`, {
+          amount: formatMoney(getCreditFen(order, lines)),
+        })
+      }
       actions={isReturn && <ReturnScanButton order={order} items={items} />}
       onSubmit={sendReturn}>
       <Banner message={t(`fulfilment.${kind}.explanation`)} />
@@ -62,7 +65,7 @@ function ReturnForm({action, initialOrder, items}) {
             items={itemsByLineId.get(line.id)}
           />
         ))}
-      <Card>
+      <Card gap="lg">
         <TextField
           name="reason"
           label={t('common.reason')}

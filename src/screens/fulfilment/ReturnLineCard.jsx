@@ -8,6 +8,7 @@ import {
   Card,
   Column,
   Divider,
+  Icon,
   Row,
   Stepper,
 } from '../../components';
@@ -55,13 +56,15 @@ const ReturnBatchRow = observer(({kind, item, qty, onChange}) => {
             {details.filter(Boolean).join('\n')}
           </AppText>
         </Column>
-        {maxQty > 0 && (
+        {maxQty > 0 ? (
           <Stepper
             label={t(`fulfilment.${kind}.batchQty`, {batchNo: label})}
             value={qty}
             max={maxQty}
             onChange={onChange}
           />
+        ) : (
+          <Icon name="lock-outline" />
         )}
       </Row>
       {qty > maxQty && (

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
   AppText,
   Badge,
@@ -19,6 +20,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
+import {spacing} from '../../theme';
 import {getBatchLabel} from '../../utils/batches';
 import {joinParts} from '../../utils/text';
 import {MOVE_REASON_ICONS} from '../stock/moveReasonIcons';
@@ -58,7 +60,7 @@ const DocumentLineRow = observer(({line}) => {
       subtitle={joinParts([line.sku, line.spec])}
       trailing={<Quantity qty={Math.abs(line.delta)} unit={line.unit} />}
       onPress={hasPermission('stock.read') ? openBatch : undefined}>
-      <Row wraps gap="xs">
+      <Row wraps gap="xs" style={styles.batch}>
         <AppText variant="label">
           {t('stock.batchTitle', {batchNo: getBatchLabel(line)})}
         </AppText>
@@ -187,3 +189,5 @@ export const StockDocumentScreen = observer(({route}) => {
     </Screen>
   );
 });
+
+const styles = StyleSheet.create({batch: {marginTop: spacing.sm}});

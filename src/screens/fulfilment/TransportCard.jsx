@@ -45,7 +45,7 @@ export function TransportCard({products, hasAcceptedGoods}) {
 
   return (
     <Section title={t('fulfilment.transport.title')}>
-      <Card>
+      <Card gap="lg">
         <Banner
           icon="snowflake"
           message={products

@@ -50,7 +50,7 @@ function PartnerSummary({partner}) {
           onPress: () => navigation.push(ROUTES.statement, {id}),
         },
         {
-          label: t('partners.products'),
+          label: t('products.title'),
           value: formatNumber(partner.productIds.length),
         },
         {

@@ -82,7 +82,7 @@ export const PartnerListScreen = observer(({navigation, route}) => {
     },
     {
       title: t('partners.certificates'),
-      flex: 1.4,
+      flex: 1.8,
       renderCell: partner => <PartnerStatusBadge partner={partner} />,
     },
     hasPermission('payments.read') && {
@@ -98,7 +98,7 @@ export const PartnerListScreen = observer(({navigation, route}) => {
       title={t('partners.title')}
       filters={filters}
       searchPlaceholder={t('partners.searchPlaceholder')}
-      chips={<PartnerChips filters={filters} />}
+      chips={partners.records.length > 0 && <PartnerChips filters={filters} />}
       items={filters.searchRecords(records)}
       exportPath="/exports/partners"
       hasLoaded={partners.hasLoaded}

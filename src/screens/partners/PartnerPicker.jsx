@@ -12,7 +12,7 @@ export const PartnerPicker = observer(pickerProps => {
     <RecordPicker
       store={partners}
       records={partners.activeRecords}
-      title={t('partners.partner')}
+      title={t('partners.choose')}
       searchPlaceholder={t('partners.searchPlaceholder')}
       emptyState={{
         icon: 'handshake-outline',

@@ -13,8 +13,8 @@ export function PartnerRow({partner, ...rowProps}) {
       {...PARTNER_ICONS[partner.kind]}
       title={partner.name}
       subtitle={joinParts([
-        partner.region,
         t(`partners.kinds.${partner.kind}`),
+        partner.region,
         partner.category,
       ])}
       trailing={null}

@@ -128,7 +128,7 @@ export const ProductListScreen = observer(({navigation, route}) => {
       title={t('products.title')}
       filters={filters}
       searchPlaceholder={t('products.searchPlaceholder')}
-      chips={<ProductChips filters={filters} />}
+      chips={products.records.length > 0 && <ProductChips filters={filters} />}
       items={filters.searchRecords(records)}
       exportPath="/exports/products"
       hasLoaded={products.hasLoaded}

@@ -12,7 +12,7 @@ export const ProductPicker = observer(pickerProps => {
     <RecordPicker
       store={products}
       records={products.activeRecords}
-      title={t('products.product')}
+      title={t('products.choose')}
       searchPlaceholder={t('products.searchPlaceholder')}
       emptyState={{
         icon: 'tag-outline',

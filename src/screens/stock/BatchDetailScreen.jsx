@@ -2,7 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {MenuButton, PropertyList, QueryContent, Screen} from '../../components';
+import {
+  MenuButton,
+  PropertyList,
+  QueryContent,
+  Screen,
+  Section,
+} from '../../components';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
@@ -78,7 +84,9 @@ const BatchDetail = observer(({batch, product}) => {
       <QueryContent result={traceResult}>
         {() => <BatchTrace batch={batch} trace={trace} />}
       </QueryContent>
-      <BatchProperties batch={batch} product={product} />
+      <Section title={t('stock.details')}>
+        <BatchProperties batch={batch} product={product} />
+      </Section>
       <TicketSection batchId={batch.id} />
     </>
   );

@@ -82,7 +82,10 @@ export const StockListScreen = observer(({navigation}) => {
         />
       }
       searchPlaceholder={t('stock.searchPlaceholder')}
-      chips={stock.hasLoaded && <StockChips filters={filters} />}
+      chips={
+        stock.hasLoaded &&
+        stock.items.length > 0 && <StockChips filters={filters} />
+      }
       items={filters.searchRecords(stock.itemsByView[view] ?? stock.items)}
       exportPath="/exports/stock"
       hasLoaded={stock.hasLoaded}

@@ -1,6 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Badge, ListRow, Row} from '../../components';
+import {spacing} from '../../theme';
 import {joinParts} from '../../utils/text';
+import {getProductIcon} from '../products/getProductIcon';
 import {BatchBadge} from './BatchBadge';
 import {Quantity} from './Quantity';
 
@@ -25,7 +28,7 @@ export function StockBadge({item, view}) {
       <Badge tone="warning" label={t('stock.quarantined')} />
     ),
     lowStock: isLowStock && (
-      <Badge tone="accent" label={t('stock.views.lowStock')} />
+      <Badge tone="warning" label={t('stock.views.lowStock')} />
     ),
     nearExpiry: nearExpiryBatch && <BatchBadge batch={nearExpiryBatch} />,
   };
@@ -37,19 +40,20 @@ export function StockRow({item, view, ...rowProps}) {
   const {product, batches} = item;
   return (
     <ListRow
+      {...getProductIcon(product)}
       title={product.name}
       subtitle={joinParts([
         product.sku,
         product.spec,
         batches.length > 0 && t('stock.batchCount', {count: batches.length}),
       ])}
-      trailing={
-        <Row gap="md">
-          <StockBadge item={item} view={view} />
-          <Quantity qty={product.qtyOnHand} unit={product.unit} />
-        </Row>
-      }
-      {...rowProps}
-    />
+      trailing={<Quantity qty={product.qtyOnHand} unit={product.unit} />}
+      {...rowProps}>
+      <Row style={styles.status}>
+        <StockBadge item={item} view={view} />
+      </Row>
+    </ListRow>
   );
 }
+
+const styles = StyleSheet.create({status: {marginTop: spacing.xxs}});

@@ -9,14 +9,14 @@ import {DownloadProgress} from './DownloadProgress';
 
 const DisconnectedBanner = observer(() => {
   const {t} = useTranslation();
-  const {formatDateTime} = useFormat();
+  const {formatShortDateTime} = useFormat();
   const {sync} = useStores();
   const waitingCount = sync.queue.changes.filter(
     change => change.status === 'waiting',
   ).length;
   const sentences = [
     sync.lastSyncedAt &&
-      t('sync.dataFrom', {time: formatDateTime(sync.lastSyncedAt)}),
+      t('sync.dataFrom', {time: formatShortDateTime(sync.lastSyncedAt)}),
     waitingCount > 0 && t('sync.waiting', {count: waitingCount}),
   ];
   return (

@@ -37,7 +37,7 @@ export const TeamScreen = observer(() => {
         title={t('team.title')}
         filters={filters}
         searchPlaceholder={t('team.searchPlaceholder')}
-        toolbar={<HandOverBanner />}
+        header={<HandOverBanner />}
         items={filters.searchRecords(users.sortedRecords)}
         hasLoaded={users.hasLoaded}
         renderRow={(user, rowProps) => <UserRow user={user} {...rowProps} />}

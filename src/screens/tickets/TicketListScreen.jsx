@@ -103,7 +103,7 @@ export const TicketListScreen = observer(({navigation}) => {
       title={t('tickets.title')}
       filters={filters}
       searchPlaceholder={t('tickets.searchPlaceholder')}
-      chips={<TicketChips filters={filters} />}
+      chips={tickets.records.length > 0 && <TicketChips filters={filters} />}
       items={filters.searchRecords(tickets.filterTickets(filters.values))}
       exportPath="/exports/service-tickets"
       hasLoaded={tickets.hasLoaded}
