@@ -136,6 +136,6 @@ test('a report is exported for its period', async ({page, manager}) => {
   await pressRow(page, 'Export');
 
   expect((await download).suggestedFilename()).toBe(
-    `Sales report ${LAST_YEAR}-Q2.xlsx`,
+    `Sales_report_${LAST_YEAR}-Q2.xlsx`,
   );
 });

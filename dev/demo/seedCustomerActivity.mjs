@@ -66,9 +66,9 @@ export async function seedCustomerActivity(demo) {
       FOLLOW_UP_DAYS[index % FOLLOW_UP_DAYS.length],
     );
   }
-  for (const [index, fields] of OPPORTUNITIES.entries()) {
+  for (const [index, {day, ...fields}] of OPPORTUNITIES.entries()) {
     const customer = customers[index % customers.length];
-    demo.setDay(random.getInteger(-40, -5));
+    demo.setDay(day ?? random.getInteger(-40, -5));
     await getOwner(demo, customer).create('/opportunities', {
       ...fields,
       customerId: customer.id,

@@ -54,4 +54,14 @@ export const OPPORTUNITIES = [
     amountFen: 7_500_000,
     lostReason: '今年预算取消',
   },
+  // Closed today, so that the current month always has a win rate.
+  {day: 0, stage: 'won', title: '留置针年度框架', amountFen: 16_800_000},
+  {day: 0, stage: 'won', title: '骨水泥补货', amountFen: 4_200_000},
+  {
+    day: 0,
+    stage: 'lost',
+    title: '护理垫集中采购',
+    amountFen: 5_600_000,
+    lostReason: '账期要求过长',
+  },
 ];

@@ -1,5 +1,5 @@
 export const dashboard = {
-  sales: '本月销售额',
+  sales: '销售额',
   salesChange: {
     toDate: '较{{month}}同期 {{change}}',
     wholeMonth: '较{{month}} {{change}}',

@@ -17,6 +17,6 @@ export function DashboardSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  salesCard: {height: 124},
+  salesCard: {height: 142},
   tile: {flex: 1, height: 116},
 });

@@ -12,9 +12,9 @@ import {
   RowContainer,
   RowGroup,
 } from '../../components';
+import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
 import {sizes, spacing} from '../../theme';
-import {formatShortMoney} from '../../utils/money';
 import {getWorkItems} from './workItems';
 
 function ExpandRow({isExpanded, hiddenCount, onPress}) {
@@ -41,6 +41,7 @@ function ExpandRow({isExpanded, hiddenCount, onPress}) {
 /** Starts with the `collapsedRowCount` most urgent rows, unless that would hide only one. */
 export const WorkList = observer(({figures, collapsedRowCount}) => {
   const {t} = useTranslation();
+  const {formatReportMoney} = useFormat();
   const navigation = useNavigation();
   const {user, touchpoints, tickets} = useStores();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -75,7 +76,7 @@ export const WorkList = observer(({figures, collapsedRowCount}) => {
             title={t(`dashboard.work.${name}`, {count})}
             subtitle={
               amountFen > 0 &&
-              t('dashboard.inTotal', {amount: formatShortMoney(amountFen)})
+              t('dashboard.inTotal', {amount: formatReportMoney(amountFen)})
             }
             onPress={() => navigation.navigate(routeName, params)}
           />

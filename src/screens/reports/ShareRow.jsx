@@ -5,6 +5,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {useColors} from '../../theme';
 
 const BAR_HEIGHT = 6;
+const MIN_BAR_PERCENT = 2;
 
 function formatShare(percent) {
   return percent > 0 && percent < 0.5 ? '<1%' : `${Math.round(percent)}%`;
@@ -56,7 +57,7 @@ export function ShareRow({
               {amountFen > 0 && (
                 <Rect
                   {...barProps}
-                  width={`${Math.max(2, (100 * amountFen) / maxFen)}%`}
+                  width={`${Math.max(MIN_BAR_PERCENT, 100 * Math.min(1, amountFen / maxFen))}%`}
                   fill={barColor ?? colors.primary}
                 />
               )}

@@ -18,7 +18,7 @@ function RankingRows({name, period, page}) {
   const describeItem = useDescribeItem(name, period);
   const {items, totalFen, totalCount, nextCursor} = page;
   const remainderFen = totalFen - sumBy(items, item => item.amountFen);
-  const scale = {totalFen, maxFen: Math.max(items[0].amountFen, remainderFen)};
+  const scale = {totalFen, maxFen: items[0].amountFen};
 
   return (
     <RowGroup>

@@ -19,21 +19,20 @@ export function selectRankedFields({id, amountFen, qty = sql`null`}) {
  */
 export async function selectRankingPage({db, query}, rowQuery) {
   const {cursor, limit} = query;
-  const id = sql`coalesce(ranked_id::text, '') collate "C"`;
   const afterCursor = cursor
-    ? sql`where (ranked_fen, ${id}) < (${cursor.amountFen}, ${cursor.id})`
+    ? sql`where (ranked_fen, coalesce(ranked_id::text, '')) < (${cursor.amountFen}, ${cursor.id})`
     : sql``;
   const {rows} = await db.execute(sql`
     with ranked as (select * from ${rowQuery} source ${afterCursor})
-    select ${id} as id, ranked_fen, ranked_qty,
+    select ranked_id, ranked_fen, ranked_qty,
       (select count(*) from ranked) as total_count,
       (select sum(ranked_fen) from ranked) as total_fen
     from ranked
-    order by ranked_fen desc, id desc
+    order by ranked_fen desc, ranked_id desc nulls last
     limit ${limit ?? null}`);
 
   const items = rows.map(row => ({
-    id: row.id,
+    id: row.ranked_id ?? '',
     amountFen: Number(row.ranked_fen),
     qty: row.ranked_qty === null ? null : Number(row.ranked_qty),
   }));

@@ -50,28 +50,13 @@ function groupSales(context, column, qty) {
     .groupBy(column);
 }
 
-/** Groups by `column` of the records of `table` that `idColumn` refers to. */
-function groupSalesByRecordColumn(context, idColumn, table, column) {
-  // Summing first joins one row for each record instead of each sales line.
-  const totals = groupSales(context, idColumn).as('totals');
-  return context.db
-    .select(
-      selectRankedFields({id: column, amountFen: sql`sum(totals.ranked_fen)`}),
-    )
-    .from(totals)
-    .innerJoin(table, matchRecord(context, table, sql`totals.ranked_id`))
-    .groupBy(column);
-}
-
 /** A customer's sales count for its current owner. */
 export async function rankSalesByRep(context) {
   const page = await selectRankingPage(
     context,
-    groupSalesByRecordColumn(
-      context,
-      salesLines.customerId,
+    groupSales(context, customers.ownerId).innerJoin(
       customers,
-      customers.ownerId,
+      matchRecord(context, customers, salesLines.customerId),
     ),
   );
   return attachRecordFields(context, page, users, {name: users.displayName});
@@ -96,11 +81,9 @@ export async function rankSalesByProduct(context) {
 export function rankSalesBySpecialty(context) {
   return selectRankingPage(
     context,
-    groupSalesByRecordColumn(
-      context,
-      salesLines.productId,
+    groupSales(context, products.specialty).innerJoin(
       products,
-      products.specialty,
+      matchRecord(context, products, salesLines.productId),
     ),
   );
 }
