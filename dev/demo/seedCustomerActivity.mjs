@@ -72,7 +72,7 @@ export async function seedCustomerActivity(demo) {
     await getOwner(demo, customer).create('/opportunities', {
       ...fields,
       customerId: customer.id,
-      expectedClose: demo.getDate(random.getInteger(-8, 50)),
+      expectedClose: demo.getDate(day ?? random.getInteger(-8, 50)),
     });
   }
   await addInactiveCustomer(demo);

@@ -1,4 +1,4 @@
-import {and, sql, sum} from 'drizzle-orm';
+import {and, sum} from 'drizzle-orm';
 import {customers} from '../../models/customers.js';
 import {products} from '../../models/products.js';
 import {salesLines} from '../../models/salesLines.js';
