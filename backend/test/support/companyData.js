@@ -19,8 +19,8 @@ const SELECT_COMPANY_ROWS = [
 ].join(' union all ');
 
 /** Every row of the company in every table, each as a line of text. */
-export async function dumpCompanyRows(companyId) {
-  const rows = await queryRows(
+export async function dumpCompanyRows(companyId, pool = database.pool) {
+  const {rows} = await pool.query(
     `select name || ' ' || content::text as line from (${SELECT_COMPANY_ROWS}) r order by line`,
     [companyId],
   );
