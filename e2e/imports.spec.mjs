@@ -7,24 +7,13 @@ import {
   signIn,
 } from './support/actions.mjs';
 import {expect, test} from './support/fixtures.mjs';
+import {chooseFile} from './support/imports.mjs';
 
 // 货号,品名,单价 and 00123,纱布,1234.50
 const GBK_BYTES = Buffer.from(
   'bbf5bac52cc6b7c3fb2cb5a5bcdb0a30303132332cc9b4b2bc2c313233342e3530',
   'hex',
 );
-
-async function chooseFile(page, content) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a file');
-  await (
-    await fileChooser
-  ).setFiles({
-    name: 'list.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(content),
-  });
-}
 
 test('a file is imported after its column mapping is corrected', async ({
   page,

@@ -6,7 +6,7 @@ import {createLogger} from '../../backend/src/config/logger.js';
 import {connectDatabase} from '../../backend/src/database/connection.js';
 import {createMigratedDatabase} from '../../backend/test/support/databases.js';
 
-/** Starts the real server on a throwaway database, and a build of the preview. */
+/** Starts the real server on a throwaway database, with builds of the desktop app and the preview. */
 export default async function startServers() {
   const {databaseUrl, dropDatabase} = await createMigratedDatabase();
   const logger = createLogger('error');
@@ -19,6 +19,7 @@ export default async function startServers() {
   await once(apiServer, 'listening');
   process.env.VITE_SERVER_URL = `http://127.0.0.1:${apiServer.address().port}`;
 
+  await build({root: 'web', logLevel: 'error'});
   await build({root: 'dev', logLevel: 'error'});
   const previewServer = await preview({
     root: 'dev',

@@ -28,7 +28,12 @@ export class SessionStore {
     this.tokenStorage = tokenStorage;
     this.getServerUrl = () => settings.serverUrl;
     this.api = createAccountsApi(
-      new ApiClient({getServerUrl: this.getServerUrl}),
+      new ApiClient({
+        getServerUrl: this.getServerUrl,
+        headers: tokenStorage.isCookie
+          ? {'Refresh-Token-Transport': 'cookie'}
+          : {},
+      }),
     );
     makeObservable(this, {account: observableStruct, endReason: observable});
   }

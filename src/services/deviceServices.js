@@ -34,11 +34,13 @@
  * @typedef {Pick<
  *   import('@react-native-async-storage/async-storage').AsyncStorage,
  *   'getItem' | 'setItem' | 'removeItem' | 'getMany' | 'setMany' | 'removeMany' | 'getAllKeys'
- * >} KeyValueStorage
+ * > & {requestLock?: (name: string, task: () => Promise) => Promise}} KeyValueStorage
+ *   Has `requestLock` if several instances of the app share it.
  */
 
 /**
  * @typedef {object} TokenStorage Holds the refresh token.
+ * @property {boolean} [isCookie] Asks the server to send the token as a cookie.
  * @property {() => Promise<string | null>} readToken
  * @property {(token: string) => Promise<void>} saveToken
  * @property {() => Promise<void>} clearToken

@@ -1,4 +1,3 @@
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {setColorScheme, setLanguage} from './appearance';
 import {camera} from './camera';
 import {DateInput} from './DateInput';
@@ -7,6 +6,7 @@ import {images} from './images';
 import {location} from './location';
 import {network} from './network';
 import {sharing} from './sharing';
+import {storage} from './storage';
 import {viewCapture} from './viewCapture';
 
 /**
@@ -17,7 +17,7 @@ export const browserServices = {
   getLocale: () => navigator.language,
   setColorScheme,
   setLanguage,
-  storage: createAsyncStorage('lotwise'),
+  storage,
   network,
   DateInput,
   camera,

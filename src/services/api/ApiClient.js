@@ -36,8 +36,8 @@ function createResponseError(response, config) {
 /** Sends requests with the access token. Every method rejects with an ApiError. */
 export class ApiClient {
   /** `refreshAccessToken` resolves to a new token, and is shared by concurrent callers. */
-  constructor({getServerUrl, getAccessToken, refreshAccessToken}) {
-    this.http = createHttpClient({timeout: REQUEST_TIMEOUT_MS});
+  constructor({getServerUrl, getAccessToken, refreshAccessToken, headers}) {
+    this.http = createHttpClient({headers, timeout: REQUEST_TIMEOUT_MS});
     this.getServerUrl = getServerUrl;
     this.getAccessToken = getAccessToken;
     this.refreshAccessToken = refreshAccessToken;

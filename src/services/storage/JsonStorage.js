@@ -96,6 +96,18 @@ export class JsonStorage {
     return this.writeValues([[key, value]]);
   }
 
+  /** Stores and returns `getValue(storedValue)`, under a lock if the storage is shared. */
+  updateValue(key, getValue) {
+    const replaceValue = async () => {
+      const value = getValue(await this.readValue(key));
+      await this.writeValue(key, value);
+      return value;
+    };
+    return this.storage.requestLock
+      ? this.storage.requestLock(this.prefix + key, replaceValue)
+      : replaceValue();
+  }
+
   removeValue(key) {
     return this.removeValues(storedKey => storedKey === key);
   }

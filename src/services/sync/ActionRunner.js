@@ -5,6 +5,11 @@ import {createSerialRunner} from './taskScheduling';
 
 const RETENTION_DAYS = 30;
 
+function selectRecentActions(storedActions) {
+  const oldestTime = subDays(new Date(), RETENTION_DAYS).toISOString();
+  return (storedActions ?? []).filter(action => action.sentAt >= oldestTime);
+}
+
 function createAlreadyAppliedError(actionName, opId) {
   return new ApiError(
     'action_already_applied',
@@ -32,23 +37,19 @@ export class ActionRunner {
     this.retryableRequest = null;
   }
 
-  async readUnansweredActions() {
-    const oldestTime = subDays(new Date(), RETENTION_DAYS).toISOString();
-    const actions = (await this.storage.readValue('actions')) ?? [];
-    return actions.filter(action => action.sentAt >= oldestTime);
-  }
-
   /** An `opId` of null removes the entry. */
   storeOpId(actionName, opId) {
-    return this.runStorageTask(async () => {
-      const actions = (await this.readUnansweredActions()).filter(
-        action => action.actionName !== actionName,
-      );
-      if (opId) {
-        actions.push({actionName, opId, sentAt: new Date().toISOString()});
-      }
-      await this.storage.writeValue('actions', actions);
-    });
+    const newActions = opId
+      ? [{actionName, opId, sentAt: new Date().toISOString()}]
+      : [];
+    return this.runStorageTask(() =>
+      this.storage.updateValue('actions', actions => [
+        ...selectRecentActions(actions).filter(
+          action => action.actionName !== actionName,
+        ),
+        ...newActions,
+      ]),
+    );
   }
 
   async markAnswered(actionName) {
@@ -59,9 +60,9 @@ export class ActionRunner {
 
   /** Rejects once if an earlier attempt was applied, so the user decides about another. */
   async reserveOpId(actionName) {
-    const unansweredAction = (await this.readUnansweredActions()).find(
-      action => action.actionName === actionName,
-    );
+    const unansweredAction = selectRecentActions(
+      await this.storage.readValue('actions'),
+    ).find(action => action.actionName === actionName);
     const opId = unansweredAction?.opId ?? createUuid();
     if (unansweredAction && (await this.isOperationApplied(opId))) {
       await this.markAnswered(actionName);

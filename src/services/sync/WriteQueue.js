@@ -52,13 +52,9 @@ export class WriteQueue {
     return getChanges(writes).filter(change => change.recordId !== recordId);
   }
 
-  async readWrites() {
-    return (await this.storage.readValue('queue')) ?? [];
-  }
-
   restoreWrites() {
     return this.runStorageTask(async () => {
-      const writes = await this.readWrites();
+      const writes = (await this.storage.readValue('queue')) ?? [];
       runInAction(() => {
         this.writes = writes;
       });
@@ -71,8 +67,9 @@ export class WriteQueue {
    */
   updateWrites(getWrites) {
     return this.runStorageTask(async () => {
-      const writes = getWrites(await this.readWrites());
-      await this.storage.writeValue('queue', writes);
+      const writes = await this.storage.updateValue('queue', storedWrites =>
+        getWrites(storedWrites ?? []),
+      );
       runInAction(() => {
         this.writes = writes;
       });
