@@ -8,11 +8,21 @@ const TABS_BY_ROLE = {
   service: ['Dashboard', 'Customers', 'More'],
 };
 
+async function openExpandedScreen(app, screen) {
+  await app.openScreen(screen);
+  const expandButton = app.page.getByRole('button', {name: /^Show \d+ more/});
+  if (await expandButton.isVisible()) {
+    await expandButton.click();
+  }
+}
+
 /** Presses each button of `screen`; returns those that open nothing, or an error. */
 async function findDeadButtons(app, screen) {
   const {page} = app;
-  const buttons = page.getByRole('button');
-  await app.openScreen(screen);
+  const buttons = page
+    .getByRole('button')
+    .filter({hasNotText: app.t('dashboard.lessWork')});
+  await openExpandedScreen(app, screen);
   await buttons.first().waitFor();
   const deadLabels = [];
   for (const [index, label] of (await buttons.allInnerTexts()).entries()) {
@@ -29,7 +39,7 @@ async function findDeadButtons(app, screen) {
       deadLabels.push(label);
     }
     await app.resetState();
-    await app.openScreen(screen);
+    await openExpandedScreen(app, screen);
   }
   return deadLabels;
 }

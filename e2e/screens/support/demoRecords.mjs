@@ -21,7 +21,11 @@ const SELECTOR_BY_NAME = {
   submittedSale: ['/orders', {kind: 'sales', status: 'submitted'}],
   saleToShip: ['/orders', {status: 'approved'}, allowsAction('ship')],
   purchaseToReceive: ['/orders', {status: 'approved'}, allowsAction('receive')],
-  receivedPurchase: ['/orders', {status: 'approved'}, allowsAction('correct')],
+  receivedPurchase: [
+    '/orders',
+    {kind: 'purchase', sort: 'newest'},
+    allowsAction('correct'),
+  ],
   unpaidSale: [
     '/orders',
     {kind: 'sales', status: 'fulfilled'},
@@ -36,20 +40,18 @@ const SELECTOR_BY_NAME = {
   salesRep: ['/users', {}, ({role, active}) => role === 'sales' && active],
 };
 
-/** Returns the ids of the demo company's records that the scenes show, by name. */
-export async function findDemoRecordIds() {
-  const manager = createApiClient(
+export async function createDemoManager() {
+  return createApiClient(
     await anonymous.create('/auth/login', getDemoCredentials('manager')),
   );
-  const entries = Object.entries(SELECTOR_BY_NAME).map(
-    async ([name, [path, filters, isMatch = Boolean]]) => {
-      const {items} = await manager.read(path, {...filters, limit: 500});
-      const record = items.find(isMatch);
-      if (!record) {
-        throw new Error(`${path} of the demo company has no ${name}`);
-      }
-      return [name, record.id];
-    },
-  );
-  return Object.fromEntries(await Promise.all(entries));
+}
+
+export async function findDemoRecordId(demoManager, name) {
+  const [path, filters, isMatch = Boolean] = SELECTOR_BY_NAME[name];
+  const {items} = await demoManager.read(path, {...filters, limit: 500});
+  const record = items.find(isMatch);
+  if (!record) {
+    throw new Error(`${path} of the demo company has no ${name}`);
+  }
+  return record.id;
 }

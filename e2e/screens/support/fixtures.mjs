@@ -1,7 +1,11 @@
 import {test as baseTest, expect} from '@playwright/test';
 import {createManager, PASSWORD} from '../../support/api.mjs';
 import {AppDriver} from './AppDriver.mjs';
-import {findDemoRecordIds, getDemoCredentials} from './demoRecords.mjs';
+import {
+  createDemoManager,
+  findDemoRecordId,
+  getDemoCredentials,
+} from './demoRecords.mjs';
 import {getScreenUrlPattern} from './registeredScreens.mjs';
 
 export {expect};
@@ -28,9 +32,9 @@ export const test = baseTest.extend({
   /** The browser context's `viewport`, `locale` and `colorScheme`. */
   variant: [undefined, {scope: 'worker', option: true}],
 
-  demoRecordIds: [
+  demoManager: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
-    async ({}, provide) => provide(await findDemoRecordIds()),
+    async ({}, provide) => provide(await createDemoManager()),
     {scope: 'worker'},
   ],
 
@@ -50,7 +54,7 @@ export const test = baseTest.extend({
   ],
 
   /** Shows a scene and returns its AppDriver. Fails the test on its `problems`. */
-  showScene: async ({getApp, demoRecordIds}, provide) => {
+  showScene: async ({getApp, demoManager}, provide) => {
     let app;
     await provide(async scene => {
       const {
@@ -64,7 +68,9 @@ export const test = baseTest.extend({
       await scene.beforeOpen?.(app);
       await app.openScreen(startScreen, {
         ...params,
-        ...(record && {[recordParam]: demoRecordIds[record]}),
+        ...(record && {
+          [recordParam]: await findDemoRecordId(demoManager, record),
+        }),
       });
       if (scene.afterOpen) {
         await scene.afterOpen(app);
