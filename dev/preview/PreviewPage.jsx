@@ -21,8 +21,14 @@ export function PreviewPage() {
         src="/app/"
       />
       <aside className="panel">
-        <h1>Lotwise preview</h1>
-        <h2>Test logins</h2>
+        <header>
+          <img src="/favicon.svg" alt="" width="40" height="40" />
+          <div>
+            <h1>Lotwise preview</h1>
+            <p>The phone app, on a demo company</p>
+          </div>
+        </header>
+        <h2>Sign in as</h2>
         {TEST_LOGINS.map(({role, email}) => (
           <button key={email} type="button" onClick={() => switchUser(email)}>
             <strong>{role}</strong> {email}
@@ -34,6 +40,9 @@ export function PreviewPage() {
         <button type="button" onClick={() => setLaunchCount(launchCount + 1)}>
           Restart the app
         </button>
+        <a href="/app/" target="_blank" rel="noreferrer">
+          Open in a full window
+        </a>
       </aside>
     </main>
   );

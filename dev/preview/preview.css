@@ -1,4 +1,6 @@
 .preview {
+  --focus-color: #0066e0;
+  accent-color: #0066e0;
   display: flex;
   flex: 1;
   flex-wrap: wrap;
@@ -19,18 +21,25 @@
   border: 8px solid #1f2637;
   border-radius: 32px;
   background: #f6f7fc;
+  box-shadow: 0 16px 48px rgb(31 38 55 / 22%);
 }
 
 .panel {
   display: grid;
   gap: 6px;
   box-sizing: border-box;
-  width: 320px;
+  width: 330px;
   max-height: calc(100vh - 24px);
   padding: 20px;
   overflow: auto;
   border-radius: 16px;
   background: white;
+}
+
+.panel header {
+  display: flex;
+  align-items: center;
+  gap: 12px;
 }
 
 .panel h1 {
@@ -55,10 +64,11 @@
 }
 
 .panel select {
-  width: 190px;
+  width: 200px;
   margin-left: auto;
   padding: 8px;
   border: 0;
+  border-right: 6px solid transparent;
   border-radius: 10px;
   background: #eef1f7;
   color: inherit;
@@ -79,6 +89,14 @@
 
 .panel button:hover {
   background: #e5f0ff;
+}
+
+.panel a {
+  margin-top: 8px;
+  color: #0059c4;
+  font-weight: 600;
+  text-align: center;
+  text-decoration: none;
 }
 
 .panel strong {
