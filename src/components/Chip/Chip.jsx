@@ -1,8 +1,11 @@
-import {ScrollView, View} from 'react-native';
+import {createContext, useContext, useRef} from 'react';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {createStyleHook, radius, sizes, spacing} from '../../theme';
 import {AppText} from '../AppText/AppText';
 import {Icon} from '../Icon/Icon';
 import {Touchable} from '../Touchable/Touchable';
+
+const RevealChipContext = createContext(null);
 
 /** A toggle when `isSelected` is defined, otherwise a small button. */
 export function Chip({
@@ -14,12 +17,16 @@ export function Chip({
   onPress,
 }) {
   const styles = useStyles();
+  const revealChip = useContext(RevealChipContext);
   const color = isHighlighted ? 'onPrimary' : 'text';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-label={label}
       aria-checked={isSelected}
+      onLayout={event =>
+        isHighlighted && revealChip?.(event.nativeEvent.layout)
+      }
       onPress={() => onPress()}
       style={styles.target}>
       <View style={[styles.chip, isHighlighted && styles.highlighted]}>
@@ -37,17 +44,33 @@ export function Chip({
   );
 }
 
-/** Scrolls sideways, to the edges of a screen with the standard padding. */
+/**
+ * Scrolls sideways, to the edges of a screen with the standard padding. A list
+ * that opens with a filter shows that filter's chip.
+ */
 export function ChipRow({children}) {
   const styles = useStyles();
+  const scrollRef = useRef(null);
+  const {width: windowWidth} = useWindowDimensions();
+
+  function revealChip({x, width}) {
+    if (x + width > windowWidth) {
+      scrollRef.current?.scrollTo({
+        x: x + (width - windowWidth) / 2,
+        animated: false,
+      });
+    }
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.rowContent}>
-      {children}
+      <RevealChipContext value={revealChip}>{children}</RevealChipContext>
     </ScrollView>
   );
 }

@@ -145,7 +145,9 @@ export const CustomerListScreen = observer(({navigation, route}) => {
       }
       filters={filters}
       searchPlaceholder={t('customers.searchPlaceholder')}
-      chips={<CustomerChips filters={filters} />}
+      chips={
+        customers.records.length > 0 && <CustomerChips filters={filters} />
+      }
       items={filters.searchRecords(filterByFields(ownerRecords, fieldFilters))}
       exportPath="/exports/customers"
       hasLoaded={customers.hasLoaded}
