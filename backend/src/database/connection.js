@@ -8,6 +8,9 @@ const IDLE_TIMEOUT_MS = 600_000;
 // Compiling a report's query takes longer than running it, and the default page
 // cost is that of a spinning disk. `options` in DATABASE_URL replaces these.
 const SESSION_OPTIONS = '-c jit=off -c random_page_cost=1.1 -c work_mem=16MB';
+// Releases the locks of a process that froze or lost its network. An import can
+// spend 30 s between two statements.
+const IDLE_TRANSACTION_TIMEOUT_MS = 90_000;
 const DEADLOCK_DETECTED = '40P01';
 
 // libpq's default for a URL without a user; pg reads only the USER variable.
@@ -22,6 +25,9 @@ export function connectDatabase(databaseUrl, logger) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     options: SESSION_OPTIONS,
   });
   // A connection keeps one Drizzle instance, so that its prepared queries are
@@ -43,7 +49,12 @@ export function connectDatabase(databaseUrl, logger) {
     try {
       await client.query('begin');
       const result = await callback(dbByClient.get(client));
-      await client.query('commit');
+      const {command} = await client.query('commit');
+      if (command !== 'COMMIT') {
+        throw new Error(
+          `commit ended in ${command}, because callback ignored a failed statement`,
+        );
+      }
       return result;
     } catch (error) {
       await client.query('rollback').catch(logConnectionError);
