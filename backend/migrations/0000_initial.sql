@@ -565,6 +565,7 @@ CREATE INDEX "certificates_created_index" ON "certificates" USING btree ("compan
 CREATE INDEX "certificates_owner_index" ON "certificates" USING btree ("company_id","owner_id");--> statement-breakpoint
 CREATE INDEX "certificates_chain_index" ON "certificates" USING btree ("company_id","chain_id");--> statement-breakpoint
 CREATE INDEX "certificates_expiry_index" ON "certificates" USING btree ("company_id","valid_to");--> statement-breakpoint
+CREATE INDEX "certificates_unverified_index" ON "certificates" USING btree ("company_id") WHERE verified_at is null;--> statement-breakpoint
 CREATE INDEX "certificates_images_index" ON "certificates" USING gin ("image_keys") WHERE image_keys <> '{}';--> statement-breakpoint
 CREATE INDEX "contacts_sync_index" ON "contacts" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "contacts_created_index" ON "contacts" USING btree ("company_id","created_at","id");--> statement-breakpoint
@@ -572,7 +573,7 @@ CREATE INDEX "contacts_customer_index" ON "contacts" USING btree ("company_id","
 CREATE INDEX "refresh_tokens_family_index" ON "refresh_tokens" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "customers_sync_index" ON "customers" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "customers_created_index" ON "customers" USING btree ("company_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "customers_owner_index" ON "customers" USING btree ("company_id","owner_id");--> statement-breakpoint
+CREATE INDEX "customers_owner_index" ON "customers" USING btree ("company_id","owner_id","id");--> statement-breakpoint
 CREATE INDEX "customers_name_index" ON "customers" USING btree ("company_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "customers_credit_code_index" ON "customers" USING btree ("company_id",lower("social_credit_code"));--> statement-breakpoint
 CREATE INDEX "invites_sync_index" ON "invites" USING btree ("company_id","updated_at","id");--> statement-breakpoint
@@ -588,7 +589,7 @@ CREATE INDEX "orders_created_index" ON "orders" USING btree ("company_id","creat
 CREATE INDEX "orders_counterparty_index" ON "orders" USING btree ("company_id","counterparty_id","created_at");--> statement-breakpoint
 CREATE INDEX "orders_customer_index" ON "orders" USING btree ("company_id","customer_id");--> statement-breakpoint
 CREATE INDEX "orders_waiting_index" ON "orders" USING btree ("company_id","kind","status") WHERE status in ('submitted', 'approved');--> statement-breakpoint
-CREATE INDEX "orders_owed_index" ON "orders" USING btree ("company_id","kind") WHERE balance_fen > 0;--> statement-breakpoint
+CREATE INDEX "orders_owed_index" ON "orders" USING btree ("company_id","kind","customer_id","status","due_on","due_fen","balance_fen") WHERE balance_fen > 0;--> statement-breakpoint
 CREATE INDEX "partner_products_product_index" ON "partner_products" USING btree ("company_id","product_id");--> statement-breakpoint
 CREATE INDEX "partners_sync_index" ON "partners" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "partners_created_index" ON "partners" USING btree ("company_id","created_at","id");--> statement-breakpoint
@@ -601,6 +602,7 @@ CREATE INDEX "payments_created_index" ON "payments" USING btree ("company_id","c
 CREATE INDEX "payments_order_index" ON "payments" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "products_sync_index" ON "products" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "products_created_index" ON "products" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "products_low_stock_index" ON "products" USING btree ("company_id") WHERE qty_on_hand < min_stock;--> statement-breakpoint
 CREATE INDEX "products_images_index" ON "products" USING gin ("image_keys") WHERE image_keys <> '{}';--> statement-breakpoint
 CREATE INDEX "products_certificate_index" ON "products" USING btree ("company_id","certificate_id");--> statement-breakpoint
 CREATE INDEX "sales_lines_posted_index" ON "sales_lines" USING btree ("company_id","posted_on");--> statement-breakpoint

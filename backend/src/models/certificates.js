@@ -84,6 +84,9 @@ export const certificates = pgTable(
     index('certificates_owner_index').on(table.companyId, table.ownerId),
     index('certificates_chain_index').on(table.companyId, table.chainId),
     index('certificates_expiry_index').on(table.companyId, table.validTo),
+    index('certificates_unverified_index')
+      .on(table.companyId)
+      .where(sql`verified_at is null`),
     index('certificates_images_index')
       .using('gin', table.imageKeys)
       .where(sql`image_keys <> '{}'`),

@@ -41,7 +41,7 @@ export const customers = pgTable(
     ...defineRecordKeys('customers', table),
     defineCompanyReference('customers', table),
     defineReference('customers_owner', table, table.ownerId, users),
-    index('customers_owner_index').on(table.companyId, table.ownerId),
+    index('customers_owner_index').on(table.companyId, table.ownerId, table.id),
     index('customers_name_index').on(
       table.companyId,
       sql`lower(${table.name})`,

@@ -97,8 +97,17 @@ export const orders = pgTable(
     index('orders_waiting_index')
       .on(table.companyId, table.kind, table.status)
       .where(sql`status in ('submitted', 'approved')`),
+    // Covers the Dashboard's receivables and payables.
     index('orders_owed_index')
-      .on(table.companyId, table.kind)
+      .on(
+        table.companyId,
+        table.kind,
+        table.customerId,
+        table.status,
+        table.dueOn,
+        table.dueFen,
+        table.balanceFen,
+      )
       .where(sql`balance_fen > 0`),
     check('orders_paid_check', sql`paid_fen between 0 and total_fen`),
     check(

@@ -65,6 +65,9 @@ export const products = pgTable(
       certificates,
     ),
     unique('products_sku_unique').on(table.companyId, table.sku),
+    index('products_low_stock_index')
+      .on(table.companyId)
+      .where(sql`qty_on_hand < min_stock`),
     index('products_images_index')
       .using('gin', table.imageKeys)
       .where(sql`image_keys <> '{}'`),

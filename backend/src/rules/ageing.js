@@ -12,14 +12,17 @@ export const AGEING_BUCKETS = [
   ...OVERDUE_BUCKETS.map(bucket => bucket.name),
 ];
 
+const EMPTY_BUCKETS = Object.fromEntries(AGEING_BUCKETS.map(name => [name, 0]));
+
 /** Splits the balances of `orders` by days overdue. Goods that have not moved are not due. */
 export function getAgeing(orders, today) {
-  const fenByBucket = Object.fromEntries(AGEING_BUCKETS.map(name => [name, 0]));
+  const fenByBucket = {...EMPTY_BUCKETS};
+  const todayTime = Date.parse(today);
   let totalFen = 0;
   for (const {balanceFen, dueFen, dueOn} of orders) {
     totalFen += balanceFen;
     if (isExpired(dueOn, today)) {
-      const dayCount = (Date.parse(today) - Date.parse(dueOn)) / MS_PER_DAY;
+      const dayCount = (todayTime - Date.parse(dueOn)) / MS_PER_DAY;
       const {name} = OVERDUE_BUCKETS.findLast(
         bucket => dayCount >= bucket.minDayCount,
       );

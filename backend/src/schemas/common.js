@@ -59,7 +59,9 @@ export function createPageResponse(itemSchema) {
   return z.object({
     items: z.array(itemSchema),
     nextCursor: z.string().nullable(),
-    syncedAt: timestamp,
+    syncedAt: timestamp
+      .nullable()
+      .meta({description: "The next pull's updatedSince; null for a search."}),
     scopeVersion: z.int(),
   });
 }

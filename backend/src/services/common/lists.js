@@ -19,6 +19,11 @@ const selectSyncedAt = prepareQuery('select_synced_at', db =>
     ),
 );
 
+async function getSyncedAt(db) {
+  const [{syncedAt}] = await selectSyncedAt(db);
+  return syncedAt;
+}
+
 /** Matches the rows whose `searchKey` contains every word of `searchText`. */
 export function matchSearch(table, searchText = '') {
   const words = normalizeSearchText(searchText).split(/\s+/).filter(Boolean);
@@ -77,7 +82,7 @@ export async function listRecords(
     ...conditions,
   );
 
-  const [{syncedAt}] = await selectSyncedAt(db);
+  const syncedAt = query.q ? null : await getSyncedAt(db);
   const rows = await runStatement(
     db,
     sql`select ${getColumnList(table)} from ${table} where ${condition}

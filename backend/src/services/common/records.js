@@ -15,9 +15,12 @@ export function matchRecord(context, table, id) {
   return and(matchCompany(context, table), eq(table.id, id));
 }
 
-/** Like `inArray`, but with one parameter, so the statement is the same for any `ids`. */
+/** Like `inArray`, but with one parameter, so that the statement can be reused. */
 export function matchIds(column, ids) {
-  return sql`${column} = any(${sql.param(ids)})`;
+  // PostgreSQL plans `any` again for each call.
+  return ids.length === 1
+    ? eq(column, ids[0])
+    : sql`${column} = any(${sql.param(ids)})`;
 }
 
 /** The company's rows of `table` that match `condition`, which is a lookup by an indexed key. */
@@ -81,13 +84,11 @@ export async function insertRecord(context, table, values) {
   const record = await runReturningRecord(
     context,
     table,
-    context.db
-      .insert(table)
-      .values({
-        ...values,
-        companyId: context.company.id,
-        createdAt: context.now,
-      }),
+    context.db.insert(table).values({
+      ...values,
+      companyId: context.company.id,
+      createdAt: context.now,
+    }),
   );
   addAuditEntry(context, {
     table,
