@@ -72,8 +72,8 @@ test('a rep who joins on a second device sees only the sales tabs and actions', 
     /Orders/,
     /More/,
   ]);
-  await expect(findButton(secondPage, 'New sale')).toBeVisible();
-  await expect(findButton(secondPage, 'New purchase')).toBeHidden();
+  await expect(findButton(secondPage, 'Sell')).toBeVisible();
+  await expect(findButton(secondPage, 'Buy')).toBeHidden();
   await openTab(secondPage, 'More');
   await expect(findText(secondPage, 'Company profile')).toBeVisible();
   await expect(findText(secondPage, 'Team and invites')).toBeHidden();

@@ -108,7 +108,7 @@ async function buyStock(page) {
 }
 
 async function sellAndCollect(page) {
-  await pressButton(page, 'New sale');
+  await pressButton(page, 'Sell');
   await approveNewOrder(page, HOSPITAL_NAME, {Quantity: '10'});
   await pressButton(page, 'Ship goods');
   await pressButton(page, 'Confirm shipment · 10 units');

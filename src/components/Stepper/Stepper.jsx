@@ -1,11 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput, View} from 'react-native';
+import {TextInput, useWindowDimensions, View} from 'react-native';
 import {createStyleHook, radius, sizes, typography} from '../../theme';
 import {MAX_QTY, parseWholeNumber} from '../../utils/numbers';
 import {IconButton} from '../Button/IconButton';
 
-const DIGIT_WIDTH = 13;
+const DIGIT_WIDTH = 10.5;
+const MAX_FONT_SCALE = 1.3;
 const MIN_DIGIT_COUNT = 3;
 
 /**
@@ -18,6 +19,11 @@ export function Stepper({label, value, min = 0, max = MAX_QTY, onChange}) {
   const [isCleared, setIsCleared] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
   const text = isCleared && value === 0 ? '' : String(value);
+  const {fontScale} = useWindowDimensions();
+  const width =
+    Math.max(text.length, MIN_DIGIT_COUNT) *
+    DIGIT_WIDTH *
+    Math.min(fontScale, MAX_FONT_SCALE);
 
   function handleChangeText(newText) {
     const result = parseWholeNumber(newText || '0');
@@ -51,15 +57,12 @@ export function Stepper({label, value, min = 0, max = MAX_QTY, onChange}) {
         value={text}
         inputMode="numeric"
         maxLength={String(MAX_QTY).length}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         selectTextOnFocus
         onChangeText={handleChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
-        style={[
-          styles.input,
-          {width: Math.max(text.length, MIN_DIGIT_COUNT) * DIGIT_WIDTH},
-        ]}
+        style={[styles.input, {width}]}
       />
       <IconButton
         icon="plus"

@@ -12,8 +12,8 @@ export const dashboard = {
   shortcuts: {
     logVisit: 'Log visit',
     newCustomer: 'Add customer',
-    newSale: 'New sale',
-    newPurchase: 'New purchase',
+    newSale: 'Sell',
+    newPurchase: 'Buy',
     scan: 'Scan',
     receive: 'Receive',
     ship: 'Ship',

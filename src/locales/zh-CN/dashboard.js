@@ -11,7 +11,7 @@ export const dashboard = {
   refreshFailed: '数据刷新失败，当前显示的可能不是最新数据。',
   shortcuts: {
     logVisit: '记录拜访',
-    newCustomer: '新增客户',
+    newCustomer: '新建客户',
     newSale: '销售开单',
     newPurchase: '采购开单',
     scan: '扫码',
@@ -42,20 +42,20 @@ export const dashboard = {
     payables_other: '{{count}}张订单待付款',
   },
   inTotal: '合计{{amount}}',
-  moreWork: '展开其余 {{count}} 项',
+  moreWork: '展开其余{{count}}项',
   lessWork: '收起',
   noWork: '暂无待办事项。',
   missing: {
-    licence: {title: '尚未录入本公司的营业执照', action: '录入营业执照'},
-    permit: {title: '尚未录入本公司的经营许可证', action: '录入许可证'},
+    licence: {title: '尚未录入本企业的营业执照', action: '录入营业执照'},
+    permit: {title: '尚未录入本企业的经营许可证', action: '录入许可证'},
   },
   renewal: {
     expiring: {
-      title: '本公司许可证将于{{date}}到期',
+      title: '本企业许可证将于{{date}}到期',
       message: '请及时为{{number}}申请延续。',
     },
     expired: {
-      title: '本公司许可证已于{{date}}到期',
+      title: '本企业许可证已于{{date}}到期',
       message: '换证前，需要{{number}}的订单无法继续。',
     },
     action: '录入新证',
@@ -64,10 +64,10 @@ export const dashboard = {
     title: '开单前的准备',
     progress: '已完成 {{doneCount}}/{{stepCount}}',
     certificates: {
-      title: '录入本公司证照',
+      title: '录入本企业证照',
       hint: '营业执照和经营许可证，到期前会提醒',
     },
-    permit: {title: '录入本公司经营许可证', hint: '营业执照已录入'},
+    permit: {title: '录入本企业经营许可证', hint: '营业执照已录入'},
     supplier: {title: '添加供应商', hint: '并录入其营业执照和许可证'},
     product: {title: '添加产品', hint: '并录入其注册证'},
     customer: {title: '添加客户', hint: '医院、药店或经销商'},

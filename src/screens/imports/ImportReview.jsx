@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Banner, CardList, Chip, ChipRow} from '../../components';
+import {AppText, Banner, CardList, Chip, Row} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {OfflineBanner} from '../sync/OfflineBanner';
 import {ColumnMappingSheet} from './ColumnMappingSheet';
@@ -66,7 +66,7 @@ export const ImportReview = observer(({store, onChooseFile}) => {
         }
       />
       {!isImported && (
-        <ChipRow>
+        <Row wraps gap="xs">
           {lists.map(({name, count}) => (
             <Chip
               key={name}
@@ -75,7 +75,7 @@ export const ImportReview = observer(({store, onChooseFile}) => {
               onPress={() => setListName(name)}
             />
           ))}
-        </ChipRow>
+        </Row>
       )}
       {list.name === 'blocked' && list.count > 0 && (
         <Banner
