@@ -22,6 +22,8 @@ export class SessionStore {
   pendingRefresh = null;
   /** Keeps a refresh that is storing its tokens from undoing a sign-out. */
   runSerially = createSerialRunner();
+  /** Keeps a refresh from sending or storing a token that a password change revokes. */
+  runTokenRequest = createSerialRunner();
 
   constructor({storage, tokenStorage, settings}) {
     this.storage = storage;
@@ -97,6 +99,13 @@ export class SessionStore {
     await this.startSession(await this.api.signIn(credentials));
   }
 
+  /** The server ends every session of the user, so this device starts the returned one. */
+  changePassword(credentials) {
+    return this.runTokenRequest(async () =>
+      this.startSession(await this.api.changePassword(credentials)),
+    );
+  }
+
   async signOut() {
     const refreshToken = await this.readTokenIfAvailable();
     await this.runSerially(() => this.endSession());
@@ -108,7 +117,9 @@ export class SessionStore {
 
   /** Also updates the user's role and the company. Concurrent callers share one request. */
   refreshAccessToken() {
-    this.pendingRefresh ??= this.requestNewTokens().finally(() => {
+    this.pendingRefresh ??= this.runTokenRequest(() =>
+      this.requestNewTokens(),
+    ).finally(() => {
       this.pendingRefresh = null;
     });
     return this.pendingRefresh;

@@ -69,14 +69,11 @@ export class TeamStore {
     await this.sync.syncNow();
   }
 
-  /** The server ends every session of the user, so this device starts the returned one. */
   async changePassword(passwords) {
     const {session, user} = this.workspace;
     this.sync.assertOnline();
     try {
-      await session.startSession(
-        await session.api.changePassword({email: user.email, ...passwords}),
-      );
+      await session.changePassword({email: user.email, ...passwords});
     } catch (error) {
       if (error.code !== 'invalid_credentials') {
         throw error;

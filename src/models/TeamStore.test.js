@@ -1,4 +1,8 @@
+import {setTimeout} from 'node:timers/promises';
 import {startStores} from '../../test/startStores';
+
+// Long enough for a 401 and a refresh.
+const RESPONSE_DELAY_MS = 300;
 
 test("the company is reloaded when the user's own record changes", async () => {
   const {server, workspace, user} = await startStores({role: 'sales'});
@@ -25,6 +29,26 @@ test('a wrong current password is reported at its field', async () => {
   await expect(result).rejects.toMatchObject({
     details: {fields: {currentPassword: 'wrong_password'}},
   });
+});
+
+test('a request during a password change keeps the session', async () => {
+  const {server, workspace, user} = await startStores({role: 'sales'});
+  let concurrentRequest;
+  server.handleRoute('POST /auth/change-password', async () => {
+    server.accounts.expireSessions();
+    concurrentRequest = Promise.allSettled([
+      workspace.client.get('/customers'),
+    ]);
+    await setTimeout(RESPONSE_DELAY_MS);
+    return server.accounts.issueSession(user);
+  });
+
+  await workspace.team.changePassword({
+    currentPassword: 'the old passphrase',
+    password: 'a new passphrase',
+  });
+
+  expect(await concurrentRequest).toMatchObject([{status: 'fulfilled'}]);
 });
 
 test('an unassigned opportunity is listed only if its customer has an owner', async () => {
