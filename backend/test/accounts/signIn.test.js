@@ -98,4 +98,12 @@ describe('rate limit', () => {
 
     expect(response.status).toBe(200);
   });
+
+  test('refuses an address after 100 failures on different e-mails', async () => {
+    await Promise.all(Array.from({length: 100}, () => signIn(createEmail())));
+
+    const response = await signIn(createEmail());
+
+    expect(response.status).toBe(429);
+  });
 });

@@ -4,7 +4,7 @@ import {expect} from 'vitest';
 import {routes} from '../../src/routes/index.js';
 import {errorResponse} from '../../src/schemas/common.js';
 import {signAccessToken} from '../../src/services/accounts/accessTokens.js';
-import {getNow, JWT_SECRET, server} from './testServer.js';
+import {getClientAddress, getNow, JWT_SECRET, server} from './testServer.js';
 
 function findRoute(method, path) {
   return routes.find(
@@ -30,6 +30,7 @@ function assertDocumentedResponse(method, url, response) {
 export function createApiClient(user) {
   function buildRequest(method, url) {
     const request = supertest(server)[method](url);
+    request.set('X-Forwarded-For', getClientAddress());
     if (user) {
       request.auth(
         signAccessToken(user, {tokenKey: JWT_SECRET, now: getNow()}),

@@ -1,3 +1,4 @@
+import {randomBytes} from 'node:crypto';
 import {afterAll, beforeEach, inject} from 'vitest';
 import {createApp} from '../../src/app.js';
 import {createLogger} from '../../src/config/logger.js';
@@ -18,6 +19,19 @@ export function setNow(isoTime) {
   now = new Date(isoTime);
 }
 
+/** An address in the range that is reserved for documentation. */
+function createClientAddress() {
+  const groups = randomBytes(8).toString('hex').match(/.{4}/g);
+  return `2001:db8::${groups.join(':')}`;
+}
+
+let clientAddress = createClientAddress();
+
+/** Each test has its own, so that tests do not share the limit on failed attempts. */
+export function getClientAddress() {
+  return clientAddress;
+}
+
 const logger = createLogger('error');
 
 export const database = connectDatabase(inject('databaseUrl'), logger);
@@ -26,12 +40,16 @@ export const server = createApp({
   database,
   logger,
   jwtSecret: JWT_SECRET,
+  trustedProxyCount: 1,
   getNow,
 }).listen(0, '127.0.0.1');
 
 await new Promise(resolve => server.once('listening', resolve));
 
-beforeEach(() => setNow(START_TIME));
+beforeEach(() => {
+  setNow(START_TIME);
+  clientAddress = createClientAddress();
+});
 
 afterAll(async () => {
   server.close();
