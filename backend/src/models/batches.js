@@ -3,6 +3,7 @@ import {
   check,
   date,
   index,
+  jsonb,
   pgEnum,
   pgTable,
   text,
@@ -39,6 +40,8 @@ export const batches = pgTable(
     holdStatus: holdStatus().notNull().default('none'),
     holdReason: optionalText(),
     heldAt: instant(),
+    // {holdReason, heldAt} of the hold that a recall replaced.
+    holdBeforeRecall: jsonb(),
     searchKey: text().notNull(),
   },
   table => [

@@ -1,55 +1,61 @@
-import {createFieldError} from '../errors/ApiError.js';
+import {ApiError} from '../errors/ApiError.js';
 
-// Unlike a receipt, these rules accept expired goods: they are already here.
+// An entry describes goods by their label: `{product, serialNo, producedOn,
+// expiresOn, qty}`. Its errors are `{fieldName: fieldCode}`.
 
-/** `pathPrefix` locates the fields in the request, such as `lines.0.`. */
-export function assertBatchDates(
-  {product, producedOn, expiresOn},
-  today,
-  pathPrefix = '',
-) {
+function getDateErrors({product, producedOn, expiresOn}, today) {
+  const errors = {};
   if (producedOn !== null && producedOn > today) {
-    throw createFieldError(
-      `${pathPrefix}producedOn`,
-      'in_future',
-      `producedOn ${producedOn} is after today, ${today}`,
-    );
+    errors.producedOn = 'in_future';
   }
   if (expiresOn === null && product.hasExpiry) {
-    throw createFieldError(
-      `${pathPrefix}expiresOn`,
-      'required',
-      `sku ${product.sku} requires expiresOn`,
-    );
+    errors.expiresOn = 'required';
+  } else if (expiresOn && producedOn && expiresOn <= producedOn) {
+    errors.expiresOn = 'not_after_start';
   }
-  if (expiresOn && producedOn && expiresOn <= producedOn) {
-    throw createFieldError(
-      `${pathPrefix}expiresOn`,
-      'not_after_start',
-      `expiresOn ${expiresOn} is not after producedOn ${producedOn}`,
-    );
+  return errors;
+}
+
+export function getEntryErrors(entry, today) {
+  const errors = getDateErrors(entry, today);
+  if (entry.product.isSerialized && !entry.serialNo) {
+    errors.serialNo = 'required';
+  }
+  if (entry.serialNo && entry.qty > 1) {
+    errors.qty = 'too_large';
+  }
+  return errors;
+}
+
+export function getLinePathPrefix(index) {
+  return `lines.${index}.`;
+}
+
+/** Throws one error that lists every invalid field of `entries`. */
+export function assertNoErrors(entries, getErrors, getPathPrefix) {
+  const fields = {};
+  const messages = [];
+  for (const [index, entry] of entries.entries()) {
+    for (const [name, code] of Object.entries(getErrors(entry))) {
+      const path = getPathPrefix(index) + name;
+      fields[path] = code;
+      messages.push(`${path} ${entry[name]}: ${code}`);
+    }
+  }
+  if (messages.length > 0) {
+    throw new ApiError('validation_failed', messages.join('; '), {fields});
   }
 }
 
-export function assertSerialQty(serialNo, qty, fieldPath) {
-  if (serialNo && qty > 1) {
-    throw createFieldError(
-      fieldPath,
-      'too_large',
-      `serialNo ${serialNo} is one unit, not ${qty}`,
-    );
-  }
+/** `getPathPrefix(index)` locates an entry in the request. */
+export function assertBatchEntries(entries, today, getPathPrefix) {
+  assertNoErrors(entries, entry => getEntryErrors(entry, today), getPathPrefix);
 }
 
-export function assertBatchEntry(entry, today, pathPrefix) {
-  const {product, serialNo, qty} = entry;
-  assertBatchDates(entry, today, pathPrefix);
-  if (product.isSerialized && !serialNo) {
-    throw createFieldError(
-      `${pathPrefix}serialNo`,
-      'required',
-      `sku ${product.sku} requires serialNo`,
-    );
-  }
-  assertSerialQty(serialNo, qty, `${pathPrefix}qty`);
+export function assertBatchDates(entry, today) {
+  assertNoErrors(
+    [entry],
+    () => getDateErrors(entry, today),
+    () => '',
+  );
 }

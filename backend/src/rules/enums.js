@@ -62,6 +62,9 @@ export const ORDER_STATUSES = [
 ];
 
 export const HOLD_STATUSES = ['none', 'held', 'recalled'];
+// What happened to goods that a receipt refused.
+export const REFUSAL_DISPOSITIONS = ['sent_back', 'awaiting_collection'];
+
 export const STOCK_MOVE_REASONS = [
   'receive',
   'ship',

@@ -1,5 +1,4 @@
 import {ApiError, createFieldError} from '../errors/ApiError.js';
-import {assertSerialQty} from './batchFields.js';
 
 // A count line is `{product, batch, expectedQty, countedQty, reason, path}`,
 // where `path` locates it in the request.
@@ -33,7 +32,13 @@ export function hasDifference({expectedQty, countedQty}) {
 
 export function assertCountLine(line) {
   const {batch, expectedQty, countedQty, reason, path} = line;
-  assertSerialQty(batch.serialNo, countedQty, `${path}.countedQty`);
+  if (batch.serialNo && countedQty > 1) {
+    throw createFieldError(
+      `${path}.countedQty`,
+      'too_large',
+      `serialNo ${batch.serialNo} is one unit, not ${countedQty}`,
+    );
+  }
   if (hasDifference(line) && !reason) {
     throw createFieldError(
       `${path}.reason`,

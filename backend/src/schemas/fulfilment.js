@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {TRANSPORT_MODES} from '../rules/coldChain.js';
-import {REFUSAL_DISPOSITIONS} from '../rules/receipts.js';
+import {REFUSAL_DISPOSITIONS} from '../rules/enums.js';
 import {QUALITY_STATUSES} from '../rules/returns.js';
 import {
   calendarDate,

@@ -7,7 +7,7 @@ import {
   recordResponse,
   searchableListQuery,
 } from './common.js';
-import {calendarDate, id, timestamp} from './fields.js';
+import {calendarDate, id, text, timestamp} from './fields.js';
 
 const restrictedQty = z
   .int()
@@ -16,6 +16,8 @@ const restrictedQty = z
 
 export const batchListQuery = searchableListQuery.extend({
   productId: id.optional(),
+  batchNo: text(64).optional(),
+  serialNo: text(64).optional(),
   holdStatus: z.enum(HOLD_STATUSES).optional(),
   activeSince,
 });
@@ -34,6 +36,10 @@ export const batchResponse = recordResponse.extend({
   holdStatus: z.enum(HOLD_STATUSES),
   holdReason: z.string(),
   heldAt: timestamp.nullable(),
+  holdBeforeRecall: z
+    .object({holdReason: z.string(), heldAt: timestamp})
+    .nullable()
+    .meta({description: 'The hold that returns when the recall is lifted.'}),
   searchKey: z.string(),
 });
 
@@ -45,6 +51,7 @@ export const stockMoveListQuery = listQuery.extend({
   productId: id.optional(),
   batchId: id.optional(),
   orderId: id.optional(),
+  userId: id.optional(),
   reason: z.enum(STOCK_MOVE_REASONS).optional(),
 });
 

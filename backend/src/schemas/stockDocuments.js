@@ -1,7 +1,6 @@
 import {z} from 'zod';
 import {TRANSPORT_MODES} from '../rules/coldChain.js';
-import {STOCK_MOVE_REASONS} from '../rules/enums.js';
-import {REFUSAL_DISPOSITIONS} from '../rules/receipts.js';
+import {REFUSAL_DISPOSITIONS, STOCK_MOVE_REASONS} from '../rules/enums.js';
 import {QUALITY_STATUSES} from '../rules/returns.js';
 import {listQuery, recordResponse} from './common.js';
 import {calendarDate, id, text, timestamp} from './fields.js';

@@ -135,4 +135,32 @@ describe('the serial numbers of a batch number', () => {
       holdReason: 'Seal defect',
     });
   });
+
+  test('give one that arrives later the time of their recall', async () => {
+    await postBatchAction(manager, serials[0], 'recall');
+
+    const [laterBatch] = await receiveSerials(manager, product, 'E01', ['SN9']);
+
+    expect(laterBatch.heldAt).toBe('2027-01-10T02:00:00.000Z');
+  });
+
+  test('do not inherit the hold of one that was disposed of', async () => {
+    await postBatchAction(manager, serials[0], 'hold');
+    await postBatchAction(manager, serials[0], 'dispose', {qty: 1});
+
+    const [laterBatch] = await receiveSerials(manager, product, 'E01', ['SN9']);
+
+    expect(laterBatch.holdStatus).toBe('none');
+  });
+
+  test('keep an earlier hold when their recall is lifted', async () => {
+    await postBatchAction(manager, serials[0], 'hold', {reason: 'Wet carton'});
+    await postBatchAction(manager, serials[1], 'recall');
+
+    await postBatchAction(manager, serials[1], 'release');
+
+    expect(await manager.read('/batches', {holdStatus: 'held'})).toMatchObject({
+      items: [{serialNo: 'SN1', holdReason: 'Wet carton'}],
+    });
+  });
 });

@@ -106,7 +106,7 @@ export const stock = {
     release: {
       title: 'Release for sale',
       message:
-        'This lifts the hold or recall. Returned units stay in quarantine until you release them too.',
+        'This lifts the hold or recall. A hold from before the recall, and returned units in quarantine, stay until you release them too.',
       placeholder: 'For example, passed inspection',
       confirm: 'Release this batch',
       done: 'Batch released',

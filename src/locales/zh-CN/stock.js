@@ -95,7 +95,8 @@ export const stock = {
     },
     release: {
       title: '恢复销售',
-      message: '将解除锁定或召回。退回的商品仍须验收后解除隔离。',
+      message:
+        '将解除锁定或召回。召回前已有的锁定须另行解除，退回的商品仍须验收后解除隔离。',
       placeholder: '例如：复检合格',
       confirm: '确认恢复',
       done: '批次已恢复销售',

@@ -4,7 +4,7 @@ import {batches} from '../../models/batches.js';
 import {stockMoves} from '../../models/stockMoves.js';
 import {getUniqueValues, groupBy} from '../../rules/collections.js';
 import {selectRegistration} from '../../rules/compliance.js';
-import {assertReceivable} from '../../rules/receipts.js';
+import {getReceiptErrors} from '../../rules/receipts.js';
 import {MAX_QTY} from '../../schemas/fields.js';
 import {openingStockRowShape} from '../../schemas/importRows.js';
 import {openingStockLayout} from '../../spreadsheets/layouts/openingLayouts.js';
@@ -61,11 +61,9 @@ function buildEntry({today}, row, product, report) {
   if (!batchNo) {
     report.addError(row, 'batchNo', 'required');
   }
-  report.checkRule(
-    row,
-    () => assertReceivable([entry], today),
-    path => path.split('.').at(-1),
-  );
+  for (const [field, code] of Object.entries(getReceiptErrors(entry, today))) {
+    report.addError(row, field, code);
+  }
   return report.hasError(row) ? null : entry;
 }
 

@@ -3,6 +3,8 @@ import {and, gt, inArray, or} from 'drizzle-orm';
 import {insertRows} from '../../database/insertRows.js';
 import {ApiError} from '../../errors/ApiError.js';
 import {batches} from '../../models/batches.js';
+import {getLinePathPrefix} from '../../rules/batchFields.js';
+import {getInheritedHold} from '../../rules/batchHolds.js';
 import {getUniqueValues, groupBy} from '../../rules/collections.js';
 import {normalizeSearchText} from '../../rules/searchKey.js';
 import {addAuditEntry} from '../common/audit.js';
@@ -41,7 +43,7 @@ function selectRelatedBatches(context, entries) {
     );
 }
 
-function assertUniqueSerials(entries, existingBatches) {
+function assertUniqueSerials(entries, existingBatches, getPathPrefix) {
   const serialKeys = new Set(
     existingBatches.filter(batch => batch.qtyOnHand > 0).map(getSerialKey),
   );
@@ -52,7 +54,7 @@ function assertUniqueSerials(entries, existingBatches) {
         `serialNo ${entry.serialNo} is already in stock`,
         {
           serialNo: entry.serialNo,
-          fields: {[`lines.${index}.serialNo`]: 'duplicate_serial_no'},
+          fields: {[`${getPathPrefix(index)}serialNo`]: 'duplicate_serial_no'},
         },
       );
     }
@@ -60,7 +62,7 @@ function assertUniqueSerials(entries, existingBatches) {
   }
 }
 
-function assertSameDates({batchNo, producedOn, expiresOn}, entry, index) {
+function assertSameDates({batchNo, producedOn, expiresOn}, entry, pathPrefix) {
   if (producedOn !== entry.producedOn || expiresOn !== entry.expiresOn) {
     throw new ApiError(
       'batch_dates_mismatch',
@@ -69,23 +71,10 @@ function assertSameDates({batchNo, producedOn, expiresOn}, entry, index) {
         batchNo,
         producedOn,
         expiresOn,
-        fields: {[`lines.${index}.batchNo`]: 'batch_dates_mismatch'},
+        fields: {[`${pathPrefix}batchNo`]: 'batch_dates_mismatch'},
       },
     );
   }
-}
-
-/** A hold or recall of a batch number also covers serial numbers that arrive later. */
-function getInheritedHold(siblings = []) {
-  const blockedBatch =
-    siblings.find(batch => batch.holdStatus === 'recalled') ??
-    siblings.find(batch => batch.holdStatus === 'held');
-  return (
-    blockedBatch && {
-      holdStatus: blockedBatch.holdStatus,
-      holdReason: blockedBatch.holdReason,
-    }
-  );
 }
 
 function buildBatch(
@@ -119,11 +108,16 @@ function buildBatch(
 
 /**
  * Adds `batch` to each entry of incoming goods, creating the new ones empty.
- * The caller has locked the products.
+ * The caller has locked the products. `getPathPrefix(index)` locates an entry
+ * in the request.
  */
-export async function attachBatches(context, entries) {
+export async function attachBatches(
+  context,
+  entries,
+  getPathPrefix = getLinePathPrefix,
+) {
   const existingBatches = await selectRelatedBatches(context, entries);
-  assertUniqueSerials(entries, existingBatches);
+  assertUniqueSerials(entries, existingBatches, getPathPrefix);
 
   const batchByKey = new Map(
     existingBatches.map(batch => [getBatchKey(batch), batch]),
@@ -133,7 +127,7 @@ export async function attachBatches(context, entries) {
   for (const [index, entry] of entries.entries()) {
     const key = getBatchKey(entry);
     if (batchByKey.has(key)) {
-      assertSameDates(batchByKey.get(key), entry, index);
+      assertSameDates(batchByKey.get(key), entry, getPathPrefix(index));
     } else {
       const batch = buildBatch(
         context,

@@ -1,4 +1,5 @@
 import {assertHoldTransition} from '../../rules/batchActions.js';
+import {getRecallChanges, getReleaseChanges} from '../../rules/batchHolds.js';
 import {lockRequestedBatch} from './stockLocks.js';
 import {
   getBatch,
@@ -13,11 +14,11 @@ export async function holdBatch(context) {
 
   await updateBatches(context, [batch], {
     action: 'hold',
-    changes: {
+    getChanges: () => ({
       holdStatus: 'held',
       holdReason: context.body.reason,
       heldAt: context.now,
-    },
+    }),
   });
   return getBatch(context);
 }
@@ -29,11 +30,8 @@ export async function recallBatch(context) {
 
   await updateBatches(context, await selectSiblingBatches(context, batch), {
     action: 'recall',
-    changes: {
-      holdStatus: 'recalled',
-      holdReason: context.body.reason,
-      heldAt: context.now,
-    },
+    getChanges: sibling =>
+      getRecallChanges(sibling, context.body.reason, context.now),
   });
   return getBatch(context);
 }
@@ -44,7 +42,7 @@ export async function releaseBatch(context) {
 
   await updateBatches(context, await selectAffectedBatches(context, batch), {
     action: 'release',
-    changes: {holdStatus: 'none', holdReason: '', heldAt: null},
+    getChanges: getReleaseChanges,
     details: {reason: context.body.reason},
   });
   return getBatch(context);

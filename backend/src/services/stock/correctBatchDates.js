@@ -21,7 +21,7 @@ export async function correctBatchDates(context) {
   );
   await updateBatches(context, mistypedBatches, {
     action: 'correct_dates',
-    changes: {producedOn, expiresOn},
+    getChanges: () => ({producedOn, expiresOn}),
     details: {reason},
   });
   return getBatch(context);

@@ -12,7 +12,7 @@ export async function releaseQuarantine(context) {
 
   await updateBatches(context, [batch], {
     action: 'release_quarantine',
-    changes: {quarantinedQty: quarantinedQty - qty},
+    getChanges: () => ({quarantinedQty: quarantinedQty - qty}),
     details: {reason},
   });
   return getBatch(context);

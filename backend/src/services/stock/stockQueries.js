@@ -50,10 +50,10 @@ function matchActiveBatches(activeSince) {
 }
 
 export function listBatches(context) {
-  const {productId, holdStatus, activeSince} = context.query;
+  const {productId, batchNo, serialNo, holdStatus, activeSince} = context.query;
   return listRecords(context, batches, {
     conditions: [
-      matchFields(batches, {productId, holdStatus}),
+      matchFields(batches, {productId, batchNo, serialNo, holdStatus}),
       activeSince && matchActiveBatches(activeSince),
     ],
     formatRows: rows => rows.map(row => formatBatch(row, context.user)),
@@ -68,10 +68,10 @@ export async function getBatch(context) {
 }
 
 export function listStockMoves(context) {
-  const {productId, batchId, orderId, reason} = context.query;
+  const {productId, batchId, orderId, userId, reason} = context.query;
   return listRecords(context, stockMoves, {
     conditions: [
-      matchFields(stockMoves, {productId, batchId, orderId, reason}),
+      matchFields(stockMoves, {productId, batchId, orderId, userId, reason}),
     ],
     formatRows: rows => formatStockMoves(context, rows),
   });

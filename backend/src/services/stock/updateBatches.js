@@ -1,23 +1,24 @@
-import {and, inArray, sql} from 'drizzle-orm';
+import {updateRows} from '../../database/insertRows.js';
 import {batches} from '../../models/batches.js';
 import {addAuditEntry} from '../common/audit.js';
-import {matchCompany} from '../common/records.js';
 import {refreshProductStock} from './postStockDocument.js';
 
 /**
  * Applies `action` to `targetBatches`, which belong to one locked product.
- * `details`, such as the reason, are only audited.
+ * `getChanges(batch)` returns the same keys for each. `details`, such as the
+ * reason, are only audited.
  */
 export async function updateBatches(
   context,
   targetBatches,
-  {action, changes, details},
+  {action, getChanges, details},
 ) {
-  const ids = targetBatches.map(batch => batch.id);
-  await context.db
-    .update(batches)
-    .set({...changes, version: sql`${batches.version} + 1`})
-    .where(and(matchCompany(context, batches), inArray(batches.id, ids)));
+  const rows = targetBatches.map(batch => ({
+    ...getChanges(batch),
+    id: batch.id,
+    version: batch.version + 1,
+  }));
+  await updateRows(context.db, batches, context.company.id, rows);
   await refreshProductStock(context, [targetBatches[0].productId]);
 
   for (const batch of targetBatches) {
@@ -26,7 +27,7 @@ export async function updateBatches(
       recordId: batch.id,
       action,
       previousValues: batch,
-      values: {...changes, ...details},
+      values: {...getChanges(batch), ...details},
     });
   }
 }
