@@ -21,6 +21,8 @@ export const media = pgTable(
     content: bytes().notNull(),
     thumbnail: bytes().notNull(),
     createdAt: instant().notNull(),
+    // When the image was last uploaded, or saved with a record.
+    lastUsedAt: instant().notNull(),
   },
   table => [
     definePrimaryKey('media', table),

@@ -23,7 +23,7 @@ export const mediaRoutes = [
     method: 'get',
     path: '/media/:key',
     summary:
-      'Get an image that the user uploaded or whose record they may read',
+      'Get an image of a readable record, or an own upload without a record',
     permission: 'certificates.read',
     params: mediaKey,
     query: mediaQuery,

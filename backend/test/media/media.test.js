@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import sharp from 'sharp';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {createColleague, createManager} from '../support/accounts.js';
+import {setNow} from '../support/testServer.js';
 import {createCertificate} from '../support/trading.js';
 import {buildImage, postMedia, uploadImage} from './images.js';
 
@@ -120,6 +121,25 @@ describe('GET /media/:key', () => {
     },
   );
 
+  test("hides a customer's scan from its uploader after a reassignment", async () => {
+    const rep = await createColleague(manager, 'sales');
+    const customer = await rep.create('/customers', {name: 'Lakeside Clinic'});
+    const key = await uploadImage(rep);
+    await createCertificate(rep, {
+      ownerType: 'customer',
+      ownerId: customer.id,
+      type: 'business_licence',
+      imageKeys: [key],
+    });
+
+    await manager.create('/customers/reassign', {
+      customerIds: [customer.id],
+      ownerId: manager.user.id,
+    });
+
+    expect((await rep.get(`/media/${key}`)).status).toBe(404);
+  });
+
   test("shows a product's photo to a role that only reads products", async () => {
     const key = await uploadImage(manager);
     await manager.create('/products', {sku: 'A', name: 'A', imageKeys: [key]});
@@ -146,5 +166,46 @@ describe('imageKeys', () => {
     const {imageKeys} = await createCompanyCertificate([key, key]);
 
     expect(imageKeys).toEqual([key]);
+  });
+});
+
+describe('a later upload', () => {
+  let key;
+
+  async function getStatusAfterUpload(isoTime) {
+    setNow(isoTime);
+    await uploadImage(manager, {background: 'blue'});
+    return (await manager.get(`/media/${key}`)).status;
+  }
+
+  beforeEach(async () => {
+    key = await uploadImage(manager);
+  });
+
+  test('deletes an image that no record holds after 30 days', async () => {
+    expect(await getStatusAfterUpload('2027-02-10T02:00:00Z')).toBe(404);
+  });
+
+  test('keeps such an image for the first 30 days', async () => {
+    expect(await getStatusAfterUpload('2027-02-09T02:00:00Z')).toBe(200);
+  });
+
+  test("keeps a certificate's scan", async () => {
+    await createCompanyCertificate([key]);
+
+    expect(await getStatusAfterUpload('2028-01-10T02:00:00Z')).toBe(200);
+  });
+
+  test("keeps a product's photo", async () => {
+    await manager.create('/products', {sku: 'A', name: 'A', imageKeys: [key]});
+
+    expect(await getStatusAfterUpload('2028-01-10T02:00:00Z')).toBe(200);
+  });
+
+  test('keeps an image that was uploaded again since', async () => {
+    setNow('2027-02-01T02:00:00Z');
+    await uploadImage(manager);
+
+    expect(await getStatusAfterUpload('2027-02-10T02:00:00Z')).toBe(200);
   });
 });

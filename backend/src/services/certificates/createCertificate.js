@@ -15,7 +15,8 @@ import {
   updateDerivedValues,
 } from '../common/records.js';
 import {loadCustomer} from '../customers/customerQueries.js';
-import {resolveImageKeys} from '../media/mediaQueries.js';
+import {resolveImageKeys} from '../media/resolveImageKeys.js';
+import {assertReclassifiable} from '../products/classificationLock.js';
 import {formatCertificate, loadCertificate} from './certificateQueries.js';
 import {refreshCurrentCertificates} from './refreshCurrentCertificates.js';
 
@@ -98,6 +99,10 @@ export async function createCertificate(context) {
     body.ownerType === 'product' &&
     !(await hasLinkedRegistration(context, owner))
   ) {
+    // The link to a renewal also brings the verified certificates of its chain.
+    if (body.previousCertificateId) {
+      await assertReclassifiable(context, owner, {certificateId: id});
+    }
     await updateDerivedValues(context, products, ownerId, {certificateId: id});
   }
   await refreshCurrentCertificates(context, {certificateIds: [id]});

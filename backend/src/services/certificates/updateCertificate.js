@@ -13,7 +13,7 @@ import {
   resolveArchivedAt,
   updateRecord,
 } from '../common/records.js';
-import {resolveImageKeys} from '../media/mediaQueries.js';
+import {resolveImageKeys} from '../media/resolveImageKeys.js';
 import {formatCertificate, loadCertificate} from './certificateQueries.js';
 import {refreshCurrentCertificates} from './refreshCurrentCertificates.js';
 

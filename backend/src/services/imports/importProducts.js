@@ -1,14 +1,14 @@
-import {and, inArray, isNotNull} from 'drizzle-orm';
 import {updateRows} from '../../database/insertRows.js';
-import {orderLines, orders} from '../../models/orders.js';
 import {products} from '../../models/products.js';
 import {getUniqueValues} from '../../rules/collections.js';
-import {hasPermission} from '../../rules/permissions.js';
 import {productRowShape} from '../../schemas/importRows.js';
 import {productLayout} from '../../spreadsheets/layouts/productLayout.js';
 import {specialtyCell} from '../../spreadsheets/layouts/specialtyCell.js';
 import {addAuditEntry} from '../common/audit.js';
-import {matchCompany, matchRecord} from '../common/records.js';
+import {
+  CLASSIFICATION_FIELDS,
+  selectLockedProductIds,
+} from '../products/classificationLock.js';
 import {buildProductSearchKey} from '../products/productCommands.js';
 import {CertificatePlanner, selectCertificates} from './CertificatePlanner.js';
 import {iterateWithYield} from './iterateWithYield.js';
@@ -65,13 +65,22 @@ function getChangedFields(plan) {
   ];
 }
 
+/** Whether the plan replaces the product's link, or links it to a stored chain. */
+function isRelinked({needsLink, previous, registration}) {
+  return (
+    needsLink &&
+    Boolean(
+      previous.certificateId || registration.previous || registration.renewed,
+    )
+  );
+}
+
 function getReclassifiedFields(plan) {
-  const isRelinked = plan.needsLink && plan.previous.certificateId;
   return [
     ...plan
       .getChangedNames()
-      .filter(name => ['deviceClass', 'catalogCode'].includes(name)),
-    ...(isRelinked ? ['registrationNumber'] : []),
+      .filter(name => CLASSIFICATION_FIELDS.includes(name)),
+    ...(isRelinked(plan) ? ['registrationNumber'] : []),
   ];
 }
 
@@ -79,21 +88,10 @@ async function checkClassificationLocks(context, plans, report) {
   const reclassifiedPlans = plans.filter(
     plan => !plan.isNew && getReclassifiedFields(plan).length > 0,
   );
-  const approvedLines = await context.db
-    .selectDistinct({productId: orderLines.productId})
-    .from(orderLines)
-    .innerJoin(orders, matchRecord(context, orders, orderLines.orderId))
-    .where(
-      and(
-        matchCompany(context, orderLines),
-        inArray(
-          orderLines.productId,
-          reclassifiedPlans.map(plan => plan.id),
-        ),
-        isNotNull(orders.approvedAt),
-      ),
-    );
-  const lockedIds = new Set(approvedLines.map(line => line.productId));
+  const lockedIds = await selectLockedProductIds(
+    context,
+    reclassifiedPlans.map(plan => plan.id),
+  );
   for (const plan of reclassifiedPlans.filter(({id}) => lockedIds.has(id))) {
     for (const field of getReclassifiedFields(plan)) {
       report.addError(plan.row, field, 'classification_locked');
@@ -164,9 +162,7 @@ async function planImport(context, rows, report) {
   }
 
   const plans = [...planBySku.values()];
-  if (!hasPermission(context.user, 'products.reclassify')) {
-    await checkClassificationLocks(context, plans, report);
-  }
+  await checkClassificationLocks(context, plans, report);
   const getCertificates = indexProductCertificates(
     await planner.completePlans(),
   );

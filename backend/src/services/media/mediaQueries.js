@@ -1,11 +1,10 @@
-import {and, eq, exists, inArray, or, sql} from 'drizzle-orm';
-import {ApiError, createFieldError} from '../../errors/ApiError.js';
+import {and, eq, exists, not, or, sql} from 'drizzle-orm';
+import {ApiError} from '../../errors/ApiError.js';
 import {certificates} from '../../models/certificates.js';
 import {media} from '../../models/media.js';
 import {products} from '../../models/products.js';
-import {getUniqueValues} from '../../rules/collections.js';
 import {getCertificateScope} from '../certificates/certificateQueries.js';
-import {matchCompany} from '../common/records.js';
+import {matchCompany, matchRecord} from '../common/records.js';
 
 function matchImagesOf(context, table, scope) {
   return exists(
@@ -24,15 +23,17 @@ function matchImagesOf(context, table, scope) {
   );
 }
 
-function matchReadableImages(context, keys) {
+export function matchImagesOfReadableRecords(context) {
+  return or(
+    matchImagesOf(context, certificates, getCertificateScope(context)),
+    matchImagesOf(context, products),
+  );
+}
+
+function matchOwnUnattachedImages(context) {
   return and(
-    matchCompany(context, media),
-    inArray(media.id, keys),
-    or(
-      eq(media.uploadedBy, context.user.id),
-      matchImagesOf(context, certificates, getCertificateScope(context)),
-      matchImagesOf(context, products),
-    ),
+    eq(media.uploadedBy, context.user.id),
+    not(matchImagesOf(context, certificates)),
   );
 }
 
@@ -45,7 +46,15 @@ export async function getMedia(context) {
       content: isThumbnail ? media.thumbnail : media.content,
     })
     .from(media)
-    .where(matchReadableImages(context, [key]));
+    .where(
+      and(
+        matchRecord(context, media, key),
+        or(
+          matchImagesOfReadableRecords(context),
+          matchOwnUnattachedImages(context),
+        ),
+      ),
+    );
   if (!image) {
     throw new ApiError('not_found', `key ${key} was not found in media`);
   }
@@ -55,28 +64,4 @@ export async function getMedia(context) {
     fileName: `${key}.${format}`,
     contentType: `image/${format}`,
   };
-}
-
-/**
- * Returns the distinct `imageKeys` of a write, or undefined if it has none.
- * Refuses a key whose image the user may not read.
- */
-export async function resolveImageKeys(context, imageKeys) {
-  if (!imageKeys?.length) {
-    return imageKeys;
-  }
-  const keys = getUniqueValues(imageKeys);
-  const rows = await context.db
-    .select({key: media.id})
-    .from(media)
-    .where(matchReadableImages(context, keys));
-  const unknownKey = keys.find(key => !rows.some(row => row.key === key));
-  if (unknownKey) {
-    throw createFieldError(
-      'imageKeys',
-      'invalid',
-      `imageKeys entry ${unknownKey} was not found in media`,
-    );
-  }
-  return keys;
 }

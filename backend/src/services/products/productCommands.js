@@ -1,8 +1,5 @@
-import {and, eq, isNotNull} from 'drizzle-orm';
-import {ApiError, createFieldError} from '../../errors/ApiError.js';
-import {orderLines, orders} from '../../models/orders.js';
+import {createFieldError} from '../../errors/ApiError.js';
 import {products} from '../../models/products.js';
-import {hasPermission} from '../../rules/permissions.js';
 import {buildSearchKey} from '../../rules/searchKey.js';
 import {loadCertificate} from '../certificates/certificateQueries.js';
 import {refreshCurrentCertificates} from '../certificates/refreshCurrentCertificates.js';
@@ -10,14 +7,11 @@ import {
   assertVersion,
   getRecord,
   insertRecord,
-  matchCompany,
-  matchRecord,
   resolveArchivedAt,
   updateRecord,
 } from '../common/records.js';
-import {resolveImageKeys} from '../media/mediaQueries.js';
-
-const CLASSIFICATION_FIELDS = ['deviceClass', 'catalogCode', 'certificateId'];
+import {resolveImageKeys} from '../media/resolveImageKeys.js';
+import {assertReclassifiable} from './classificationLock.js';
 
 export function buildProductSearchKey({name, sku, spec, manufacturer, udiDi}) {
   return buildSearchKey(name, [sku, spec, manufacturer, udiDi]);
@@ -30,45 +24,6 @@ async function assertRegistration(context, certificateId) {
       'certificateId',
       'invalid',
       `certificateId ${certificateId} has type ${type}, expected registration`,
-    );
-  }
-}
-
-async function isOnApprovedOrder(context, productId) {
-  const rows = await context.db
-    .select({id: orderLines.id})
-    .from(orderLines)
-    .innerJoin(orders, matchRecord(context, orders, orderLines.orderId))
-    .where(
-      and(
-        matchCompany(context, orderLines),
-        eq(orderLines.productId, productId),
-        isNotNull(orders.approvedAt),
-      ),
-    )
-    .limit(1);
-  return rows.length > 0;
-}
-
-async function assertReclassifiable(context, product, changes) {
-  const changedFields = CLASSIFICATION_FIELDS.filter(
-    name => changes[name] !== undefined && changes[name] !== product[name],
-  );
-  if (
-    changedFields.length === 0 ||
-    hasPermission(context.user, 'products.reclassify')
-  ) {
-    return;
-  }
-  if (await isOnApprovedOrder(context, product.id)) {
-    throw new ApiError(
-      'classification_locked',
-      `only a manager changes ${changedFields.join(', ')} of sku ${product.sku}, which is on an approved order`,
-      {
-        fields: Object.fromEntries(
-          changedFields.map(name => [name, 'classification_locked']),
-        ),
-      },
     );
   }
 }
