@@ -1,4 +1,4 @@
-import {actionBody, createPageResponse, listQuery} from '../schemas/common.js';
+import {actionBody, createPageResponse} from '../schemas/common.js';
 import {companyResponse, updateCompanyBody} from '../schemas/company.js';
 import {handOverBody} from '../schemas/handOvers.js';
 import {
@@ -11,6 +11,7 @@ import {
   updateProfileBody,
   updateUserBody,
   userActionBody,
+  userListQuery,
   userResponse,
 } from '../schemas/users.js';
 import {
@@ -58,7 +59,7 @@ export const teamRoutes = [
     path: '/users',
     summary: 'List users',
     permission: 'team.read',
-    query: listQuery,
+    query: userListQuery,
     response: createPageResponse(userResponse),
     handler: listUsers,
   },

@@ -48,6 +48,7 @@ const ROLES_BY_PERMISSION = {
 
   // Batch numbers and dates; quantities need stock.read.
   'batches.read': ['manager', 'warehouse', 'finance', 'service'],
+  'saleableStock.read': ['manager', 'sales', 'warehouse', 'finance'],
   'stock.read': ['manager', 'warehouse', 'finance'],
   'stock.write': ['manager', 'warehouse'],
   // Recalls, releases and returns without an order.

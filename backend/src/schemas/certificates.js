@@ -55,6 +55,9 @@ export const verifyCertificateBody = actionBody.extend({version});
 export const certificateListQuery = searchableListQuery.extend({
   ownerType: z.enum(CERTIFICATE_OWNER_TYPES).optional(),
   ownerId: id.optional(),
+  customerId: id.optional(),
+  partnerId: id.optional(),
+  productId: id.optional(),
   type: z.enum(CERTIFICATE_TYPES).optional(),
   isExpiring: queryBoolean.optional(),
 });

@@ -43,6 +43,7 @@ export const ownerFilter = z
 export const customerListQuery = searchableListQuery.extend({
   type: z.enum(CUSTOMER_TYPES).optional(),
   stage: z.enum(CUSTOMER_STAGES).optional(),
+  region: counterpartyFields.shape.region.optional(),
   ownerId: ownerFilter,
 });
 
@@ -88,10 +89,8 @@ export const duplicatesResponse = z
 
 export const customerSalesResponse = z
   .object({
-    annualSalesFen: z
-      .int()
-      .meta({
-        description: 'Approved orders less credit notes of the last 365 days.',
-      }),
+    annualSalesFen: z.int().meta({
+      description: 'Approved orders less credit notes of the last 365 days.',
+    }),
   })
   .meta({id: 'CustomerSales'});

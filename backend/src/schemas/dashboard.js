@@ -1,5 +1,4 @@
 import {z} from 'zod';
-
 import {OPEN_OPPORTUNITY_STAGES} from '../rules/enums.js';
 import {calendarDate, id} from './fields.js';
 
@@ -34,7 +33,7 @@ export const dashboardResponse = z
     awaitingReceipt: total.nullable(),
     expiringCertificateCount: z.int(),
     unverifiedCertificateCount: z.int().nullable(),
-    lowStockCount: z.int(),
+    lowStockCount: z.int().nullable(),
     stockAlerts: z
       .object({
         nearExpiryCount: z.int(),

@@ -8,6 +8,7 @@ export const createInviteBody = createBody
   .meta({id: 'InviteCreate'});
 
 export const inviteListQuery = listQuery.extend({
+  role: z.enum(ROLES).optional(),
   isPending: queryBoolean.optional(),
 });
 

@@ -27,10 +27,11 @@ export const updatePartnerBody = updateBody
   .extend({...partnerFields.partial().shape, ...archiveFields})
   .meta({id: 'PartnerUpdate'});
 
-export const partnerListQuery = searchableListQuery.extend(
-  partnerFields.pick({kind: true, category: true, region: true}).partial()
+export const partnerListQuery = searchableListQuery.extend({
+  ...partnerFields.pick({kind: true, category: true, region: true}).partial()
     .shape,
-);
+  productId: id.optional(),
+});
 
 export const partnerResponse = counterpartyResponse
   .extend(partnerFields.shape)

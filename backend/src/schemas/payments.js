@@ -46,6 +46,9 @@ export const reversePaymentBody = actionBody.extend({reason});
 
 export const paymentListQuery = listQuery.extend({
   orderId: id.optional(),
+  customerId: id.optional(),
+  kind: z.enum(PAYMENT_KINDS).optional(),
+  method: z.enum(PAYMENT_METHODS).optional(),
   activeSince,
 });
 

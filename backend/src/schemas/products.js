@@ -62,15 +62,23 @@ export const productResponse = recordResponse
     ...productFields.shape,
     archivedAt: timestamp.nullable(),
     searchKey: z.string(),
-    qtyOnHand: z.int(),
+    qtyOnHand: z
+      .int()
+      .nullable()
+      .meta({description: 'null without the permission stock.read.'}),
     claimedQty: z
       .int()
-      .meta({description: 'Unshipped units of approved sales orders.'}),
-    saleableByExpiry: z
-      .array(z.object({expiresOn: calendarDate.nullable(), qty: z.int()}))
+      .nullable()
       .meta({
         description:
-          'Units neither held nor quarantined; each entry is saleable through expiresOn.',
+          'Unshipped units of approved sales orders. null without the permission saleableStock.read.',
+      }),
+    saleableByExpiry: z
+      .array(z.object({expiresOn: calendarDate.nullable(), qty: z.int()}))
+      .nullable()
+      .meta({
+        description:
+          'Units neither held nor quarantined; each entry is saleable through expiresOn. null without the permission saleableStock.read.',
       }),
   })
   .meta({id: 'Product'});

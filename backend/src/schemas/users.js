@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {ROLES} from '../rules/enums.js';
-import {actionBody, recordResponse, updateBody} from './common.js';
-import {id, requiredText, timestamp, version} from './fields.js';
+import {actionBody, listQuery, recordResponse, updateBody} from './common.js';
+import {id, queryBoolean, requiredText, timestamp, version} from './fields.js';
 
 export const displayName = requiredText(100);
 
@@ -10,6 +10,11 @@ export const updateUserBody = updateBody
   .meta({id: 'UserUpdate'});
 
 export const userActionBody = actionBody.extend({version: version.optional()});
+
+export const userListQuery = listQuery.extend({
+  role: z.enum(ROLES).optional(),
+  active: queryBoolean.optional(),
+});
 
 export const updateProfileBody = actionBody
   .extend({displayName})

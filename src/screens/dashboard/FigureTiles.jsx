@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-
 import {
   AppText,
   Card,
@@ -71,14 +70,16 @@ export const FigureTiles = observer(({figures}) => {
         routeName={ROUTES.certificateList}
         params={{validity: 'expiring'}}
       />
-      <FigureTile
-        icon="package-down"
-        tone="accent"
-        value={formatNumber(figures.lowStockCount)}
-        label={t('dashboard.lowStock')}
-        routeName={hasStockTab ? ROUTES.stockList : ROUTES.productList}
-        params={{view: 'lowStock'}}
-      />
+      {figures.lowStockCount !== null && (
+        <FigureTile
+          icon="package-down"
+          tone="accent"
+          value={formatNumber(figures.lowStockCount)}
+          label={t('dashboard.lowStock')}
+          routeName={hasStockTab ? ROUTES.stockList : ROUTES.productList}
+          params={{view: 'lowStock'}}
+        />
+      )}
     </Row>
   );
 });

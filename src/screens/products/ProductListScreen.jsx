@@ -18,18 +18,20 @@ import {ProductStatusBadge} from './ProductStatusBadge';
 
 const ProductChips = observer(({filters}) => {
   const {t, i18n} = useTranslation();
-  const {products} = useStores();
+  const {products, hasPermission} = useStores();
   return (
     <>
       <AllChip filters={filters} count={products.activeRecords.length} />
-      <ToggleChip
-        filters={filters}
-        name="view"
-        value="lowStock"
-        label={t('products.lowStockCount', {
-          count: products.lowStockRecords.length,
-        })}
-      />
+      {hasPermission('stock.read') && (
+        <ToggleChip
+          filters={filters}
+          name="view"
+          value="lowStock"
+          label={t('products.lowStockCount', {
+            count: products.lowStockRecords.length,
+          })}
+        />
+      )}
       <FilterChip
         label={t('products.specialty')}
         options={getSpecialtyOptions(products.specialties, i18n.language)}
@@ -109,7 +111,7 @@ export const ProductListScreen = observer(({navigation, route}) => {
       title: t('products.status'),
       renderCell: product => <ProductStatusBadge product={product} />,
     },
-    {
+    hasPermission('saleableStock.read') && {
       title: t('products.saleable'),
       flex: 0.7,
       isNumeric: true,

@@ -8,11 +8,26 @@ import {joinParts} from '../../utils/text';
 import {getProductIcon} from './getProductIcon';
 import {ProductStatusBadge} from './ProductStatusBadge';
 
-export const ProductRow = observer(({product, ...rowProps}) => {
+const StockCaption = observer(({product}) => {
   const {t} = useTranslation();
   const {products} = useStores();
   const saleableQty = products.getSaleableQty(product);
   const {claimedQty} = product;
+  return (
+    <AppText
+      variant="caption"
+      color={claimedQty > saleableQty ? 'warning' : 'secondary'}>
+      {joinParts([
+        t('products.saleableQty', {qty: formatNumber(saleableQty)}),
+        claimedQty > 0 &&
+          t('products.claimedQty', {qty: formatNumber(claimedQty)}),
+      ])}
+    </AppText>
+  );
+});
+
+export const ProductRow = observer(({product, ...rowProps}) => {
+  const {hasPermission} = useStores();
   return (
     <ListRow
       {...getProductIcon(product)}
@@ -27,15 +42,9 @@ export const ProductRow = observer(({product, ...rowProps}) => {
         </Column>
       }
       {...rowProps}>
-      <AppText
-        variant="caption"
-        color={claimedQty > saleableQty ? 'warning' : 'secondary'}>
-        {joinParts([
-          t('products.saleableQty', {qty: formatNumber(saleableQty)}),
-          claimedQty > 0 &&
-            t('products.claimedQty', {qty: formatNumber(claimedQty)}),
-        ])}
-      </AppText>
+      {hasPermission('saleableStock.read') && (
+        <StockCaption product={product} />
+      )}
     </ListRow>
   );
 });

@@ -22,11 +22,30 @@ import {PartnerRow} from '../partners/PartnerRow';
 import {getProductIcon} from './getProductIcon';
 import {ProductStatusBadge} from './ProductStatusBadge';
 
+function getStockStats({products, hasPermission}, product, t) {
+  if (!hasPermission('saleableStock.read')) {
+    return [];
+  }
+  const {qtyOnHand, claimedQty} = product;
+  const saleableQty = products.getSaleableQty(product);
+  return [
+    hasPermission('stock.read') && {
+      label: t('products.onHand'),
+      value: formatNumber(qtyOnHand),
+    },
+    {label: t('products.saleable'), value: formatNumber(saleableQty)},
+    {
+      label: t('products.claimed'),
+      value: formatNumber(claimedQty),
+      color: claimedQty > saleableQty ? 'warning' : 'text',
+    },
+  ];
+}
+
 export const ProductSummary = observer(({product}) => {
   const {t} = useTranslation();
-  const {products} = useStores();
-  const {deviceClass, unit, claimedQty} = product;
-  const saleableQty = products.getSaleableQty(product);
+  const stores = useStores();
+  const {deviceClass, unit} = product;
   return (
     <SummaryCard
       {...getProductIcon(product)}
@@ -44,15 +63,7 @@ export const ProductSummary = observer(({product}) => {
           <CertificateSummaryBadge ownerType="product" owner={product} />
         </>
       }
-      stats={[
-        {label: t('products.onHand'), value: formatNumber(product.qtyOnHand)},
-        {label: t('products.saleable'), value: formatNumber(saleableQty)},
-        {
-          label: t('products.claimed'),
-          value: formatNumber(claimedQty),
-          color: claimedQty > saleableQty ? 'warning' : 'text',
-        },
-      ]}>
+      stats={getStockStats(stores, product, t)}>
       <Row wraps align="baseline">
         <AppText variant="figure" isNumeric>
           {formatMoney(product.priceFen)}

@@ -6,11 +6,11 @@ import {SyncBadge} from '../sync/SyncBadge';
 /** Renders nothing for a synced, active product with enough stock. */
 export function ProductStatusBadge({product}) {
   const {t} = useTranslation();
-  const {products} = useStores();
+  const {products, hasPermission} = useStores();
   return (
     <SyncBadge record={product}>
       {product.archivedAt && <Badge label={t('common.archived')} />}
-      {products.isLowStock(product) && (
+      {hasPermission('stock.read') && products.isLowStock(product) && (
         <Badge tone="warning" label={t('products.lowStock')} />
       )}
     </SyncBadge>

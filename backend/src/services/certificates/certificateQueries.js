@@ -44,11 +44,26 @@ export function loadCertificate(context, id, {lock} = {}) {
 }
 
 export function listCertificates(context) {
-  const {ownerType, ownerId, type, isExpiring} = context.query;
+  const {
+    ownerType,
+    ownerId,
+    customerId,
+    partnerId,
+    productId,
+    type,
+    isExpiring,
+  } = context.query;
   return listRecords(context, certificates, {
     conditions: [
       getCertificateScope(context),
-      matchFields(certificates, {ownerType, ownerId, type}),
+      matchFields(certificates, {
+        ownerType,
+        ownerId,
+        customerId,
+        partnerId,
+        productId,
+        type,
+      }),
       matchFlag(isExpiring, matchExpiringCertificates(context.today)),
     ],
     formatRows: rows => rows.map(formatCertificate),

@@ -15,14 +15,19 @@ export function loadCustomer(context, id, {lock} = {}) {
   });
 }
 
+/** The list's filters, within the user's scope. */
+export function matchCustomerFilters(context) {
+  const {type, stage, region, ownerId} = context.query;
+  return and(
+    getCustomerScope(context),
+    matchFields(customers, {type, stage, region}),
+    matchOwner(context, customers.ownerId, ownerId),
+  );
+}
+
 export function listCustomers(context) {
-  const {type, stage, ownerId} = context.query;
   return listRecords(context, customers, {
-    conditions: [
-      getCustomerScope(context),
-      matchFields(customers, {type, stage}),
-      matchOwner(context, customers.ownerId, ownerId),
-    ],
+    conditions: [matchCustomerFilters(context)],
     formatRows: rows => rows.map(row => formatCounterparty(row, context.user)),
   });
 }

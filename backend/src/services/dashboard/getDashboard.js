@@ -1,5 +1,4 @@
 import {and, eq, isNull} from 'drizzle-orm';
-
 import {certificates} from '../../models/certificates.js';
 import {customers} from '../../models/customers.js';
 import {orders} from '../../models/orders.js';
@@ -33,6 +32,10 @@ async function hasRecords(context, table) {
     .where(matchCompany(context, table))
     .limit(1);
   return rows.length > 0;
+}
+
+function countLowStockProducts(context) {
+  return countRecords(context, products, [matchLowStock()]);
 }
 
 function countUnverifiedCertificates(context) {
@@ -86,7 +89,7 @@ export async function getDashboard(context) {
       'certificates.verify',
       countUnverifiedCertificates,
     ),
-    lowStockCount: await countRecords(context, products, [matchLowStock()]),
+    lowStockCount: await readIfPermitted('stock.read', countLowStockProducts),
     stockAlerts: await readIfPermitted('stock.write', countStockAlerts),
     opportunitiesByStage: await readIfPermitted(
       'pipeline.read',

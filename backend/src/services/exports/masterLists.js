@@ -11,9 +11,9 @@ import {
 } from '../../spreadsheets/layouts/counterpartyLayouts.js';
 import {productLayout} from '../../spreadsheets/layouts/productLayout.js';
 import {NO_EXPIRY} from '../../spreadsheets/layouts/tradeCells.js';
-import {matchFields, matchFlag, matchSearch} from '../common/lists.js';
+import {matchFlag, matchSearch} from '../common/lists.js';
 import {matchCompany} from '../common/records.js';
-import {matchOwner} from '../customers/customerOwners.js';
+import {matchCustomerFilters} from '../customers/customerQueries.js';
 import {
   getCustomerChildScope,
   getCustomerScope,
@@ -27,7 +27,8 @@ import {
   permitGroup,
   registrationGroup,
 } from '../imports/rowGroups.js';
-import {matchLowStock} from '../products/productQueries.js';
+import {matchPartnerFilters} from '../partners/partnerQueries.js';
+import {matchProductFilters} from '../products/productQueries.js';
 import {createExportFile} from './createExportFile.js';
 import {loadSelection, loadUserNamesById, selectRows} from './exportQueries.js';
 
@@ -36,13 +37,13 @@ const GROUP_BY_CERTIFICATE_TYPE = {
   device_trading_filing: filingGroup,
 };
 
-function selectList(context, table, conditions) {
+function selectList(context, table, condition) {
   const {q, isArchived = false} = context.query;
   return selectRows(context, table, {
     conditions: [
       matchSearch(table, q),
       matchFlag(isArchived, isNotNull(table.archivedAt)),
-      ...conditions,
+      condition,
     ],
     orderBy: [table.searchKey],
   });
@@ -120,12 +121,11 @@ async function createProductFile(context, records) {
 }
 
 export async function exportProducts(context) {
-  const {sku, specialty, deviceClass, certificateId, isLowStock} =
-    context.query;
-  const records = await selectList(context, products, [
-    matchFields(products, {sku, specialty, deviceClass, certificateId}),
-    matchFlag(isLowStock, matchLowStock()),
-  ]);
+  const records = await selectList(
+    context,
+    products,
+    matchProductFilters(context),
+  );
   return createProductFile(context, records);
 }
 
@@ -152,12 +152,11 @@ async function createCustomerFile(context, records) {
 }
 
 export async function exportCustomers(context) {
-  const {type, stage, ownerId} = context.query;
-  const records = await selectList(context, customers, [
-    getCustomerScope(context),
-    matchFields(customers, {type, stage}),
-    matchOwner(context, customers.ownerId, ownerId),
-  ]);
+  const records = await selectList(
+    context,
+    customers,
+    matchCustomerFilters(context),
+  );
   return createCustomerFile(context, records);
 }
 
@@ -182,10 +181,11 @@ async function createPartnerFile(context, records) {
 }
 
 export async function exportPartners(context) {
-  const {kind, category, region} = context.query;
-  const records = await selectList(context, partners, [
-    matchFields(partners, {kind, category, region}),
-  ]);
+  const records = await selectList(
+    context,
+    partners,
+    matchPartnerFilters(context),
+  );
   return createPartnerFile(context, records);
 }
 

@@ -1,4 +1,4 @@
-import {and, inArray} from 'drizzle-orm';
+import {and, eq, inArray} from 'drizzle-orm';
 import {partnerProducts, partners} from '../../models/partners.js';
 import {groupBy} from '../../rules/collections.js';
 import {listRecords, matchFields} from '../common/lists.js';
@@ -31,10 +31,30 @@ export async function formatPartner(context, row) {
   return partner;
 }
 
+function matchPartnersOfProduct(context, productId) {
+  const partnerIds = context.db
+    .select({id: partnerProducts.partnerId})
+    .from(partnerProducts)
+    .where(
+      and(
+        matchCompany(context, partnerProducts),
+        eq(partnerProducts.productId, productId),
+      ),
+    );
+  return inArray(partners.id, partnerIds);
+}
+
+export function matchPartnerFilters(context) {
+  const {kind, category, region, productId} = context.query;
+  return and(
+    matchFields(partners, {kind, category, region}),
+    productId && matchPartnersOfProduct(context, productId),
+  );
+}
+
 export function listPartners(context) {
-  const {kind, category, region} = context.query;
   return listRecords(context, partners, {
-    conditions: [matchFields(partners, {kind, category, region})],
+    conditions: [matchPartnerFilters(context)],
     formatRows: rows => formatPartners(context, rows),
   });
 }

@@ -5,7 +5,7 @@ import {invites} from '../../models/invites.js';
 import {MS_PER_DAY} from '../../rules/dates.js';
 import {deriveCode, hashCode} from '../accounts/oneTimeCodes.js';
 import {addAuditEntry} from '../common/audit.js';
-import {listRecords, matchFlag} from '../common/lists.js';
+import {listRecords, matchFields, matchFlag} from '../common/lists.js';
 import {getRecord, matchCompany, updateRecord} from '../common/records.js';
 
 const INVITE_LIFETIME_MS = 7 * MS_PER_DAY;
@@ -28,9 +28,11 @@ function formatInvite(context, {codeHash, ...invite}) {
 }
 
 export function listInvites(context) {
+  const {role, isPending} = context.query;
   return listRecords(context, invites, {
     conditions: [
-      matchFlag(context.query.isPending, matchPendingInvites(context.now)),
+      matchFields(invites, {role}),
+      matchFlag(isPending, matchPendingInvites(context.now)),
     ],
     formatRows: rows => rows.map(row => formatInvite(context, row)),
   });

@@ -1,6 +1,6 @@
 import {users} from '../../models/users.js';
 import {hasPermission} from '../../rules/permissions.js';
-import {listRecords} from '../common/lists.js';
+import {listRecords, matchFields} from '../common/lists.js';
 import {getRecord} from '../common/records.js';
 
 export function formatUser({scopeVersion, tokenVersion, ...user}, reader) {
@@ -10,7 +10,9 @@ export function formatUser({scopeVersion, tokenVersion, ...user}, reader) {
 }
 
 export function listUsers(context) {
+  const {role, active} = context.query;
   return listRecords(context, users, {
+    conditions: [matchFields(users, {role, active})],
     formatRows: rows => rows.map(row => formatUser(row, context.user)),
   });
 }
