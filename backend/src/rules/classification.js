@@ -18,6 +18,8 @@ const DESCRIPTION_START =
   /\(|(?<![绷胶血脉袖定腹胸吊韧脐气])带|[含附及]| (?:with|for) /;
 /** These kinds stand for any drug or any reagent. */
 const GENERIC_NAME = /^其他/;
+const INSTRUMENT_ENDING = /[器机仪钳剪刀锉凿锯钻]\P{Script=Han}*$/u;
+const IMPLANT_OR_REAGENT_CODE = /^(?:13-|6840)/;
 
 /** Makes British and American, singular and plural spellings equal. */
 function normalizeWord(word) {
@@ -148,10 +150,23 @@ function findRelatedKinds(terms, text, bestKind) {
     .map(term => term.kind);
 }
 
+/** 髋臼锉 is a tool for an implant, and 降钙素原分析仪 a reader for a reagent. */
+function selectPlausibleTerms(terms, text) {
+  if (!INSTRUMENT_ENDING.test(text)) {
+    return terms;
+  }
+  return terms.filter(({key, kind: {catalogCode}}) => {
+    const isMaterial =
+      catalogCode === null || IMPLANT_OR_REAGENT_CODE.test(catalogCode);
+    return !isMaterial || INSTRUMENT_ENDING.test(key);
+  });
+}
+
 /** Best first, one candidate for each class that a matching kind can have. */
-export function findCandidates(terms, productName) {
+export function findCandidates(allTerms, productName) {
   const text = normalizeSearchText(productName);
   const [nameWithoutDescription] = text.split(DESCRIPTION_START);
+  const terms = selectPlausibleTerms(allTerms, nameWithoutDescription);
   const bestKind =
     findContainedKind(terms, nameWithoutDescription) ??
     findContainedKind(terms, text) ??

@@ -29,9 +29,19 @@ describe('GET /products/classify', () => {
     ['a drug with its dosage form', '阿莫西林胶囊', '阿莫西林'],
     ['an assay of a drug', '胰岛素测定试剂盒', '其他体外诊断试剂'],
     ['a name with inserted words', '防褥疮充气床垫', '电动防褥疮床垫'],
+    ['an unlisted drug by its stem', '吉非替尼片', '其他药品制剂'],
+    [
+      'an analyser named after its assay',
+      '糖化血红蛋白仪',
+      '糖化血红蛋白分析仪',
+    ],
     ['a shortened name', '髋关节', '髋关节假体'],
   ])('matches %s', async ([, query, name]) => {
     expect((await classifyName(query)).candidates[0].name).toBe(name);
+  });
+
+  test('does not take an instrument for the implant that it names', async () => {
+    expect((await classifyName('髋臼锉')).candidates).toEqual([]);
   });
 
   test('offers each class of a kind', async () => {
