@@ -1,6 +1,7 @@
 import {findIssuer} from './certificateText/findIssuer';
 import {findTypeAndNumber} from './certificateText/findTypeAndNumber';
 import {findValidity} from './certificateText/findValidity';
+import {restoreMisreadWording} from './certificateText/wording';
 
 export const MAX_CERTIFICATE_TEXT_LENGTH = 20_000;
 
@@ -20,7 +21,7 @@ function normalizeText(text) {
  * ambiguous is null, because a wrong proposal is worse than none.
  */
 export function parseCertificateText(text) {
-  const normalizedText = normalizeText(text ?? '');
+  const normalizedText = restoreMisreadWording(normalizeText(text ?? ''));
   const {type, number} = findTypeAndNumber(normalizedText);
   return {
     type,

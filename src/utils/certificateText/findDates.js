@@ -9,13 +9,14 @@ const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
 
 const MONTH_NAME = `(${MONTH_NAMES.join('|')})[a-z]{0,6}\\.?`;
 const ORDINAL_DAY = '(\\d{1,2})(?:st|nd|rd|th)?';
-const NUMERAL = '[\\d〇零○◯Oo一二三四五六七八九十]';
+const NUMERAL = '[\\d〇零○◯OoIl一二三四五六七八九十]';
 
 /** Reads 2015, 二0一五, 09 and 二十九. */
 function parseNumeral(numeral) {
   const digits = numeral
     .replace(/\s/g, '')
     .replace(/[零○◯Oo]/g, '0')
+    .replace(/[Il]/g, '1')
     .replace(/[〇一二三四五六七八九]/g, digit => CHINESE_DIGITS.indexOf(digit));
   const [tens, ones] = digits.split('十');
   return ones === undefined
@@ -47,6 +48,11 @@ const DATE_FORMATS = [
   },
   {
     pattern: /(?<!\d)(\d{4}) ?[-./] ?(\d{1,2}) ?[-./] ?(\d{1,2})(?!\d)/g,
+    getParts: groups => groups.map(Number),
+  },
+  {
+    // The preprinted 年月日 is read apart from the digits typed between it.
+    pattern: /(?<!\d)(\d{4}) (\d\d) (\d\d)\n?年月日/g,
     getParts: groups => groups.map(Number),
   },
   {

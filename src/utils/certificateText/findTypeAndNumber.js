@@ -1,5 +1,6 @@
 import {sortBy} from '../collections';
 import {isValidCreditCode} from '../creditCode';
+import {allowLineBreaks} from './wording';
 
 const TITLE_BY_TYPE = {
   business_licence:
@@ -17,13 +18,16 @@ const TITLE_BY_TYPE = {
     '生产(?:企业)?许可证|生产备案凭证|(?:production|manufacturing) (?:permit|licen[cs]e)',
   gmp: 'GMP(?:认证)?证书|GMP certificate|certificate of (?:GMP|good manufacturing practice)[a-z ]{0,40}',
   authorization: '授权(?:委托|证)?书|letter of authori[sz]ation',
+  other: '体系认证证书|\\b(?:EC|EU|CE) [a-z -]{0,40}certificate',
 };
+const ISO_STANDARD = /\bIS[O0](?:\/IEC)? ?\d{4,5}\b/;
+const CERTIFICATION_WORD = /certif|认证/i;
 
 const PROVINCE =
   '[国京津冀晋蒙内辽吉黑沪苏浙皖闽赣鲁豫鄂湘粤桂琼渝川蜀黔贵滇云藏陕秦甘陇青宁新兵]';
 // After a misread character, 宁 may be the city of 苏宁; these name no city.
 const UNAMBIGUOUS_PROVINCE = '[京冀沪浙皖闽鲁豫鄂粤渝滇陕]';
-const REGION = `(?:${UNAMBIGUOUS_PROVINCE}|(?<=^|[^一-鿿]|号)${PROVINCE})[一-鿿]{0,4}`;
+const REGION = `(?:${UNAMBIGUOUS_PROVINCE}|(?<=^|[^一-鿿]|号)${PROVINCE})(?:\\d\\d)?[一-鿿]{0,4}`;
 // Text recognition confuses 0 with O, and 1 with I or l.
 const DIGIT = '[\\dOoIl]';
 
@@ -38,6 +42,7 @@ const NUMBER_FORMATS = [
   ['device_trading_permit', `${REGION}药监械经营许\\n?${DIGIT}{8}`],
   ['device_trading_filing', `${REGION}药监械经营备\\n?${DIGIT}{8}`],
   ['production_permit', `${REGION}药监械生产[许备]\\n?${DIGIT}{8}`],
+  ['production_permit', `(?<=编号:?\\n?)${PROVINCE}20${DIGIT}{6}`],
   ['drug_trading_permit', `${PROVINCE}[A-D]{2}${DIGIT}{8,9}`],
 ].map(([type, format]) => ({
   type,
@@ -45,10 +50,11 @@ const NUMBER_FORMATS = [
 }));
 
 const PREVIOUS_NUMBER_LABEL = /原[一-鿿]{0,12}[:;]?\n?$/;
-const PERMIT_LABEL =
-  /许可证编号|备案编?号|许可期限|经营方式|库房地址|生产地址|发证/;
+const NON_LICENCE_LABEL =
+  /许可证编号|备案编?号|许可期限|经营方式|库房地址|生产地址|发证|发票|纳税人|开户|合同编号|甲方/;
+const INSTITUTION_NUMBER = /(?<![\dA-Z-])[\dA-Z]{8}-?[\dA-Z]{14}(?![\dA-Z-])/;
 const FREE_FORM_NUMBER =
-  /(?:(?:证书|授权书?)编号|\b(?:certificate|licen[cs]e|permit|registration) (?:no\b\.?|number|#)) ?:?\s?([A-Z\d][A-Z\d ./-]{2,40})$/im;
+  /(?:(?:证书|授权书?|注册)编?号|^编号|\b(?:certificate|cert\.|licen[cs]e|permit|registration)\s(?:no\b\.?|number|#)|^no\.(?= [A-Z]+\d)|^certificate(?= (?!ISO)[A-Z]{0,4}\d)) ?:?\s?([A-Z\d][\w ./-]{2,40})$/im;
 const DIGIT_BY_MISREAD_LETTER = {O: 0, o: 0, I: 1, l: 1, Z: 2, S: 5};
 
 function restoreDigits(text, letterPattern) {
@@ -61,7 +67,7 @@ function findTitleType(text) {
     type,
     index: text.search(
       new RegExp(
-        `^(?:[^\\n《凭]{0,11}|[a-z' ]{0,45})(?:${title})(?:\\(.{1,8}\\)|[正副]本)?$`,
+        `^(?:[^\\n《凭]{0,11}|[a-z' ]{0,45})(?:${allowLineBreaks(title)})(?: ?\\(.{1,8}\\)|[正副]本)?$`,
         'im',
       ),
     ),
@@ -105,9 +111,7 @@ function findNumber(type, {text, compactText, formattedNumbers}) {
     );
   }
   if (type === 'institution_permit') {
-    return compactText
-      .match(/(?<![\dA-Z-])[\dA-Z]{8}-?[\dA-Z]{13,14}(?![\dA-Z-])/g)
-      ?.find(number => number.length === 22);
+    return compactText.match(INSTITUTION_NUMBER)?.[0];
   }
   const hasKnownFormat =
     /[一-鿿]/.test(text) && NUMBER_FORMATS.some(format => format.type === type);
@@ -116,15 +120,23 @@ function findNumber(type, {text, compactText, formattedNumbers}) {
     : findFreeFormNumber(text);
 }
 
+/** A credit code is also printed on permits, ISO certificates and invoices. */
+function findUntitledType(text, compactText) {
+  if (ISO_STANDARD.test(text) && CERTIFICATION_WORD.test(text)) {
+    return 'other';
+  }
+  return findCreditCode(compactText) && !NON_LICENCE_LABEL.test(text)
+    ? 'business_licence'
+    : null;
+}
+
 export function findTypeAndNumber(text) {
   const compactText = text.replace(/ /g, '');
   const formattedNumbers = findFormattedNumbers(compactText);
-  // Permits print a credit code too, which is not their number.
-  const isLicence = findCreditCode(compactText) && !PERMIT_LABEL.test(text);
   const type =
     findTitleType(text) ??
     formattedNumbers[0]?.type ??
-    (isLicence ? 'business_licence' : null);
+    findUntitledType(text, compactText);
   const number = findNumber(type, {text, compactText, formattedNumbers});
   return {type, number: number ?? null};
 }

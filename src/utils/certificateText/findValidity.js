@@ -1,31 +1,16 @@
-import {sortBy} from '../collections';
 import {countDays} from '../dates';
-import {findDates} from './findDates';
+import {findLabels, findTokens, isValue, matchesGap} from './tokens';
 
-/** Where two matches overlap, the earlier one wins, and then the longer. */
-const PATTERN_BY_KIND = {
-  end: /(?:有效期限?|有效日期|许可期限)[:;]?\s?[至到]|(?:截止|失效|到期)日期|\b(?:valid (?:until|to|through|till)|(?:expiry|expiration)(?: date)?|date of expir(?:y|ation)|expires(?: on)?)\b/gi,
-  period:
-    /有效期限?|(?:许可|授权|营业|经营|合伙)期限|\b(?:period of validity|validity(?: period)?|term of operation|business term)\b/gi,
-  effective: /生效日期|\b(?:valid from|effective(?: date| from)?)\b/gi,
-  approved: /批准日期|\b(?:approval date|date of approval)\b/gi,
-  founded: /成立日期|注册日期|\bdate of establishment\b/gi,
-  issued:
-    /(?:发证|签发|颁发|备案)日期|\b(?:date of issue|issue date|issued(?: on)?)\b(?! by)/gi,
-  ignored:
-    /(?:首次|初次|原)[一-鿿]{2}日期|\b(?:original|first|initial) (?:approval date|issue date|issued(?: on)?)/gi,
-  noExpiry:
-    /长期|永久|不约定期限|无固定期限|\b(?:no expir(?:y|ation)(?: date)?|does not expire|indefinite(?:ly)?|permanent|unlimited|long[- ]term)\b/gi,
-};
-const VALUE_KINDS = ['date', 'noExpiry'];
 /** In order of preference. */
 const START_KINDS = ['effective', 'approved', 'founded', 'issued'];
 
-const LABEL_GAP = /^[\s:;.,|_]*(?:[自从为]|from)?[\s:]*$/i;
 const RANGE_GAP = /^[\s起,]*(?:[至到~—–-]{1,2}|to|until|through)[\s:]*$/i;
 // In a two-column layout, the other column comes between 自… and 至….
 const INTERRUPTED_RANGE_GAP = /\n至[\s:]*$/;
-const MAX_GAP_LENGTH = 60;
+// After 经营范围, 至 belongs to a period that the scope quotes.
+const LOST_START_GAP = /^(?![\s\S]*经营范围)[\s\S]*至[\s:]*$/;
+// 自 and 至 may be read as a column, before both of their dates.
+const STACKED_RANGE_GAP = /自\s?至[\s:]*$/;
 
 const FIVE_YEAR_TYPES = [
   'registration',
@@ -37,72 +22,6 @@ const FIVE_YEARS_IN_DAYS = 1826;
 // A renewal is approved up to a year before its five years begin.
 const MAX_TERM_DAYS = 6 * 366;
 
-function isValue(token) {
-  return VALUE_KINDS.includes(token.kind);
-}
-
-function findTokens(text) {
-  const candidates = [
-    ...findDates(text).map(token => ({...token, kind: 'date'})),
-    ...Object.entries(PATTERN_BY_KIND).flatMap(([kind, pattern]) =>
-      [...text.matchAll(pattern)].map(match => ({
-        kind,
-        start: match.index,
-        end: match.index + match[0].length,
-      })),
-    ),
-  ];
-  const longestFirst = sortBy(candidates, token => token.start - token.end);
-  const tokens = [];
-  for (const token of sortBy(longestFirst, ({start}) => start)) {
-    if (token.start >= (tokens.at(-1)?.end ?? 0)) {
-      tokens.push(token);
-    }
-  }
-  return tokens;
-}
-
-/** A group is adjacent labels and the adjacent values that follow them. */
-function groupTokens(text, tokens) {
-  const groups = [];
-  tokens.forEach((token, index) => {
-    const previous = tokens[index - 1];
-    const continuesGroup =
-      previous &&
-      (isValue(token) || !isValue(previous)) &&
-      matchesGap(text, previous, token, LABEL_GAP);
-    if (!continuesGroup) {
-      groups.push({labels: [], values: []});
-    }
-    groups.at(-1)[isValue(token) ? 'values' : 'labels'].push(token);
-  });
-  return groups;
-}
-
-function matchesGap(text, firstToken, secondToken, pattern) {
-  return (
-    secondToken.start - firstToken.end <= MAX_GAP_LENGTH &&
-    pattern.test(text.slice(firstToken.end, secondToken.start))
-  );
-}
-
-/**
- * A column of labels may be read before its column of values. Unless the two
- * have the same length, only a value on its label's own line is certain.
- */
-function pairLabels(text, {labels, values}) {
-  return labels.map((label, index) => {
-    if (labels.length === 1 || labels.length === values.length) {
-      return {...label, value: values[index]};
-    }
-    const isOnSameLine =
-      label === labels.at(-1) &&
-      values.length > 0 &&
-      !matchesGap(text, label, values[0], /\n/);
-    return {...label, value: isOnSameLine ? values[0] : undefined};
-  });
-}
-
 function findRangeEnd(text, tokens, startToken) {
   return tokens.find(
     token =>
@@ -113,6 +32,40 @@ function findRangeEnd(text, tokens, startToken) {
   );
 }
 
+/** The period from `first` to the next token, if `gapPattern` joins the two. */
+function readRange(text, tokens, first, gapPattern = RANGE_GAP) {
+  const last = tokens[tokens.indexOf(first) + 1];
+  return last && isValue(last) && matchesGap(text, first, last, gapPattern)
+    ? {hasStart: true, first, last}
+    : undefined;
+}
+
+/** Unlike a quoted period, a certificate's own repeats its founding or issue date. */
+function findOwnRange(text, tokens, values) {
+  return values
+    .filter(first =>
+      tokens.some(
+        token => token !== first && token.date && token.date === first.date,
+      ),
+    )
+    .map(first => readRange(text, tokens, first))
+    .find(Boolean);
+}
+
+/** Reads a period whose values do not follow `label` directly. */
+function readDetachedPeriod(text, tokens, label) {
+  const values = tokens.filter(
+    token => isValue(token) && token.start > label.end,
+  );
+  const value = values.find(token =>
+    matchesGap(text, label, token, LOST_START_GAP),
+  );
+  if (value && matchesGap(text, label, value, STACKED_RANGE_GAP)) {
+    return readRange(text, tokens, value, /^\s*$/);
+  }
+  return findOwnRange(text, tokens, values) ?? {last: value};
+}
+
 /** Returns the tokens `{first, last}`; `hasStart` even if `first` is unreadable. */
 function readPeriod(text, tokens, label) {
   const {value} = label;
@@ -121,13 +74,7 @@ function readPeriod(text, tokens, label) {
     return {last: value};
   }
   if (!value) {
-    const last = tokens.find(
-      token =>
-        isValue(token) &&
-        token.start > label.end &&
-        matchesGap(text, label, token, /至[\s:]*$/),
-    );
-    return {hasStart, last};
+    return {hasStart, ...readDetachedPeriod(text, tokens, label)};
   }
   const last = findRangeEnd(text, tokens, value);
   // A single date without 自 may be either end of the period.
@@ -162,20 +109,27 @@ function removeQuotedTerms(text, type) {
 export function findValidity(certificateText, type) {
   const text = removeQuotedTerms(certificateText, type);
   const tokens = findTokens(text);
-  const labels = groupTokens(text, tokens).flatMap(group =>
-    pairLabels(text, group),
-  );
+  const labels = findLabels(text, tokens);
   const findLabel = kind =>
     labels.find(label => label.kind === kind && label.value) ??
     labels.find(label => label.kind === kind);
 
   const periodLabel = findLabel('period');
-  const period = periodLabel ? readPeriod(text, tokens, periodLabel) : {};
+  const endValue = findLabel('end')?.value;
+  // Some forms have a whole period after 有效期至.
+  const endRange = endValue && readRange(text, tokens, endValue);
+  const period =
+    endRange ?? (periodLabel ? readPeriod(text, tokens, periodLabel) : {});
+  // Elsewhere than on a filing, a plain 日期 may be the rest of any label.
+  const startKinds = text.includes('备案')
+    ? [...START_KINDS, 'dated']
+    : START_KINDS;
   // An unreadable date of a preferred label is not replaced by another date.
-  const startValue = START_KINDS.map(findLabel).find(Boolean)?.value;
+  const startValue = startKinds.map(findLabel).find(Boolean)?.value;
   const first = period.hasStart ? period.first : startValue;
   const last =
-    findLabel('end')?.value ??
+    endRange?.last ??
+    endValue ??
     period.last ??
     (first && findRangeEnd(text, tokens, first));
 
