@@ -1,8 +1,9 @@
-import {computed, makeObservable} from 'mobx';
+import {makeObservable} from 'mobx';
 import {createBatchesApi} from '../services/api/batchesApi';
 import {groupBy, sortBy} from '../utils/collections';
 import {filterBatchesByUdi} from '../utils/udiLabels';
 import {RecordStore} from './RecordStore';
+import {retainedComputed} from './retainedLists';
 
 const NO_EXPIRY_SORT_KEY = '9999-12-32';
 const MAX_PAGE_SIZE = 500;
@@ -15,7 +16,7 @@ export class BatchStore extends RecordStore {
       readPermission: 'batches.read',
       hasCacheWindow: true,
     });
-    makeObservable(this, {batchesByProductId: computed});
+    makeObservable(this, {batchesByProductId: retainedComputed});
   }
 
   get batchesByProductId() {

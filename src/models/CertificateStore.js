@@ -1,9 +1,10 @@
-import {computed, makeObservable} from 'mobx';
+import {makeObservable} from 'mobx';
 import {createCertificatesApi} from '../services/api/certificatesApi';
 import {getExpirySortKey, summarizeCertificates} from '../utils/certificates';
 import {groupBy, sortBy} from '../utils/collections';
 import {normalizeSearchText} from '../utils/search';
 import {RecordStore} from './RecordStore';
+import {retainedComputed} from './retainedLists';
 
 export class CertificateStore extends RecordStore {
   constructor(workspace) {
@@ -13,11 +14,11 @@ export class CertificateStore extends RecordStore {
       readPermission: 'certificates.read',
     });
     makeObservable(this, {
-      recordsByOwnerId: computed,
-      recordsByChainId: computed,
-      productsByChainId: computed,
-      searchableRecords: computed,
-      registrations: computed,
+      recordsByOwnerId: retainedComputed,
+      recordsByChainId: retainedComputed,
+      productsByChainId: retainedComputed,
+      searchableRecords: retainedComputed,
+      registrations: retainedComputed,
     });
   }
 

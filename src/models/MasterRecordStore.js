@@ -1,7 +1,8 @@
-import {computed, makeObservable} from 'mobx';
-import {sortBy} from '../utils/collections';
+import {makeObservable} from 'mobx';
+import {createIncrementalSort} from '../utils/collections';
 import {normalizeSearchText} from '../utils/search';
 import {RecordStore} from './RecordStore';
+import {retainedComputed} from './retainedLists';
 
 const SEARCHED_FIELD_NAMES = ['name', 'sku', 'spec'];
 
@@ -13,13 +14,15 @@ function getSearchedText(record) {
 
 /** Records that have a name and are archived rather than deleted. */
 export class MasterRecordStore extends RecordStore {
+  sortBySearchKey = createIncrementalSort(record => record.searchKey);
+
   constructor(workspace, resource, defaultFields) {
     super(workspace, resource);
     this.defaultFields = defaultFields;
     makeObservable(this, {
-      sortedRecords: computed,
-      activeRecords: computed,
-      archivedRecords: computed,
+      sortedRecords: retainedComputed,
+      activeRecords: retainedComputed,
+      archivedRecords: retainedComputed,
     });
   }
 
@@ -43,7 +46,7 @@ export class MasterRecordStore extends RecordStore {
 
   /** In alphabetical order: the search key of a Chinese name starts with its pinyin. */
   get sortedRecords() {
-    return sortBy(this.records, record => record.searchKey);
+    return this.sortBySearchKey(this.records);
   }
 
   get activeRecords() {

@@ -1,10 +1,11 @@
 import {subDays} from 'date-fns/subDays';
-import {computed, makeObservable} from 'mobx';
+import {makeObservable} from 'mobx';
 import {createOrdersApi} from '../services/api/ordersApi';
 import {CACHE_WINDOW_DAYS} from '../services/sync/pullResource';
 import {groupBy, sortBy} from '../utils/collections';
 import {getDraftFields, getTotalFen} from '../utils/orders';
 import {RecordStore} from './RecordStore';
+import {retainedComputed} from './retainedLists';
 
 // An order with 200 lines takes about 50 KB, and a stored value at most 2 MB.
 const ORDERS_PER_CHUNK = 30;
@@ -41,9 +42,9 @@ export class OrderStore extends RecordStore {
       chunkSize: ORDERS_PER_CHUNK,
     });
     makeObservable(this, {
-      sortedRecords: computed,
-      ordersByKind: computed,
-      ordersByCounterpartyId: computed,
+      sortedRecords: retainedComputed,
+      ordersByKind: retainedComputed,
+      ordersByCounterpartyId: retainedComputed,
     });
   }
 

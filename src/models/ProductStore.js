@@ -1,8 +1,9 @@
-import {computed, makeObservable} from 'mobx';
+import {makeObservable} from 'mobx';
 import {createProductsApi} from '../services/api/productsApi';
 import {sortBy, sumBy} from '../utils/collections';
 import {isExpired} from '../utils/dates';
 import {MasterRecordStore} from './MasterRecordStore';
+import {retainedComputed} from './retainedLists';
 
 export const EMPTY_PRODUCT = {
   sku: '',
@@ -41,7 +42,10 @@ export class ProductStore extends MasterRecordStore {
         saleableByExpiry: [],
       },
     );
-    makeObservable(this, {lowStockRecords: computed, specialties: computed});
+    makeObservable(this, {
+      lowStockRecords: retainedComputed,
+      specialties: retainedComputed,
+    });
   }
 
   get lowStockRecords() {

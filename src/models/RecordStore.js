@@ -2,6 +2,7 @@ import {computed, makeObservable} from 'mobx';
 import {v4 as createUuid} from 'uuid';
 import {ApiError} from '../services/api/ApiError';
 import {isSameJson} from '../utils/collections';
+import {retainedComputed} from './retainedLists';
 
 const NO_RECORDS = new Map();
 
@@ -28,7 +29,7 @@ export class RecordStore {
     this.cache = workspace.sync.registerResource(resource);
     makeObservable(this, {
       unsentRecordById: computed,
-      records: computed,
+      records: retainedComputed,
       hasLoaded: computed,
     });
   }
@@ -40,7 +41,7 @@ export class RecordStore {
 
   /** Whether `records` is a complete list, from the device or the server. */
   get hasLoaded() {
-    return this.cache.checkpoint !== null;
+    return this.cache.hasLoaded;
   }
 
   /** Overridden to add the defaults and derived values that the server would. */
@@ -83,6 +84,9 @@ export class RecordStore {
   get records() {
     const {unsentRecordById} = this;
     const serverRecords = [...this.cache.recordById.values()];
+    if (unsentRecordById.size === 0) {
+      return serverRecords;
+    }
     return [
       ...serverRecords.filter(record => !unsentRecordById.has(record.id)),
       ...unsentRecordById.values(),

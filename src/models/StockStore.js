@@ -1,20 +1,24 @@
 import {computed, makeObservable} from 'mobx';
 import {createStockMovesApi} from '../services/api/stockApi';
 import {getExpiryStatus} from '../utils/batches';
-import {sortBy} from '../utils/collections';
+import {memoizeByObject, sortBy} from '../utils/collections';
 import {addDays} from '../utils/dates';
+import {retainedComputed} from './retainedLists';
 
 const MOVE_PAGE_SIZE = 30;
 
 /** Stock by product, derived from the cached products and batches, and its moves. */
 export class StockStore {
+  /** Takes a product and everything else that `buildItem` reads. */
+  getMemoizedItem = memoizeByObject(product => this.buildItem(product));
+
   constructor(workspace) {
     this.workspace = workspace;
     this.movesApi = createStockMovesApi(workspace.client);
     makeObservable(this, {
       nearExpiryEndDate: computed,
-      items: computed,
-      itemsByView: computed,
+      items: retainedComputed,
+      itemsByView: retainedComputed,
       batchItems: computed,
     });
   }
@@ -61,9 +65,19 @@ export class StockStore {
 
   /** An archived product stays listed while it has stock. */
   get items() {
-    return this.workspace.products.sortedRecords
+    const {workspace, nearExpiryEndDate} = this;
+    const {products, batches, today} = workspace;
+    const {batchesByProductId} = batches;
+    return products.sortedRecords
       .filter(product => !product.archivedAt || product.qtyOnHand > 0)
-      .map(product => this.buildItem(product));
+      .map(product =>
+        this.getMemoizedItem(
+          product,
+          today,
+          nearExpiryEndDate,
+          ...(batchesByProductId.get(product.id) ?? []),
+        ),
+      );
   }
 
   get itemsByView() {

@@ -7,6 +7,7 @@ import {getLocalImages} from '../services/sync/queuedWrites';
 import {SyncEngine} from '../services/sync/SyncEngine';
 import {getCalendarDate} from '../utils/dates';
 import {createAreaStores} from './createAreaStores';
+import {precomputeLists} from './retainedLists';
 
 const SYNC_INTERVAL_MS = 60_000;
 
@@ -76,7 +77,10 @@ export class Workspace {
 
   startSyncing() {
     // The first sync reports an unreadable queue as its `lastError`.
-    this.sync.restoreState().catch(() => {});
+    this.sync.restoreState().then(
+      () => precomputeLists(this),
+      () => {},
+    );
     const unsubscribeNetwork = this.deviceServices.network.subscribe(
       this.settings.serverUrl,
       isOnline => this.sync.setOnline(isOnline),

@@ -28,6 +28,65 @@ export function sortBy(items, getKey, direction = 'ascending') {
     .map(entry => entry.item);
 }
 
+function mergeSortedItems(firstItems, secondItems, getKey) {
+  const items = [];
+  let secondIndex = 0;
+  for (const item of firstItems) {
+    while (
+      secondIndex < secondItems.length &&
+      getKey(secondItems[secondIndex]) < getKey(item)
+    ) {
+      items.push(secondItems[secondIndex]);
+      secondIndex += 1;
+    }
+    items.push(item);
+  }
+  return items.concat(secondItems.slice(secondIndex));
+}
+
+/**
+ * Returns an ascending `sortBy` for a long list of immutable items. It sorts only
+ * the items that its previous call lacked, and merges them into that result.
+ */
+export function createIncrementalSort(getKey) {
+  let sortedItems = [];
+  return function sortItems(items) {
+    const addedItems = new Set(items);
+    const keptItems = sortedItems.filter(item => addedItems.has(item));
+    keptItems.forEach(item => addedItems.delete(item));
+    sortedItems = mergeSortedItems(
+      keptItems,
+      sortBy([...addedItems], getKey),
+      getKey,
+    );
+    return sortedItems;
+  };
+}
+
+/** Caches `getValue(object, ...inputs)` for each immutable `object` until an input changes. */
+export function memoizeByObject(getValue) {
+  const entryByObject = new WeakMap();
+  return function getMemoizedValue(object, ...inputs) {
+    const entry = entryByObject.get(object);
+    if (
+      entry?.inputs.length === inputs.length &&
+      inputs.every((input, index) => input === entry.inputs[index])
+    ) {
+      return entry.value;
+    }
+    const value = getValue(object, ...inputs);
+    entryByObject.set(object, {inputs, value});
+    return value;
+  };
+}
+
+export function splitIntoBatches(items, batchSize) {
+  const batchCount = Math.ceil(items.length / batchSize);
+  return Array.from({length: batchCount}, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
+
 export function pickFields(record, fieldNames) {
   return Object.fromEntries(fieldNames.map(name => [name, record[name]]));
 }

@@ -1,5 +1,5 @@
 import Fuse from 'fuse.js';
-import {sortBy} from './collections';
+import {memoizeByObject, sumBy} from './collections';
 
 const MAX_FUZZY_CANDIDATE_COUNT = 100;
 const FUSE_OPTIONS = {
@@ -18,33 +18,44 @@ function getBigrams(text) {
   );
 }
 
-// Fuse is too slow for a large list, so it ranks only the records that share
-// the most character pairs with the query.
-function findFuzzyMatches(records, query) {
+/** The records that share the most character pairs with `query`. */
+function selectFuzzyCandidates(records, query) {
   const bigrams = getBigrams(query);
-  const scoredRecords = records
-    .map(record => ({
-      record,
-      score: bigrams.filter(bigram => record.searchKey.includes(bigram)).length,
-    }))
-    .filter(entry => entry.score > 0);
-  const candidates = sortBy(scoredRecords, entry => entry.score, 'descending')
-    .slice(0, MAX_FUZZY_CANDIDATE_COUNT)
-    .map(entry => entry.record);
-  return new Fuse(candidates, FUSE_OPTIONS)
-    .search(query)
-    .map(result => result.item);
+  const recordsByMissCount = bigrams.map(() => []);
+  for (const record of records) {
+    const missCount = sumBy(bigrams, bigram =>
+      record.searchKey.includes(bigram) ? 0 : 1,
+    );
+    if (missCount < bigrams.length) {
+      recordsByMissCount[missCount].push(record);
+    }
+  }
+  return recordsByMissCount
+    .flatMap(group => group.slice(0, MAX_FUZZY_CANDIDATE_COUNT))
+    .slice(0, MAX_FUZZY_CANDIDATE_COUNT);
 }
 
-/** The records whose `searchKey` contains every word, or else the near matches. */
+/** Near matches of a normalized `query`. Fuse is too slow for a whole list. */
+export const findFuzzyMatches = memoizeByObject((records, query) =>
+  new Fuse(selectFuzzyCandidates(records, query), FUSE_OPTIONS)
+    .search(query)
+    .map(result => result.item),
+);
+
+/** The records whose `searchKey` contains every word of a normalized `query`. */
+export const findExactMatches = memoizeByObject((records, query) => {
+  const words = query.split(/\s+/);
+  return records.filter(record =>
+    words.every(word => record.searchKey.includes(word)),
+  );
+});
+
+/** The exact matches, or else the near ones. The same arguments return the same array. */
 export function searchRecords(records, searchText) {
   const query = normalizeSearchText(searchText);
   if (!query) {
     return records;
   }
-  const words = query.split(/\s+/);
-  const matches = records.filter(record =>
-    words.every(word => record.searchKey.includes(word)),
-  );
+  const matches = findExactMatches(records, query);
   return matches.length > 0 ? matches : findFuzzyMatches(records, query);
 }

@@ -19,7 +19,7 @@ export const ListPlaceholder = observer(
 
     if (!hasLoaded) {
       const error = sync.isOnline ? sync.lastError : {code: 'offline'};
-      return error ? (
+      return error && sync.caches.isRestored ? (
         <ErrorState error={error} onRetry={sync.syncNow} />
       ) : (
         <SkeletonRows />

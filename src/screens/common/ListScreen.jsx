@@ -1,5 +1,6 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
+import {useCallback} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   Button,
@@ -15,6 +16,7 @@ import {
   TableRow,
 } from '../../components';
 import {useIsWideLayout} from '../../hooks/useIsWideLayout';
+import {useLatestCallback} from '../../hooks/useLatestCallback';
 import {useStores} from '../../hooks/useStores';
 import {sizes, spacing} from '../../theme';
 import {ExportButton} from '../exporting/ExportButton';
@@ -31,6 +33,12 @@ const RecordTableRow = observer(({item, columns, ...rowProps}) => (
     {...rowProps}
   />
 ));
+
+/** Keeps `onPress` stable, so that a memoized row renders only when its item changes. */
+function ListItem({item, isSelected, renderRow, onOpen}) {
+  const onPress = useCallback(() => onOpen(item.id), [onOpen, item.id]);
+  return renderRow(item, {isSelected, onPress});
+}
 
 /**
  * A searchable list with all its states. In the wide layout it is a table of
@@ -78,21 +86,24 @@ export const ListScreen = observer(
     const isBlank = hasLoaded && items.length === 0 && !filters.isNarrowed;
     const hasFloatingButton = Boolean(createAction) && !isWide && !isBlank;
 
+    const openItem = useLatestCallback(id =>
+      isWide
+        ? navigation.setParams({selectedId: id})
+        : navigation.navigate(detail.routeName, {...detail.params, id}),
+    );
+
+    function renderTableRow(item, rowProps) {
+      return <RecordTableRow item={item} columns={columns} {...rowProps} />;
+    }
+
     function renderItem(item) {
-      const rowProps = {
-        isSelected: item.id === selectedId,
-        onPress: () =>
-          isWide
-            ? navigation.setParams({selectedId: item.id})
-            : navigation.navigate(detail.routeName, {
-                ...detail.params,
-                id: item.id,
-              }),
-      };
-      return isTable ? (
-        <RecordTableRow item={item} columns={columns} {...rowProps} />
-      ) : (
-        renderRow(item, rowProps)
+      return (
+        <ListItem
+          item={item}
+          isSelected={item.id === selectedId}
+          renderRow={isTable ? renderTableRow : renderRow}
+          onOpen={openItem}
+        />
       );
     }
 

@@ -37,6 +37,10 @@ export function filterByFields(records, filterValues) {
   const filters = Object.entries(filterValues).filter(
     ([, value]) => value !== undefined,
   );
+  // The same array lets `searchRecords` reuse its last result.
+  if (filters.length === 0) {
+    return records;
+  }
   return records.filter(record =>
     filters.every(([name, value]) => record[name] === value),
   );

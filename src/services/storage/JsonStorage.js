@@ -1,16 +1,11 @@
+import {splitIntoBatches} from '../../utils/collections';
+
 // SQLite, behind async-storage, binds at most 999 values in a statement.
 const MAX_KEYS_PER_CALL = 500;
 // Android cannot read a value over 2 MB; a UTF-16 code unit takes up to 3 bytes.
 const MAX_PART_LENGTH = 500_000;
 // No JSON text starts with this prefix.
 const PART_COUNT_PREFIX = 'parts:';
-
-function splitIntoBatches(items) {
-  const batchCount = Math.ceil(items.length / MAX_KEYS_PER_CALL);
-  return Array.from({length: batchCount}, (_, index) =>
-    items.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
-  );
-}
 
 function splitIntoParts(json) {
   const parts = [];
@@ -114,7 +109,8 @@ export class JsonStorage {
 
   async readValues(keys) {
     const values = [];
-    for (const batch of splitIntoBatches(keys.map(key => this.prefix + key))) {
+    const fullKeys = keys.map(key => this.prefix + key);
+    for (const batch of splitIntoBatches(fullKeys, MAX_KEYS_PER_CALL)) {
       const textByKey = await this.storage.getMany(batch);
       for (const key of batch) {
         values.push(await this.parseValue(key, textByKey[key]));
@@ -125,7 +121,7 @@ export class JsonStorage {
 
   /** Writes `[key, value]` entries in order. Rejects with a StorageError. */
   async writeValues(entries) {
-    for (const batch of splitIntoBatches(entries)) {
+    for (const batch of splitIntoBatches(entries, MAX_KEYS_PER_CALL)) {
       this.assertOpen();
       const textEntries = batch.flatMap(([key, value]) =>
         this.serializeValue(this.prefix + key, value),
@@ -147,7 +143,7 @@ export class JsonStorage {
         key.startsWith(this.prefix) &&
         matchesKey(key.slice(this.prefix.length).replace(/#\d+$/, '')),
     );
-    for (const batch of splitIntoBatches(keys)) {
+    for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL)) {
       this.assertOpen();
       await this.storage.removeMany(batch);
     }

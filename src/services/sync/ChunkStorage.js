@@ -1,6 +1,9 @@
 import {v4 as createUuid} from 'uuid';
+import {splitIntoBatches} from '../../utils/collections';
 
 const DEFAULT_CHUNK_SIZE = 500;
+// Parsing blocks the thread, so input is handled only between two reads.
+const RECORDS_PER_READ = 2000;
 const EMPTY_CONTENT = {records: [], state: null};
 
 /** Stores records in chunks, so that a change rewrites only its own chunk. */
@@ -36,6 +39,16 @@ export class ChunkStorage {
     this.idsByChunk = [];
   }
 
+  async readChunks(chunkCount) {
+    const chunkIndexes = [...Array(chunkCount).keys()];
+    const chunksPerRead = Math.ceil(RECORDS_PER_READ / this.chunkSize);
+    const chunks = [];
+    for (const batch of splitIntoBatches(chunkIndexes, chunksPerRead)) {
+      chunks.push(...(await this.storage.readValues(batch)));
+    }
+    return chunks;
+  }
+
   /** Resolves to `{records, state}`. Unreadable chunks count as none; a pull refills them. */
   async readContent() {
     try {
@@ -43,9 +56,7 @@ export class ChunkStorage {
       if (index?.chunkSize !== this.chunkSize) {
         return EMPTY_CONTENT;
       }
-      const chunks = await this.storage.readValues([
-        ...Array(index.chunkCount).keys(),
-      ]);
+      const chunks = await this.readChunks(index.chunkCount);
       if (chunks.includes(null)) {
         return EMPTY_CONTENT;
       }

@@ -1,5 +1,6 @@
 import {
   action,
+  createAtom,
   makeObservable,
   observable,
   observableRef,
@@ -35,7 +36,10 @@ function isOutdatedBy(cachedRecord, record) {
 
 /** The server's records of one resource, in memory and on the device. */
 export class RecordCache {
-  recordById = observable.map({}, {deep: false});
+  /** Observed as a whole through `recordsAtom`: an observable per record slows the launch. */
+  recordMap = new Map();
+  /** The first observer, which is a screen, starts the restoration. */
+  recordsAtom = createAtom('records', () => this.restoreRecords());
   /** `{syncedAt, scopeVersion}` of the last complete pull. */
   checkpoint = null;
   /** The time of the last full pull, or null if the next pull must be a full one. */
@@ -48,7 +52,9 @@ export class RecordCache {
   /** The ids that `putRecords` has received during a full pull. */
   concurrentIds = null;
 
-  constructor(storage, chunkSize) {
+  /** `runRestoration(task)` is shared by all caches, and runs one task at a time. */
+  constructor(storage, {chunkSize, runRestoration}) {
+    this.runRestoration = runRestoration;
     this.chunks = new ChunkStorage(storage, chunkSize);
     /** Never rejects. Resolves to whether the records were stored. */
     this.persistChanges = coalesceCalls(() => this.writeChunks());
@@ -63,6 +69,16 @@ export class RecordCache {
     });
   }
 
+  get recordById() {
+    this.recordsAtom.reportObserved();
+    return this.recordMap;
+  }
+
+  get hasLoaded() {
+    this.recordsAtom.reportObserved();
+    return this.checkpoint !== null;
+  }
+
   get scopeVersion() {
     return this.checkpoint?.scopeVersion ?? null;
   }
@@ -72,14 +88,17 @@ export class RecordCache {
   }
 
   restoreRecords() {
-    this.restoration ??= this.chunks.readContent().then(({records, state}) =>
+    this.restoration ??= this.runRestoration(() =>
+      this.chunks.readContent(),
+    ).then(({records, state}) =>
       runInAction(() => {
-        const fetchedRecords = [...this.recordById.values()];
-        this.recordById.clear();
-        records.forEach(record => this.recordById.set(record.id, record));
+        const fetchedRecords = [...this.recordMap.values()];
+        this.recordMap.clear();
+        records.forEach(record => this.recordMap.set(record.id, record));
         this.checkpoint = state?.checkpoint ?? null;
         this.replacedAt = state?.replacedAt ?? null;
         this.isRestored = true;
+        this.recordsAtom.reportChanged();
         this.putRecords(fetchedRecords);
       }),
     );
@@ -93,13 +112,14 @@ export class RecordCache {
    */
   putRecords(records, scopeVersion = this.scopeVersion) {
     for (const record of records) {
-      const cachedRecord = this.recordById.get(record.id);
+      const cachedRecord = this.recordMap.get(record.id);
       this.concurrentIds?.add(record.id);
       if (!cachedRecord && scopeVersion !== this.scopeVersion) {
         this.replacedAt = null;
       }
       if (isOutdatedBy(cachedRecord, record)) {
-        this.recordById.set(record.id, record);
+        this.recordMap.set(record.id, record);
+        this.recordsAtom.reportChanged();
         this.chunks.markDirty(record.id);
         this.hasUnstoredEdits ||=
           !cachedRecord || cachedRecord.version !== record.version;
@@ -109,7 +129,8 @@ export class RecordCache {
   }
 
   clearRecords() {
-    this.recordById.clear();
+    this.recordMap.clear();
+    this.recordsAtom.reportChanged();
     this.chunks.clearChunks();
     this.checkpoint = null;
     this.replacedAt = null;
@@ -126,7 +147,7 @@ export class RecordCache {
   replaceRecords(records, checkpoint) {
     const previousScopeVersion = this.scopeVersion ?? checkpoint.scopeVersion;
     const concurrentRecords = [...this.concurrentIds].map(id =>
-      this.recordById.get(id),
+      this.recordMap.get(id),
     );
     this.clearRecords();
     this.checkpoint = checkpoint;
@@ -143,7 +164,7 @@ export class RecordCache {
     await this.restoreRecords();
     this.hasUnstoredEdits = false;
     try {
-      await this.chunks.writeContent(this.recordById, () => ({
+      await this.chunks.writeContent(this.recordMap, () => ({
         checkpoint: this.checkpoint,
         replacedAt: this.replacedAt,
       }));

@@ -2,24 +2,28 @@ import {action, makeObservable, observable, runInAction} from 'mobx';
 import {sumBy} from '../../utils/collections';
 import {pullResource} from './pullResource';
 import {RecordCache} from './RecordCache';
+import {createSerialRunner} from './taskScheduling';
 
 // Stock and balances change all day, and each change would rewrite a chunk.
 const DERIVED_VALUE_STORE_INTERVAL_MS = 5 * 60_000;
 
 /** The caches of all resources, and their pull. */
 export class ResourceCaches {
+  isRestored = false;
   lastSyncedAt = null;
   /** The number of records that full pulls have received. */
   downloadedCount = 0;
 
   resourceByName = new Map();
   storedAtMs = Date.now();
+  runRestoration = createSerialRunner();
 
   constructor({storage, hasPermission, onScopeChange}) {
     this.storage = storage;
     this.hasPermission = hasPermission;
     this.onScopeChange = onScopeChange;
     makeObservable(this, {
+      isRestored: observable,
       lastSyncedAt: observable,
       downloadedCount: observable,
       countPage: action,
@@ -44,10 +48,10 @@ export class ResourceCaches {
   }
 
   addResource({chunkSize, ...resource}) {
-    const cache = new RecordCache(
-      this.storage.createScope(resource.name),
+    const cache = new RecordCache(this.storage.createScope(resource.name), {
       chunkSize,
-    );
+      runRestoration: this.runRestoration,
+    });
     this.resourceByName.set(resource.name, {
       ...resource,
       cache,
@@ -60,13 +64,19 @@ export class ResourceCaches {
     return this.resourceByName.get(name);
   }
 
+  /** Requests one cache at a time, so that those which a screen requests go first. */
   async restoreCaches() {
-    const [lastSyncedAt] = await Promise.all([
-      this.storage.readValue('lastSyncedAt').catch(() => null),
-      ...this.resources.map(({cache}) => cache.restoreRecords()),
-    ]);
+    const lastSyncedAt = await this.storage
+      .readValue('lastSyncedAt')
+      .catch(() => null);
     runInAction(() => {
       this.lastSyncedAt = lastSyncedAt;
+    });
+    for (const {cache} of this.resources) {
+      await cache.restoreRecords();
+    }
+    runInAction(() => {
+      this.isRestored = true;
     });
   }
 
