@@ -2,6 +2,7 @@ import {createApp} from './app.js';
 import {readEnvironment, serverEnvironment} from './config/environment.js';
 import {createLogger} from './config/logger.js';
 import {connectDatabase} from './database/connection.js';
+import {createHttpServer} from './http/createHttpServer.js';
 
 const environment = readEnvironment(serverEnvironment);
 const logger = createLogger(environment.LOG_LEVEL);
@@ -13,13 +14,14 @@ const app = createApp({
   trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
 });
 
-const server = app.listen(environment.PORT, environment.HOST, error => {
-  if (error) {
-    logger.fatal({error}, `cannot listen on PORT ${environment.PORT}`);
-    process.exit(1);
-  }
-  logger.info(server.address(), 'listening');
+const server = createHttpServer(app);
+server.once('error', error => {
+  logger.fatal({error}, `cannot listen on PORT ${environment.PORT}`);
+  process.exit(1);
 });
+server.listen(environment.PORT, environment.HOST, () =>
+  logger.info(server.address(), 'listening'),
+);
 
 function stopServer() {
   server.close(() => database.pool.end());

@@ -1,4 +1,5 @@
 import {userInfo} from 'node:os';
+import {promisify} from 'node:util';
 import {drizzle} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
@@ -41,7 +42,9 @@ export function connectDatabase(databaseUrl, logger) {
   pool.on('error', logConnectionError);
   pool.on('connect', client => {
     client.on('error', logConnectionError);
-    dbByClient.set(client, createDrizzle(client));
+    // pg's own promise form keeps every result in memory until a full collection.
+    const query = promisify(client.query).bind(client);
+    dbByClient.set(client, createDrizzle({query}));
   });
 
   async function attemptTransaction(callback) {
