@@ -605,7 +605,7 @@ CREATE INDEX "products_created_index" ON "products" USING btree ("company_id","c
 CREATE INDEX "products_low_stock_index" ON "products" USING btree ("company_id") WHERE qty_on_hand < min_stock;--> statement-breakpoint
 CREATE INDEX "products_images_index" ON "products" USING gin ("image_keys") WHERE image_keys <> '{}';--> statement-breakpoint
 CREATE INDEX "products_certificate_index" ON "products" USING btree ("company_id","certificate_id");--> statement-breakpoint
-CREATE INDEX "sales_lines_posted_index" ON "sales_lines" USING btree ("company_id","posted_on");--> statement-breakpoint
+CREATE INDEX "sales_lines_posted_index" ON "sales_lines" USING btree ("company_id","posted_on","kind","line_index","amount_fen","qty","customer_id","product_id");--> statement-breakpoint
 CREATE INDEX "sales_lines_customer_index" ON "sales_lines" USING btree ("company_id","customer_id","posted_on");--> statement-breakpoint
 CREATE INDEX "sales_lines_product_index" ON "sales_lines" USING btree ("company_id","product_id","posted_on");--> statement-breakpoint
 CREATE INDEX "service_tickets_sync_index" ON "service_tickets" USING btree ("company_id","updated_at","id");--> statement-breakpoint

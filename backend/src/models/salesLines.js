@@ -41,7 +41,17 @@ export const salesLines = pgTable(
       columns: [table.companyId, table.entryId, table.lineIndex],
     }),
     defineReference('sales_lines_order', table, table.orderId, orders),
-    index('sales_lines_posted_index').on(table.companyId, table.postedOn),
+    // Covers the sums of a period.
+    index('sales_lines_posted_index').on(
+      table.companyId,
+      table.postedOn,
+      table.kind,
+      table.lineIndex,
+      table.amountFen,
+      table.qty,
+      table.customerId,
+      table.productId,
+    ),
     index('sales_lines_customer_index').on(
       table.companyId,
       table.customerId,

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {and, sql} from 'drizzle-orm';
+import {insertRows} from '../../database/insertRows.js';
 import {salesLines} from '../../models/salesLines.js';
 import {getSalesChanges} from '../../rules/salesLines.js';
 import {matchCompany} from '../common/records.js';
@@ -21,11 +22,11 @@ export async function postSalesEntry(context, previousOrder, order, action) {
     orderId: order.id,
     customerId: order.counterpartyId,
   };
-  await context.db
-    .insert(salesLines)
-    .values(
-      changes.map((change, lineIndex) => ({...entry, ...change, lineIndex})),
-    );
+  await insertRows(
+    context.db,
+    salesLines,
+    changes.map((change, lineIndex) => ({...entry, ...change, lineIndex})),
+  );
 }
 
 /** The sales lines that the user may read. */
