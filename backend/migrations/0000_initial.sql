@@ -49,6 +49,7 @@ CREATE TABLE "batches" (
 	"hold_status" "hold_status" DEFAULT 'none' NOT NULL,
 	"hold_reason" text DEFAULT '' NOT NULL,
 	"held_at" timestamp (3) with time zone,
+	"hold_before_recall" jsonb,
 	"search_key" text NOT NULL,
 	CONSTRAINT "batches_pkey" PRIMARY KEY("company_id","id"),
 	CONSTRAINT "batches_identity_unique" UNIQUE NULLS NOT DISTINCT("company_id","product_id","batch_no","serial_no"),
@@ -209,6 +210,7 @@ CREATE TABLE "media" (
 	"content" "bytea" NOT NULL,
 	"thumbnail" "bytea" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "media_pkey" PRIMARY KEY("company_id","id"),
 	CONSTRAINT "media_upload_unique" UNIQUE("company_id","uploaded_by","upload_hash")
 );
