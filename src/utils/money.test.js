@@ -1,9 +1,13 @@
+import fc from 'fast-check';
 import {
   formatCompactMoney,
   formatMoney,
   formatReportMoney,
+  MAX_AMOUNT_FEN,
   parseMoney,
 } from './money';
+
+const FUZZ_OPTIONS = {seed: 2027, numRuns: 2000};
 
 test.each([
   ['19.99', 1999],
@@ -48,4 +52,28 @@ test.each([
   [999_999, 'zh-CN', '¥9,999.99'],
 ])('a report shows %i fen in %s as %s', (fen, language, expected) => {
   expect(formatReportMoney(fen, language)).toBe(expected);
+});
+
+test('parses every formatted amount to the same fen', () => {
+  fc.assert(
+    fc.property(fc.integer({min: 0, max: MAX_AMOUNT_FEN}), fen => {
+      expect(parseMoney(formatMoney(fen))).toEqual({value: fen});
+    }),
+    FUZZ_OPTIONS,
+  );
+});
+
+test('returns whole, non-negative fen or an error code for any text', () => {
+  const character = fc.constantFrom(...'0019５.。,，¥元 -+e\0');
+
+  fc.assert(
+    fc.property(fc.string({unit: character}), text => {
+      const {value, errorCode} = parseMoney(text);
+
+      expect(errorCode ?? String(value)).toMatch(
+        /^(\d+|not_amount|fraction_of_fen)$/,
+      );
+    }),
+    FUZZ_OPTIONS,
+  );
 });
