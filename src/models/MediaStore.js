@@ -1,4 +1,5 @@
 import {createMediaApi} from '../services/api/mediaApi';
+import {QueryStorage} from '../services/sync/QueryStorage';
 
 /** Scans and photos. An image is a server key, or a LocalFile until its upload. */
 export class MediaStore {
@@ -6,8 +7,8 @@ export class MediaStore {
     this.workspace = workspace;
     this.api = createMediaApi(workspace.client);
     // Stored with the query results, which are cleared when the user's access changes.
-    this.thumbnailStorage = workspace.storage.createScope(
-      'cache/queries/thumbnails',
+    this.thumbnailStorage = new QueryStorage(
+      workspace.storage.createScope('cache/queries/thumbnails'),
     );
   }
 
@@ -16,17 +17,21 @@ export class MediaStore {
     return this.api.downloadImage(key, variant);
   }
 
-  /** The image of a key never changes, so a thumbnail is downloaded once. */
+  async storeThumbnail(key, uri, storedUri) {
+    await this.thumbnailStorage.markUsed(key);
+    if (uri !== storedUri) {
+      await this.thumbnailStorage.writeResult(key, uri);
+    }
+  }
+
+  /** The image of a key never changes, so a stored thumbnail is not downloaded again. */
   async loadThumbnailUri(key) {
     const storedUri = await this.thumbnailStorage
-      .readValue(key)
+      .readResult(key)
       .catch(() => null);
-    if (storedUri) {
-      return storedUri;
-    }
-    const uri = await this.downloadImage(key, 'thumbnail');
+    const uri = storedUri ?? (await this.downloadImage(key, 'thumbnail'));
     // A thumbnail that cannot be stored is downloaded again next time.
-    await this.thumbnailStorage.writeValue(key, uri).catch(() => {});
+    await this.storeThumbnail(key, uri, storedUri).catch(() => {});
     return uri;
   }
 

@@ -83,6 +83,8 @@ export const sync = {
   signOutTitle_other: '{{count}} changes haven’t synced',
   signOutMessage:
     'Signing out deletes unsent work from this device for good. To keep it, stay signed in until Sync status is up to date.',
+  signOutCountMessage:
+    'Signing out deletes your unfinished stock count from this device. To keep it, confirm the count first.',
   signOutAnyway: 'Sign out anyway',
 
   errors: {

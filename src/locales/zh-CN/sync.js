@@ -73,6 +73,8 @@ export const sync = {
   signOutTitle_other: '还有{{count}}项修改未同步',
   signOutMessage:
     '退出后，未同步的内容将从本机永久删除。如需保留，请等同步完成后再退出。',
+  signOutCountMessage:
+    '退出后，未完成的盘点将从本机删除。如需保留，请先确认盘点。',
   signOutAnyway: '仍要退出',
 
   errors: {

@@ -21,6 +21,21 @@ test('signing out removes the token and the data from the device', async () => {
   expect(await tokenStorage.readToken()).toBeNull();
 });
 
+test('signing out warns of an unfinished stock count', async () => {
+  await pressControl('Stock', 'tab');
+  await pressControl('Count');
+  await pressControl('Start counting');
+  await screen.findByText('Review');
+  await pressControl('Back');
+  await pressControl('More', 'tab');
+
+  await pressControl('Sign out');
+
+  expect(
+    await screen.findByText(/deletes your unfinished stock count/),
+  ).toBeOnTheScreen();
+});
+
 test('the chosen language survives a restart', async () => {
   await pressControl(/Language/);
   await pressControl(/简体中文/, 'radio');

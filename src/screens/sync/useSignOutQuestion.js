@@ -4,18 +4,21 @@ import {useStores} from '../../hooks/useStores';
 /** The confirmation before signing out, which warns of unsent work. Call it inside an `observer`. */
 export function useSignOutQuestion() {
   const {t} = useTranslation();
-  const count = useStores().sync.queue.changes.length;
-  return count > 0
-    ? {
-        title: t('sync.signOutTitle', {count}),
-        message: t('sync.signOutMessage'),
-        confirmLabel: t('sync.signOutAnyway'),
-        isDestructive: true,
-      }
-    : {
-        title: t('settings.signOutTitle'),
-        message: t('settings.signOutMessage'),
-        confirmLabel: t('settings.signOut'),
-        isDestructive: true,
-      };
+  const {sync, counts} = useStores();
+  const changeCount = sync.queue.changes.length;
+  const warningText = [
+    changeCount > 0 && t('sync.signOutMessage'),
+    counts.draft && t('sync.signOutCountMessage'),
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+  return {
+    title:
+      changeCount > 0
+        ? t('sync.signOutTitle', {count: changeCount})
+        : t('settings.signOutTitle'),
+    message: warningText || t('settings.signOutMessage'),
+    confirmLabel: t(warningText ? 'sync.signOutAnyway' : 'settings.signOut'),
+    isDestructive: true,
+  };
 }
