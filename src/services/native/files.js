@@ -1,8 +1,14 @@
 import {errorCodes, pick, types} from '@react-native-documents/picker';
 import {resolveFileUri} from './images';
 
+// The server explains why it refuses .xls. Excel saves tab-separated text as .txt.
 // On Android, types.csv is an array of MIME types.
-const SPREADSHEET_TYPES = [types.xlsx, types.csv].flat();
+const SPREADSHEET_TYPES = [
+  types.xlsx,
+  types.xls,
+  types.csv,
+  types.plainText,
+].flat();
 
 export const files = {
   async chooseSpreadsheet() {
