@@ -2,8 +2,9 @@ import Ajv from 'ajv/dist/2020';
 import addFormats from 'ajv-formats';
 import openApi from '../../backend/openapi.json';
 
+export const PLACEHOLDER_ID = '00000000-0000-4000-8000-000000000000';
 const PLACEHOLDER_BY_FORMAT = {
-  uuid: '00000000-0000-4000-8000-000000000000',
+  uuid: PLACEHOLDER_ID,
   date: '2027-01-01',
   'date-time': '2027-01-01T00:00:00.000Z',
 };
@@ -33,15 +34,16 @@ function describeRoute(path, method, operation) {
   };
 }
 
-const ROUTES = Object.entries(openApi.paths).flatMap(([path, operations]) =>
-  Object.entries(operations).map(([method, operation]) =>
-    describeRoute(path, method, operation),
-  ),
+export const API_ROUTES = Object.entries(openApi.paths).flatMap(
+  ([path, operations]) =>
+    Object.entries(operations).map(([method, operation]) =>
+      describeRoute(path, method, operation),
+    ),
 );
 
 /** A literal path takes precedence over a path with parameters. */
 export function findRoute(method, path) {
-  const routes = ROUTES.filter(
+  const routes = API_ROUTES.filter(
     route => route.method === method && route.pattern.test(path),
   );
   return routes.find(route => route.path === path) ?? routes[0];
@@ -84,6 +86,7 @@ export function fillDefaults(schemaOrReference, value) {
     schema.minimum ??
     PLACEHOLDER_BY_FORMAT[schema.format] ??
     findPatternPlaceholder(schema) ??
+    (schema.minLength && 'Sample') ??
     EMPTY_VALUE_BY_TYPE[types[0]]
   );
 }

@@ -26,16 +26,10 @@ import {CertificateRow} from './CertificateRow';
 import {CoveredProducts} from './CoveredProducts';
 import {ValidityBadge} from './ValidityBadge';
 
-function CertificateMenu({certificate}) {
+const CertificateMenu = observer(({certificate, archiveAction}) => {
   const {t} = useTranslation();
   const historyAction = useHistoryAction(certificate);
   const navigation = useNavigation();
-  const {certificates} = useStores();
-  const archiveAction = useArchiveAction(
-    certificates,
-    certificate,
-    certificate.number,
-  );
   const editAction = {
     label: t('certificates.edit'),
     icon: 'pencil-outline',
@@ -48,7 +42,7 @@ function CertificateMenu({certificate}) {
       actions={[editAction, historyAction, archiveAction]}
     />
   );
-}
+});
 
 const RenewalHistory = observer(({certificate}) => {
   const {t} = useTranslation();
@@ -81,6 +75,11 @@ const CertificateDetail = observer(({certificate}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {certificates, hasPermission, today} = useStores();
+  const {archiveAction, conflictSheet} = useArchiveAction(
+    certificates,
+    certificate,
+    certificate.number,
+  );
   const {id, ownerType, archivedAt, verifiedAt} = certificate;
   const renewal = certificates.getRenewal(certificate);
   const needsVerification = !verifiedAt && !archivedAt;
@@ -125,7 +124,10 @@ const CertificateDetail = observer(({certificate}) => {
       title={t('certificates.certificate')}
       actions={
         certificates.canEdit(certificate) && (
-          <CertificateMenu certificate={certificate} />
+          <CertificateMenu
+            certificate={certificate}
+            archiveAction={archiveAction}
+          />
         )
       }
       footer={footer}>
@@ -170,6 +172,7 @@ const CertificateDetail = observer(({certificate}) => {
       />
       <CoveredProducts certificate={certificate} />
       <RenewalHistory certificate={certificate} />
+      {conflictSheet}
     </DetailScreen>
   );
 });

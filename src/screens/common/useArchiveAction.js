@@ -1,14 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components';
+import {useConflictSheet} from '../sync/useConflictSheet';
 import {showSavedToast} from './showSavedToast';
 
-/** The MenuButton action that archives or restores `record`. */
+/** `archiveAction` is the MenuButton action that archives or restores `record`. Render `conflictSheet`. */
 export function useArchiveAction(store, record, name = record.name) {
   const {t} = useTranslation();
   const requestConfirmation = useConfirm();
+  const {resolveConflicts, conflictSheet} = useConflictSheet();
 
   async function saveArchivedAt(archivedAt) {
-    showSavedToast(await store.updateRecord(record, {archivedAt}));
+    showSavedToast(
+      await resolveConflicts(store.updateRecord(record, {archivedAt})),
+    );
   }
 
   async function archiveRecord() {
@@ -23,7 +27,7 @@ export function useArchiveAction(store, record, name = record.name) {
     }
   }
 
-  return record.archivedAt
+  const archiveAction = record.archivedAt
     ? {
         label: t('common.restore'),
         icon: 'archive-arrow-up-outline',
@@ -35,4 +39,5 @@ export function useArchiveAction(store, record, name = record.name) {
         isDestructive: true,
         onPress: archiveRecord,
       };
+  return {archiveAction, conflictSheet};
 }

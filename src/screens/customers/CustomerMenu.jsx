@@ -23,7 +23,7 @@ export const CustomerMenu = observer(({customer}) => {
   const requestConfirmation = useConfirm();
   const {customers, hasPermission} = useStores();
   const ownerPicker = useDisclosure();
-  const archiveAction = useArchiveAction(customers, customer);
+  const {archiveAction, conflictSheet} = useArchiveAction(customers, customer);
   const canWrite = hasPermission('customers.write');
 
   async function changeOwner({id: ownerId, displayName: name}) {
@@ -65,6 +65,7 @@ export const CustomerMenu = observer(({customer}) => {
         roles={OWNER_ROLES}
         onSelect={owner => changeOwner(owner).catch(showErrorToast)}
       />
+      {conflictSheet}
     </>
   );
 });

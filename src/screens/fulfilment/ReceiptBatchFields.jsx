@@ -19,7 +19,7 @@ import {useBatchDates} from '../stock/useBatchDates';
 
 const DATE_FIELD_NAMES = ['producedOn', 'expiresOn'];
 
-function ExistingDatesBanner({name, batch}) {
+const ExistingDatesBanner = observer(({name, batch}) => {
   const {t} = useTranslation();
   const form = useFormContext();
   const {productionText, expiryText} = useBatchDates(batch);
@@ -40,7 +40,7 @@ function ExistingDatesBanner({name, batch}) {
       action={{label: t('fulfilment.receive.copyDates'), onPress: copyDates}}
     />
   );
-}
+});
 
 /** Offers the dates on file for a batch number that was received before. */
 const ExistingBatchHint = observer(({name, product}) => {

@@ -1,16 +1,20 @@
 import {useTranslation} from 'react-i18next';
 import {Section} from '../../components';
 import {showSavedToast} from '../common/showSavedToast';
+import {useConflictSheet} from '../sync/useConflictSheet';
 import {ImagesCard} from './ImagesCard';
 
 /** The images of a saved `record`. With `canAdd`, a new one is saved at once. */
 export function RecordImages({kind, store, record, canAdd}) {
   const {t} = useTranslation();
+  const {resolveConflicts, conflictSheet} = useConflictSheet();
   const {imageKeys} = record;
 
   async function addImage(file) {
     showSavedToast(
-      await store.updateRecord(record, {imageKeys: [...imageKeys, file]}),
+      await resolveConflicts(
+        store.updateRecord(record, {imageKeys: [...imageKeys, file]}),
+      ),
     );
   }
 
@@ -24,6 +28,7 @@ export function RecordImages({kind, store, record, canAdd}) {
         images={imageKeys}
         onAdd={canAdd ? addImage : undefined}
       />
+      {conflictSheet}
     </Section>
   );
 }

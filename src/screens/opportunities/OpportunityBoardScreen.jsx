@@ -6,33 +6,33 @@ import {
   Button,
   Column,
   IconButton,
-  ReasonSheet,
   Row,
   Screen,
   ScrollContent,
   showErrorToast,
-  showToast,
 } from '../../components';
 import {useIsWideLayout} from '../../hooks/useIsWideLayout';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {spacing} from '../../theme';
 import {ListPlaceholder} from '../common/ListPlaceholder';
-import {showSavedToast} from '../common/showSavedToast';
 import {ExportButton} from '../exporting/ExportButton';
 import {OfflineBanner} from '../sync/OfflineBanner';
 import {BoardColumn} from './BoardColumn';
 import {DragPreview} from './DraggableCard';
 import {DropBar} from './DropBar';
+import {LostReasonSheet} from './LostReasonSheet';
 import {PagedColumns} from './PagedColumns';
 import {useCardDrag} from './useCardDrag';
 import {getOrderParams, useOrderOffer} from './useOrderOffer';
+import {useStageChange} from './useStageChange';
 
 export const OpportunityBoardScreen = observer(({navigation, route}) => {
   const {t} = useTranslation();
   const {opportunities} = useStores();
   const isWide = useIsWideLayout();
   const offerOrder = useOrderOffer();
+  const {changeStage, conflictSheet} = useStageChange();
   const boardRef = useRef(null);
   // The card moves to Lost only once its reason is saved.
   const [opportunityToLose, setOpportunityToLose] = useState(null);
@@ -43,19 +43,9 @@ export const OpportunityBoardScreen = observer(({navigation, route}) => {
     onPress: () => navigation.push(ROUTES.opportunityForm),
   };
 
-  async function saveStage(opportunity, stage, lostReason = null) {
-    const result = await opportunities.updateRecord(opportunity, {
-      stage,
-      lostReason,
-    });
-    if (result.isQueued) {
-      showSavedToast(result);
-    } else {
-      showToast(
-        t('opportunities.moved', {stage: t(`opportunities.stages.${stage}`)}),
-      );
-    }
-    if (stage === 'won' && (await offerOrder(opportunity))) {
+  async function moveOpportunity(opportunity, stage) {
+    const isMoved = await changeStage(opportunity, stage);
+    if (isMoved && stage === 'won' && (await offerOrder(opportunity))) {
       navigation.push(ROUTES.orderEditor, getOrderParams(opportunity));
     }
   }
@@ -64,7 +54,7 @@ export const OpportunityBoardScreen = observer(({navigation, route}) => {
     if (stage === 'lost') {
       setOpportunityToLose(opportunity);
     } else {
-      saveStage(opportunity, stage).catch(showErrorToast);
+      moveOpportunity(opportunity, stage).catch(showErrorToast);
     }
   });
 
@@ -124,16 +114,12 @@ export const OpportunityBoardScreen = observer(({navigation, route}) => {
         )}
       </View>
       {opportunityToLose && (
-        <ReasonSheet
-          title={t('opportunities.lost.title')}
-          subtitle={opportunityToLose.title}
-          placeholder={t('opportunities.lost.placeholder')}
-          submitLabel={t('opportunities.lost.confirm')}
-          submitVariant="danger"
-          onSubmit={({reason}) => saveStage(opportunityToLose, 'lost', reason)}
+        <LostReasonSheet
+          opportunity={opportunityToLose}
           onClose={() => setOpportunityToLose(null)}
         />
       )}
+      {conflictSheet}
     </Screen>
   );
 });

@@ -68,7 +68,7 @@ const PartnerDetail = observer(({partner}) => {
   const navigation = useNavigation();
   const {partners, hasPermission} = useStores();
   const canWrite = hasPermission('partners.write');
-  const archiveAction = useArchiveAction(partners, partner);
+  const {archiveAction, conflictSheet} = useArchiveAction(partners, partner);
   const certificateAction = useMissingCertificateAction('partner', partner);
   const copyAction = useCopyToCustomerAction(partner);
   const editAction = canWrite && {
@@ -125,6 +125,7 @@ const PartnerDetail = observer(({partner}) => {
       </Section>
       <PartnerProducts partner={partner} editAction={editAction} />
       <CounterpartyOrders counterpartyId={partner.id} />
+      {conflictSheet}
     </DetailScreen>
   );
 });

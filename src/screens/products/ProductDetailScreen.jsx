@@ -24,7 +24,7 @@ const ProductDetail = observer(({product}) => {
   const navigation = useNavigation();
   const {products, partners, certificates, hasPermission} = useStores();
   const canWrite = hasPermission('products.write');
-  const archiveAction = useArchiveAction(products, product);
+  const {archiveAction, conflictSheet} = useArchiveAction(products, product);
   const certificateAction = useMissingCertificateAction('product', product);
 
   function openForm() {
@@ -102,6 +102,7 @@ const ProductDetail = observer(({product}) => {
         canAdd={canWrite && !product.archivedAt}
       />
       <ProductSuppliers product={product} />
+      {conflictSheet}
     </DetailScreen>
   );
 });

@@ -120,6 +120,7 @@ const ScanPanel = observer(({expectedProducts, onScan, onClose}) => {
       {scan.notice?.tone === 'success' && (
         <Button label={t('common.done')} onPress={onClose} />
       )}
+      {scan.conflictSheet}
     </SheetContent>
   );
 });

@@ -10,6 +10,7 @@ import {
   isCompleteUdi,
   mergeUdiParts,
 } from '../../utils/udiLabels';
+import {useConflictSheet} from '../sync/useConflictSheet';
 
 /**
  * Collects barcodes until they name a product and a batch. `pendingLabel` is the
@@ -18,6 +19,7 @@ import {
 export function useLabelScan({expectedProducts = [], onScan, onClose}) {
   const {t} = useTranslation();
   const {products} = useStores();
+  const {resolveConflicts, conflictSheet} = useConflictSheet();
   const [pendingLabel, setPendingLabel] = useState(null);
   const [notice, setNotice] = useState(null);
   const submittedUdi = useRef(null);
@@ -71,8 +73,12 @@ export function useLabelScan({expectedProducts = [], onScan, onClose}) {
   async function linkProduct(product) {
     const {udi} = pendingLabel;
     await waitForSheetDismissal();
-    await products.updateRecord(product, {udiDi: udi.udiDi});
-    await updateLabel({product: products.getById(product.id), udi});
+    const {isDiscarded} = await resolveConflicts(
+      products.updateRecord(product, {udiDi: udi.udiDi}),
+    );
+    if (!isDiscarded) {
+      await updateLabel({product: products.getById(product.id), udi});
+    }
   }
 
   /** Resolves to whether `promise` was fulfilled. A toast would be hidden by the sheet. */
@@ -89,6 +95,7 @@ export function useLabelScan({expectedProducts = [], onScan, onClose}) {
   return {
     pendingLabel,
     notice,
+    conflictSheet,
     readBarcode: text => reportFailure(readBarcode(text)),
     linkProduct: product => reportFailure(linkProduct(product)),
     submitPendingLabel: () => reportFailure(submitLabel(pendingLabel)),

@@ -4,16 +4,20 @@ import {Button, FormSheet, Row} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
 import {showSavedToast} from '../common/showSavedToast';
+import {useConflictSheet} from '../sync/useConflictSheet';
 import {ResolutionField} from './ResolutionField';
 
 function CloseTicketSheet({ticket, onClose}) {
   const {t} = useTranslation();
   const {tickets} = useStores();
+  const {resolveConflicts, conflictSheet} = useConflictSheet();
   const form = useForm({defaultValues: {resolution: ticket.resolution}});
 
   async function closeTicket({resolution}) {
     showSavedToast(
-      await tickets.updateRecord(ticket, {status: 'closed', resolution}),
+      await resolveConflicts(
+        tickets.updateRecord(ticket, {status: 'closed', resolution}),
+      ),
     );
   }
 
@@ -26,6 +30,7 @@ function CloseTicketSheet({ticket, onClose}) {
       onSubmit={closeTicket}
       onClose={onClose}>
       <ResolutionField category={ticket.category} />
+      {conflictSheet}
     </FormSheet>
   );
 }
@@ -33,15 +38,18 @@ function CloseTicketSheet({ticket, onClose}) {
 export function TicketActionBar({ticket}) {
   const {t} = useTranslation();
   const {tickets} = useStores();
+  const {resolveConflicts, conflictSheet} = useConflictSheet();
   const closeSheet = useDisclosure();
   const {status} = ticket;
 
   async function startTicket() {
-    showSavedToast(await tickets.startTicket(ticket));
+    showSavedToast(await resolveConflicts(tickets.startTicket(ticket)));
   }
 
   async function reopenTicket() {
-    showSavedToast(await tickets.updateRecord(ticket, {status: 'open'}));
+    showSavedToast(
+      await resolveConflicts(tickets.updateRecord(ticket, {status: 'open'})),
+    );
   }
 
   return (
@@ -67,6 +75,7 @@ export function TicketActionBar({ticket}) {
       {closeSheet.isOpen && (
         <CloseTicketSheet ticket={ticket} onClose={closeSheet.close} />
       )}
+      {conflictSheet}
     </Row>
   );
 }

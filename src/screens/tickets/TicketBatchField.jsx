@@ -18,7 +18,7 @@ import {useBatchDates} from '../stock/useBatchDates';
 
 const UNKNOWN_BATCH = {id: 'unknown', searchKey: ''};
 
-function BatchChoiceRow({batch, onPress}) {
+const BatchChoiceRow = observer(({batch, onPress}) => {
   const {t} = useTranslation();
   const {formatShortDate} = useFormat();
   const {expiryText} = useBatchDates(batch);
@@ -40,7 +40,7 @@ function BatchChoiceRow({batch, onPress}) {
       onPress={onPress}
     />
   );
-}
+});
 
 /** Offers the batches shipped to the form's customer first. `savedBatch` may be uncached. */
 export const TicketBatchField = observer(({savedBatch}) => {
@@ -76,6 +76,7 @@ export const TicketBatchField = observer(({savedBatch}) => {
 
   return (
     <Field
+      ref={field.ref}
       label={t('tickets.batch')}
       hint={isNotShipped && t('tickets.notShippedHint')}
       errorMessage={errorMessage}>
