@@ -76,11 +76,20 @@ export async function getDashboard(context) {
   const readIfPermitted = (permission, readFigure) =>
     hasPermission(user, permission) ? readFigure(context) : null;
 
+  // The slowest figures run at once, each on its own connection.
+  const [salesFigures, balanceFigures, waitingOrderFigures, stockAlerts] =
+    await Promise.all([
+      getSalesFigures(context, month),
+      getBalanceFigures(context),
+      getWaitingOrderFigures(context),
+      readIfPermitted('stock.write', countStockAlerts),
+    ]);
   return {
     month,
-    ...(await getSalesFigures(context, month)),
-    ...(await getBalanceFigures(context)),
-    ...(await getWaitingOrderFigures(context)),
+    ...salesFigures,
+    ...balanceFigures,
+    ...waitingOrderFigures,
+    stockAlerts,
     expiringCertificateCount: await countRecords(context, certificates, [
       getCertificateScope(context),
       matchExpiringCertificates(today),
@@ -90,7 +99,6 @@ export async function getDashboard(context) {
       countUnverifiedCertificates,
     ),
     lowStockCount: await readIfPermitted('stock.read', countLowStockProducts),
-    stockAlerts: await readIfPermitted('stock.write', countStockAlerts),
     opportunitiesByStage: await readIfPermitted(
       'pipeline.read',
       sumOpenOpportunities,
