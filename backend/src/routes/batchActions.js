@@ -15,7 +15,7 @@ import {
   releaseBatch,
 } from '../services/stock/batchHolds.js';
 import {correctBatchDates} from '../services/stock/correctBatchDates.js';
-import {exportBatchTrace} from '../services/stock/exportBatchTrace.js';
+import {exportBatchTrace} from '../services/exports/exportBatchTrace.js';
 import {releaseQuarantine} from '../services/stock/releaseQuarantine.js';
 import {disposeOfBatch} from '../services/stock/removeBatchStock.js';
 import {

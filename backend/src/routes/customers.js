@@ -12,9 +12,9 @@ import {
 } from '../schemas/customers.js';
 import {
   createCustomer,
+  reassignRequestedCustomers,
   updateCustomer,
 } from '../services/customers/customerCommands.js';
-import {reassignCustomers} from '../services/customers/customerOwners.js';
 import {
   findDuplicateCustomers,
   getCustomer,
@@ -85,7 +85,7 @@ export const customerRoutes = [
     permission: 'customers.reassign',
     body: reassignCustomersBody,
     response: reassignmentResponse,
-    handler: context => reassignCustomers(context, context.body),
+    handler: reassignRequestedCustomers,
   },
   ...contactRoutes,
 ];

@@ -6,7 +6,7 @@ import {
   touchpointResponse,
   updateTouchpointBody,
 } from '../schemas/touchpoints.js';
-import {getRepActivity} from '../services/touchpoints/getRepActivity.js';
+import {getRepActivity} from '../services/reports/getRepActivity.js';
 import {
   createTouchpoint,
   updateTouchpoint,

@@ -1,5 +1,5 @@
 import {getUniqueValues, groupBy} from './collections.js';
-import {isExpired} from './dates.js';
+import {isExpired, NO_EXPIRY_SORT_KEY} from './dates.js';
 import {PERMIT_TYPES} from './enums.js';
 
 /** A requirement reports the candidate whose status comes first here. */
@@ -23,9 +23,7 @@ export const REQUIREMENTS = [
   'classification',
 ];
 
-const NO_EXPIRY_SORT_KEY = '9999-12-31';
-
-export function getCertificateStatus(certificate, today) {
+function getCertificateStatus(certificate, today) {
   if (isExpired(certificate.validTo, today)) {
     return 'expired';
   }

@@ -2,6 +2,9 @@
 
 export const MS_PER_DAY = 86_400_000;
 
+/** Sorts after every date. */
+export const NO_EXPIRY_SORT_KEY = '9999-12-32';
+
 const formatterByTimeZone = new Map();
 const dateTimeFormatterByTimeZone = new Map();
 

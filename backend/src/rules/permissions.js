@@ -48,6 +48,7 @@ const ROLES_BY_PERMISSION = {
 
   // Batch numbers and dates; quantities need stock.read.
   'batches.read': ['manager', 'warehouse', 'finance', 'service'],
+  // A product's saleable and claimed units.
   'saleableStock.read': ['manager', 'sales', 'warehouse', 'finance'],
   'stock.read': ['manager', 'warehouse', 'finance'],
   'stock.write': ['manager', 'warehouse'],
@@ -83,6 +84,10 @@ export function assertPermission(user, permission) {
       {role: user.role, permission},
     );
   }
+}
+
+export function canOwnCustomers(user) {
+  return user.active && hasPermission(user, 'customers.write');
 }
 
 /** Whether the user's permissions apply only to customers that the user owns. */

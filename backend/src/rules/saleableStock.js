@@ -1,8 +1,6 @@
 import {ApiError} from '../errors/ApiError.js';
 import {groupBy, sumBy} from './collections.js';
-import {isExpired} from './dates.js';
-
-const NO_EXPIRY_SORT_KEY = '9999-12-32';
+import {isExpired, NO_EXPIRY_SORT_KEY} from './dates.js';
 
 /** Returns `held`, `recalled`, `expired`, or null for a saleable batch. */
 export function getBlockReason(batch, today) {

@@ -7,7 +7,7 @@ import {displayName, userResponse} from './users.js';
 const MAX_PASSWORD_LENGTH = 200;
 
 export const email = z.string().trim().toLowerCase().max(254).check(z.email());
-export const newPassword = z.string().min(8).max(MAX_PASSWORD_LENGTH);
+const newPassword = z.string().min(8).max(MAX_PASSWORD_LENGTH);
 const currentPassword = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 const code = requiredText(50);
 

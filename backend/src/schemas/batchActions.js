@@ -11,14 +11,15 @@ import {
 } from './fields.js';
 
 /** Goods as their label describes them. */
-export const describedBatchFields = {
-  productId: id,
+export const batchLabelFields = {
   batchNo: requiredText(64),
   serialNo: requiredText(64).nullable().default(null),
   producedOn: calendarDate.nullable().default(null),
   expiresOn: calendarDate.nullable().default(null),
   qty,
 };
+
+export const describedBatchFields = {productId: id, ...batchLabelFields};
 
 export const batchActionBody = actionBody.extend({
   version: version.optional(),

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {OPEN_OPPORTUNITY_STAGES} from '../rules/enums.js';
-import {calendarDate, id} from './fields.js';
+import {calendarDate, countedTotal, id} from './fields.js';
 
 const month = z
   .string()
@@ -8,8 +8,6 @@ const month = z
     /^(19|2\d)\d\d-(0[1-9]|1[0-2])$/,
     'must be YYYY-MM, from 1900-01 to 2999-12',
   );
-
-const total = z.object({count: z.int(), amountFen: z.int()});
 
 export const dashboardQuery = z.object({month: month.optional()});
 
@@ -25,12 +23,12 @@ export const dashboardResponse = z
     }),
     salesTrend: z.array(z.object({month, totalFen: z.int()})).nullable(),
     overdueReceivablesFen: z.int().nullable(),
-    receivables: total.nullable(),
-    payables: total.nullable(),
-    salesAwaitingApproval: total.nullable(),
-    purchasesAwaitingApproval: total.nullable(),
-    awaitingShipment: total.nullable(),
-    awaitingReceipt: total.nullable(),
+    receivables: countedTotal.nullable(),
+    payables: countedTotal.nullable(),
+    salesAwaitingApproval: countedTotal.nullable(),
+    purchasesAwaitingApproval: countedTotal.nullable(),
+    awaitingShipment: countedTotal.nullable(),
+    awaitingReceipt: countedTotal.nullable(),
     expiringCertificateCount: z.int(),
     unverifiedCertificateCount: z.int().nullable(),
     lowStockCount: z.int().nullable(),
@@ -43,7 +41,7 @@ export const dashboardResponse = z
       })
       .nullable(),
     opportunitiesByStage: z
-      .array(total.extend({stage: z.enum(OPEN_OPPORTUNITY_STAGES)}))
+      .array(countedTotal.extend({stage: z.enum(OPEN_OPPORTUNITY_STAGES)}))
       .nullable(),
     companyCertificates: z
       .object({

@@ -10,7 +10,7 @@ export const languageQuery = z.object({
 });
 
 /** The filters of a list, without its paging, and `language`. */
-export function createExportQuery(listQuery) {
+function createExportQuery(listQuery) {
   return listQuery
     .omit({updatedSince: true, cursor: true, limit: true, sort: true})
     .extend(languageQuery.shape);

@@ -35,6 +35,8 @@ export const timestampInput = z.iso
 export const qty = z.int().min(1).max(MAX_QTY);
 export const qtyOrZero = z.int().min(0).max(MAX_QTY);
 export const amountFen = z.int().min(0).max(MAX_AMOUNT_FEN);
+export const countedTotal = z.object({count: z.int(), amountFen: z.int()});
+
 export const version = z.int().min(0);
 export const reason = requiredText(500);
 export const queryBoolean = z

@@ -2,15 +2,8 @@ import {z} from 'zod';
 import {TRANSPORT_MODES} from '../rules/coldChain.js';
 import {REFUSAL_DISPOSITIONS} from '../rules/enums.js';
 import {QUALITY_STATUSES} from '../rules/returns.js';
-import {
-  calendarDate,
-  id,
-  qty,
-  reason,
-  requiredText,
-  text,
-  timestampInput,
-} from './fields.js';
+import {batchLabelFields} from './batchActions.js';
+import {id, qty, reason, text, timestampInput} from './fields.js';
 import {orderActionBody, orderResponse} from './orders.js';
 import {batchResponse} from './stock.js';
 import {delivery} from './stockDocuments.js';
@@ -40,16 +33,7 @@ const transportBody = z
 
 export const receiveBody = orderActionBody
   .extend({
-    lines: entryList(
-      z.object({
-        orderLineId: id,
-        batchNo: requiredText(64),
-        serialNo: requiredText(64).nullable().default(null),
-        producedOn: calendarDate.nullable().default(null),
-        expiresOn: calendarDate.nullable().default(null),
-        qty,
-      }),
-    ),
+    lines: entryList(z.object({orderLineId: id, ...batchLabelFields})),
     refusals: entryList(
       z.object({
         orderLineId: id,

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {DEVICE_CLASSES} from '../rules/enums.js';
+import {CHINESE_LABEL_BY_SPECIALTY} from '../rules/specialties.js';
 import {
   archiveFields,
   createBody,
@@ -66,13 +67,10 @@ export const productResponse = recordResponse
       .int()
       .nullable()
       .meta({description: 'null without the permission stock.read.'}),
-    claimedQty: z
-      .int()
-      .nullable()
-      .meta({
-        description:
-          'Unshipped units of approved sales orders. null without the permission saleableStock.read.',
-      }),
+    claimedQty: z.int().nullable().meta({
+      description:
+        'Unshipped units of approved sales orders. null without the permission saleableStock.read.',
+    }),
     saleableByExpiry: z
       .array(z.object({expiresOn: calendarDate.nullable(), qty: z.int()}))
       .nullable()
@@ -88,7 +86,9 @@ export const classificationQuery = z.object({q: text(200)});
 const classificationCandidate = z.object({
   name: z.string(),
   englishName: z.string(),
-  specialty: z.string(),
+  specialty: z
+    .string()
+    .meta({'x-chinese-labels': Object.fromEntries(CHINESE_LABEL_BY_SPECIALTY)}),
   deviceClass: z.enum(DEVICE_CLASSES),
   catalogCode: z.string().nullable().meta({description: 'null for a drug.'}),
 });

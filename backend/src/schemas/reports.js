@@ -7,7 +7,14 @@ import {
 import {ageingQuery} from './balances.js';
 import {listQuery} from './common.js';
 import {languageQuery} from './exports.js';
-import {calendarDate, id, queryBoolean, text, timestamp} from './fields.js';
+import {
+  calendarDate,
+  countedTotal,
+  id,
+  queryBoolean,
+  text,
+  timestamp,
+} from './fields.js';
 
 export const periodQuery = z.object({
   period: z
@@ -142,8 +149,9 @@ export const batchRankingResponse = createRankingResponse('BatchRanking', {
   unitCostFen: z.int().nullable(),
 });
 
-const total = z.object({count: z.int(), amountFen: z.int()});
-const stageTotals = z.array(total.extend({stage: z.enum(OPPORTUNITY_STAGES)}));
+const stageTotals = z.array(
+  countedTotal.extend({stage: z.enum(OPPORTUNITY_STAGES)}),
+);
 
 export const pipelineReportResponse = z
   .object({
@@ -159,7 +167,9 @@ export const pipelineReportResponse = z
   });
 
 export const stockReportResponse = z
-  .object(Object.fromEntries(STOCK_VALUE_VIEWS.map(view => [view, total])))
+  .object(
+    Object.fromEntries(STOCK_VALUE_VIEWS.map(view => [view, countedTotal])),
+  )
   .meta({
     id: 'StockReport',
     description: 'The number of stocked batches and their value at cost.',

@@ -5,7 +5,7 @@ import {addDays} from '../../rules/dates.js';
 import {CERTIFICATE_OWNER_TYPES} from '../../rules/enums.js';
 import {hasPermission} from '../../rules/permissions.js';
 import {listRecords, matchFields, matchFlag} from '../common/lists.js';
-import {getRecord} from '../common/records.js';
+import {getRecord, matchCompany} from '../common/records.js';
 import {getCustomerChildScope} from '../customers/customerScope.js';
 
 export function getCertificateScope(context) {
@@ -72,4 +72,24 @@ export function listCertificates(context) {
 
 export async function getCertificate(context) {
   return formatCertificate(await loadCertificate(context, context.params.id));
+}
+
+/** The certificates in use that the user may read, oldest renewal first. */
+export function selectCertificatesInUse(context, ownerType) {
+  return context.db
+    .select()
+    .from(certificates)
+    .where(
+      and(
+        matchCompany(context, certificates),
+        eq(certificates.ownerType, ownerType),
+        isNull(certificates.archivedAt),
+        getCertificateScope(context),
+      ),
+    )
+    .orderBy(
+      certificates.renewalIndex,
+      certificates.createdAt,
+      certificates.number,
+    );
 }

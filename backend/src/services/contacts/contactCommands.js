@@ -9,7 +9,7 @@ import {
 import {loadCustomer} from '../customers/customerQueries.js';
 import {getContact} from './contactQueries.js';
 
-function buildContactSearchKey({name, phone}) {
+export function buildContactSearchKey({name, phone}) {
   return buildSearchKey(name, [phone]);
 }
 

@@ -48,3 +48,7 @@ export async function updateCustomer(context) {
   }
   return formatCounterparty(updatedCustomer, user);
 }
+
+export function reassignRequestedCustomers(context) {
+  return reassignCustomers(context, context.body);
+}

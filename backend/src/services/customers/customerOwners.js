@@ -6,8 +6,8 @@ import {users} from '../../models/users.js';
 import {OPEN_OPPORTUNITY_STAGES} from '../../rules/enums.js';
 import {
   assertPermission,
+  canOwnCustomers,
   getRolesWithPermission,
-  hasPermission,
 } from '../../rules/permissions.js';
 import {addAuditEntry} from '../common/audit.js';
 import {getRecord, getRecords, matchCompany} from '../common/records.js';
@@ -40,7 +40,7 @@ export async function assertAssignableOwner(context, ownerId) {
     return;
   }
   const owner = await getRecord(context, users, ownerId);
-  if (!owner.active || !hasPermission(owner, 'customers.write')) {
+  if (!canOwnCustomers(owner)) {
     throw createFieldError(
       'ownerId',
       'invalid',

@@ -1,10 +1,9 @@
 import {and, eq, gt, inArray, isNull, lt} from 'drizzle-orm';
-
 import {orders} from '../../models/orders.js';
 import {hasPermission} from '../../rules/permissions.js';
 import {matchCompany} from '../common/records.js';
 import {getOrderScope} from '../orders/orderQueries.js';
-import {selectTotal} from './totals.js';
+import {selectTotal} from '../reports/totals.js';
 
 const READ_PERMISSION_BY_KIND = {
   sales: 'orders.read',

@@ -1,4 +1,5 @@
 import {getLocalDateTime} from '../../rules/dates.js';
+import {formatYuan} from '../../rules/money.js';
 import {booleanCell, defineLabels} from '../../spreadsheets/cellTypes.js';
 import {getAuditFieldLabel} from '../../spreadsheets/layouts/auditCells.js';
 import {ENUM_CELLS_BY_TABLE} from '../../spreadsheets/layouts/auditLayout.js';
@@ -25,10 +26,6 @@ export function listReferencedIds({changes}) {
   });
 }
 
-function formatYuan(amountFen) {
-  return `¥${(amountFen / 100).toFixed(2)}`;
-}
-
 function formatItem(field, item, {tableName, language, timeZone, namesById}) {
   const getName = id => namesById.get(id) ?? UNNAMED_RECORD[language];
   const cellType =
@@ -39,10 +36,10 @@ function formatItem(field, item, {tableName, language, timeZone, namesById}) {
     return cellType.format(item, language);
   }
   if (field === 'lines') {
-    return `${getName(item.productId)} (${item.qty} × ${formatYuan(item.unitPriceFen)})`;
+    return `${getName(item.productId)} (${item.qty} × ¥${formatYuan(item.unitPriceFen)})`;
   }
   if (field.endsWith('Fen')) {
-    return formatYuan(item);
+    return `¥${formatYuan(item)}`;
   }
   if (INSTANT_FIELD.test(field)) {
     return getLocalDateTime(new Date(item), timeZone);

@@ -1,9 +1,10 @@
 import {and, gte, inArray, lt, lte, sql} from 'drizzle-orm';
+import {splitIntoChunks} from '../../database/insertRows.js';
 import {ApiError} from '../../errors/ApiError.js';
 import {users} from '../../models/users.js';
 import {getUniqueValues, indexById} from '../../rules/collections.js';
 import {MAX_ROW_COUNT} from '../../spreadsheets/limits.js';
-import {matchCompany} from '../common/records.js';
+import {matchCompany, matchIds} from '../common/records.js';
 
 // Other requests are served between the chunks.
 const IDS_PER_QUERY = 1000;
@@ -21,17 +22,15 @@ export function assertRowCount(rowCount) {
 /** Concatenates the results of `selectChunk` for the distinct, non-null `ids`. */
 export async function selectInChunks(ids, selectChunk) {
   const uniqueIds = getUniqueValues(ids.filter(Boolean));
-  const chunks = [];
-  for (let index = 0; index < uniqueIds.length; index += IDS_PER_QUERY) {
-    chunks.push(
-      await selectChunk(uniqueIds.slice(index, index + IDS_PER_QUERY)),
-    );
+  const results = [];
+  for (const chunk of splitIntoChunks(uniqueIds, IDS_PER_QUERY)) {
+    results.push(await selectChunk(chunk));
   }
-  return chunks.flat();
+  return results.flat();
 }
 
 /** Returns a Map by id, without the ids outside the company or `scope`. */
-export async function loadByIds(context, table, ids, scope) {
+async function loadByIds(context, table, ids, scope) {
   const rows = await selectInChunks(ids, chunk =>
     context.db
       .select()
@@ -82,7 +81,10 @@ export async function selectRows(context, table, {conditions, orderBy}) {
 
 /** Matches the rows whose `column` refers to one of `parents`. */
 export function matchParents(column, parents) {
-  return sql`${column} = any(${sql.param(parents.map(({id}) => id))}::uuid[])`;
+  return matchIds(
+    column,
+    parents.map(({id}) => id),
+  );
 }
 
 /** Matches a date `column` from `query.startOn` to `query.endOn`, inclusive. */

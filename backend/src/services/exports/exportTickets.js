@@ -4,7 +4,7 @@ import {products} from '../../models/products.js';
 import {serviceTickets} from '../../models/serviceTickets.js';
 import {getLocalDateTime} from '../../rules/dates.js';
 import {ticketLayout} from '../../spreadsheets/layouts/ticketLayout.js';
-import {getCustomerChildScope} from '../customers/customerScope.js';
+import {getTicketScope} from '../tickets/ticketQueries.js';
 import {createExportFile} from './createExportFile.js';
 import {
   loadReferences,
@@ -17,7 +17,7 @@ export async function exportTickets(context) {
   const rows = await loadSelection(
     context,
     serviceTickets,
-    getCustomerChildScope(context, serviceTickets.customerId),
+    getTicketScope(context),
   );
   const customerById = await loadReferences(
     context,

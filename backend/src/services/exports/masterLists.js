@@ -11,6 +11,7 @@ import {
 } from '../../spreadsheets/layouts/counterpartyLayouts.js';
 import {productLayout} from '../../spreadsheets/layouts/productLayout.js';
 import {NO_EXPIRY} from '../../spreadsheets/layouts/tradeCells.js';
+import {selectCertificatesInUse} from '../certificates/certificateQueries.js';
 import {matchFlag, matchSearch} from '../common/lists.js';
 import {matchCompany} from '../common/records.js';
 import {matchCustomerFilters} from '../customers/customerQueries.js';
@@ -18,7 +19,6 @@ import {
   getCustomerChildScope,
   getCustomerScope,
 } from '../customers/customerScope.js';
-import {selectCertificates} from '../imports/CertificatePlanner.js';
 import {indexProductCertificates} from '../imports/productLookups.js';
 import {
   contactGroup,
@@ -82,7 +82,7 @@ function buildCounterpartyRows(
 
 async function loadCertificatesByOwnerId(context, ownerType) {
   return groupBy(
-    await selectCertificates(context, ownerType),
+    await selectCertificatesInUse(context, ownerType),
     ({ownerId}) => ownerId,
   );
 }
@@ -104,7 +104,7 @@ async function loadContactsByCustomerId(context) {
 
 async function createProductFile(context, records) {
   const getCertificates = indexProductCertificates(
-    await selectCertificates(context, 'product'),
+    await selectCertificatesInUse(context, 'product'),
   );
   const rows = records.map(product => {
     const {certificate} = selectRegistration(

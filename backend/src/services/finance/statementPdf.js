@@ -1,3 +1,4 @@
+import {formatYuan} from '../../rules/money.js';
 import {buildField, buildTable} from '../documents/pdfLayout.js';
 import {renderPdf} from '../documents/renderPdf.js';
 import {getStatement} from './getStatement.js';
@@ -30,13 +31,6 @@ const ENTRY_COLUMNS = [
   {header: '减少\nDecrease', width: 59, alignment: 'right'},
   {header: '余额\nBalance', width: '*', alignment: 'right'},
 ];
-
-/** -123450 → "-1,234.50". */
-function formatYuan(fen) {
-  const yuan = Math.floor(Math.abs(fen) / 100).toLocaleString('en-US');
-  const fraction = String(Math.abs(fen) % 100).padStart(2, '0');
-  return `${fen < 0 ? '-' : ''}${yuan}.${fraction}`;
-}
 
 function describeParty({name, address, phone}) {
   return [name, address, phone].filter(Boolean).join('\n');

@@ -1,4 +1,3 @@
-import {and, eq, isNull} from 'drizzle-orm';
 import {splitIntoChunks} from '../../database/insertRows.js';
 import {certificates} from '../../models/certificates.js';
 import {
@@ -9,34 +8,13 @@ import {groupBy, indexById} from '../../rules/collections.js';
 import {hasPermission} from '../../rules/permissions.js';
 import {normalizeSearchText} from '../../rules/searchKey.js';
 import {normalizeName} from '../../spreadsheets/cellText.js';
-import {getCertificateScope} from '../certificates/certificateQueries.js';
 import {refreshCurrentCertificates} from '../certificates/refreshCurrentCertificates.js';
-import {assertVersion, getRecords, matchCompany} from '../common/records.js';
+import {assertVersion, getRecords} from '../common/records.js';
 import {iterateWithYield} from './iterateWithYield.js';
 import {RecordPlan, saveRecordPlans} from './RecordPlan.js';
 
 const IDS_PER_REFRESH = 5000;
 const CLASS_I_FILING_NUMBER = /械备/;
-
-/** The certificates in use that the user may read, oldest renewal first. */
-export function selectCertificates(context, ownerType) {
-  return context.db
-    .select()
-    .from(certificates)
-    .where(
-      and(
-        matchCompany(context, certificates),
-        eq(certificates.ownerType, ownerType),
-        isNull(certificates.archivedAt),
-        getCertificateScope(context),
-      ),
-    )
-    .orderBy(
-      certificates.renewalIndex,
-      certificates.createdAt,
-      certificates.number,
-    );
-}
 
 function isFiling({type, number}) {
   return type === 'device_trading_filing' || CLASS_I_FILING_NUMBER.test(number);

@@ -4,14 +4,15 @@ import {customers} from '../../models/customers.js';
 import {users} from '../../models/users.js';
 import {groupBy} from '../../rules/collections.js';
 import {
+  canOwnCustomers,
   hasPermission,
   isLimitedToOwnCustomers,
 } from '../../rules/permissions.js';
-import {buildSearchKey} from '../../rules/searchKey.js';
 import {customerRowShape} from '../../schemas/importRows.js';
 import {normalizeName} from '../../spreadsheets/cellText.js';
 import {customerLayout} from '../../spreadsheets/layouts/counterpartyLayouts.js';
 import {matchCompany} from '../common/records.js';
+import {buildContactSearchKey} from '../contacts/contactCommands.js';
 import {reassignCustomers} from '../customers/customerOwners.js';
 import {iterateWithYield} from './iterateWithYield.js';
 import {narrowCandidates} from './matchCounterparties.js';
@@ -19,10 +20,6 @@ import {planCounterparties} from './planCounterparties.js';
 import {hasSameValues, RecordPlan, saveRecordPlans} from './RecordPlan.js';
 import {contactGroup} from './rowGroups.js';
 import {runImport} from './runImport.js';
-
-function canOwnCustomers(user) {
-  return user.active && hasPermission(user, 'customers.write');
-}
 
 /** Returns `findUsers(text)`, for an e-mail address or a display name. */
 async function indexUsers(context) {
@@ -190,8 +187,11 @@ async function planImport(context, rows, report) {
   return async function saveCustomers() {
     await saveCounterparties();
     await saveReassignments(context, reassignments);
-    await saveRecordPlans(context, contacts, contactPlans, ({name, phone}) =>
-      buildSearchKey(name, [phone]),
+    await saveRecordPlans(
+      context,
+      contacts,
+      contactPlans,
+      buildContactSearchKey,
     );
   };
 }

@@ -8,10 +8,10 @@ import {getReceiptErrors} from '../../rules/receipts.js';
 import {MAX_QTY} from '../../schemas/fields.js';
 import {openingStockRowShape} from '../../schemas/importRows.js';
 import {openingStockLayout} from '../../spreadsheets/layouts/openingLayouts.js';
+import {selectCertificatesInUse} from '../certificates/certificateQueries.js';
 import {matchCompany} from '../common/records.js';
 import {attachBatches} from '../stock/attachBatches.js';
 import {postStockDocument} from '../stock/postStockDocument.js';
-import {selectCertificates} from './CertificatePlanner.js';
 import {iterateWithYield} from './iterateWithYield.js';
 import {
   indexProductCertificates,
@@ -186,7 +186,7 @@ async function planImport(context, rows, report) {
   }
 
   const getCertificates = indexProductCertificates(
-    await selectCertificates(context, 'product'),
+    await selectCertificatesInUse(context, 'product'),
   );
   for (const [product, [{row}]] of groupBy(entries, entry => entry.product)) {
     reportProductChecks(context, report, row, {

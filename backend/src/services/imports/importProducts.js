@@ -4,13 +4,14 @@ import {getUniqueValues} from '../../rules/collections.js';
 import {productRowShape} from '../../schemas/importRows.js';
 import {productLayout} from '../../spreadsheets/layouts/productLayout.js';
 import {specialtyCell} from '../../spreadsheets/layouts/specialtyCell.js';
+import {selectCertificatesInUse} from '../certificates/certificateQueries.js';
 import {addAuditEntry} from '../common/audit.js';
 import {
   CLASSIFICATION_FIELDS,
   selectLockedProductIds,
 } from '../products/classificationLock.js';
 import {buildProductSearchKey} from '../products/productCommands.js';
-import {CertificatePlanner, selectCertificates} from './CertificatePlanner.js';
+import {CertificatePlanner} from './CertificatePlanner.js';
 import {iterateWithYield} from './iterateWithYield.js';
 import {
   getProductName,
@@ -138,7 +139,7 @@ async function saveProducts(context, plans, planner) {
 
 async function planImport(context, rows, report) {
   const findProduct = await lockProductsBySku(context, rows);
-  const storedCertificates = await selectCertificates(context, 'product');
+  const storedCertificates = await selectCertificatesInUse(context, 'product');
   const getStoredCertificates = indexProductCertificates(storedCertificates);
   const planner = new CertificatePlanner(
     context,

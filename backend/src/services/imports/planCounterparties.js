@@ -3,9 +3,10 @@ import {orders} from '../../models/orders.js';
 import {groupBy, indexById} from '../../rules/collections.js';
 import {buildSearchKey} from '../../rules/searchKey.js';
 import {normalizeName} from '../../spreadsheets/cellText.js';
+import {selectCertificatesInUse} from '../certificates/certificateQueries.js';
 import {getRecords, matchCompany} from '../common/records.js';
 import {copyProfileToOrders} from '../orders/counterparties.js';
-import {CertificatePlanner, selectCertificates} from './CertificatePlanner.js';
+import {CertificatePlanner} from './CertificatePlanner.js';
 import {
   getCounterpartyChecks,
   readCertificates,
@@ -101,7 +102,7 @@ export async function planCounterparties(context, rows, report, options) {
     context,
     report,
     ownerType,
-    await selectCertificates(context, ownerType),
+    await selectCertificatesInUse(context, ownerType),
   );
   for await (const plan of iterateWithYield(plans)) {
     for (const row of plan.rows) {

@@ -1,10 +1,10 @@
 import {EXPIRY_BUCKETS} from '../../rules/enums.js';
 import {hasPermission} from '../../rules/permissions.js';
 import {defineLabels} from '../../spreadsheets/cellTypes.js';
+import {REPORT_LAYOUTS} from '../../spreadsheets/layouts/reportLayouts.js';
 import {writeWorkbook} from '../../spreadsheets/writeWorkbook.js';
 import {getAgeingReport} from '../finance/getAgeingReport.js';
 import {getPipelineReport, rankLostReasons} from './pipelineReport.js';
-import {REPORT_LAYOUTS} from './reportLayouts.js';
 import {
   getSalesReport,
   rankSalesByCustomer,

@@ -4,13 +4,13 @@ import {OPEN_OPPORTUNITY_STAGES} from '../../rules/enums.js';
 import {matchFields} from '../common/lists.js';
 import {matchCompany} from '../common/records.js';
 import {getCustomerChildScope} from '../customers/customerScope.js';
-import {selectTotal} from '../dashboard/totals.js';
 import {getRequestedPeriod, matchRequestedPeriod} from './periodConditions.js';
 import {
   attachRecordFields,
   selectRankedFields,
   selectRankingPage,
 } from './rankings.js';
+import {selectTotal} from './totals.js';
 
 const STAGES_BY_GROUP = {
   open: OPEN_OPPORTUNITY_STAGES,

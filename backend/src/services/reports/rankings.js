@@ -1,7 +1,7 @@
 import {and, sql} from 'drizzle-orm';
 import {products} from '../../models/products.js';
 import {indexById} from '../../rules/collections.js';
-import {matchCompany} from '../common/records.js';
+import {matchCompany, matchIds} from '../common/records.js';
 
 /** The selection of a query that `selectRankingPage` ranks. */
 export function selectRankedFields({id, amountFen, qty = sql`null`}) {
@@ -53,12 +53,7 @@ export async function attachRecordFields(context, page, table, fields) {
   const records = await context.db
     .select({id: table.id, ...fields})
     .from(table)
-    .where(
-      and(
-        matchCompany(context, table),
-        sql`${table.id} = any(${sql.param(ids)})`,
-      ),
-    );
+    .where(and(matchCompany(context, table), matchIds(table.id, ids)));
   const recordById = indexById(records);
   return {
     ...page,

@@ -19,7 +19,7 @@ const BATCH_SUMMARY_COLUMNS = {
   expiresOn: batches.expiresOn,
 };
 
-function getTicketScope(context) {
+export function getTicketScope(context) {
   return getCustomerChildScope(context, serviceTickets.customerId);
 }
 

@@ -8,25 +8,8 @@ import {
   optionalCodeCell,
 } from '../cellTypes.js';
 import {defineColumn, defineRequiredColumn} from '../columns.js';
+import {certificateTypeCell} from './enumCells.js';
 import {coveredClassesCell, expiryCell, scopeCodesCell} from './tradeCells.js';
-
-const certificateTypeCell = defineChoiceCell({
-  institution_permit:
-    'Medical institution permit | 医疗机构执业许可证 | 执业许可证 | 诊所备案 | 诊所备案凭证',
-  device_trading_permit:
-    'Device trading permit | 医疗器械经营许可证 | 经营许可证',
-  device_trading_filing:
-    'Class II trading filing | 第二类医疗器械经营备案凭证 | 二类备案 | 经营备案凭证',
-  drug_trading_permit: 'Drug trading permit | 药品经营许可证',
-  production_permit:
-    'Production permit | 生产许可证 | 医疗器械生产许可证 | 药品生产许可证 | 生产备案',
-  permit_exemption: 'Permit exemption statement | 免许可声明',
-  business_licence: 'Business licence | 营业执照 | 事业单位法人证书',
-  registration: 'Registration certificate | 产品注册证',
-  gmp: 'GMP certificate | GMP 证书',
-  authorization: 'Letter of authorization | 授权书',
-  other: 'Other certificate | 其他证照 | 其他',
-});
 
 export const customerTypeCell = defineChoiceCell({
   hospital: 'Hospital | 医院 | 医疗机构 | 卫生院',

@@ -55,3 +55,21 @@ export const stockMoveLayout = {
     defineColumn('note', 'Notes | 备注'),
   ],
 };
+
+export const batchTraceLayout = {
+  titles: defineLabels('Batch trace', '批次流向'),
+  columns: [
+    defineColumn('productName', 'Product | 产品名称'),
+    defineColumn('spec', 'Specification | 规格型号'),
+    defineColumn('batchNo', 'Batch number | 生产批号'),
+    defineColumn('name', 'Customer | 客户名称'),
+    defineColumn('contactName', 'Contact | 联系人'),
+    defineColumn('phone', 'Phone | 联系电话'),
+    defineColumn('address', 'Address | 地址'),
+    defineColumn('orderNumbers', 'Orders | 销售单号'),
+    defineColumn('qty', 'Shipped | 出库数量', integerCell),
+    defineColumn('returnedQty', 'Returned | 退回数量', integerCell),
+    defineColumn('unreturnedQty', 'Not returned | 未退回数量', integerCell),
+    defineColumn('serialNumbers', 'Serial numbers not returned | 未退回序列号'),
+  ],
+};

@@ -3,20 +3,12 @@ import {
   defineLabels,
   integerCell,
   moneyCell,
-} from '../../spreadsheets/cellTypes.js';
-import {defineColumn} from '../../spreadsheets/columns.js';
-import {specialtyCell} from '../../spreadsheets/layouts/specialtyCell.js';
+} from '../cellTypes.js';
+import {defineColumn} from '../columns.js';
+import {opportunityStageCell} from './enumCells.js';
+import {specialtyCell} from './specialtyCell.js';
 
-const stageCell = defineChoiceCell({
-  lead: 'Lead | 线索',
-  qualified: 'Qualified | 已确认',
-  quoted: 'Quoted | 已报价',
-  negotiating: 'Negotiating | 谈判中',
-  won: 'Won | 赢单',
-  lost: 'Lost | 输单',
-});
-
-const expiryCell = defineChoiceCell({
+const expiryBucketCell = defineChoiceCell({
   expired: 'Expired | 已过期',
   days0To30: 'Within 30 days | 30 天内',
   days31To90: '31–90 days | 31–90 天',
@@ -81,7 +73,7 @@ export const REPORT_LAYOUTS = {
   stages: {
     titles: defineLabels('By stage', '按阶段'),
     columns: [
-      defineColumn('stage', 'Stage | 阶段', stageCell),
+      defineColumn('stage', 'Stage | 阶段', opportunityStageCell),
       defineColumn('count', 'Opportunities | 商机数', integerCell),
       amountColumn,
       defineColumn('winPercent', 'Win rate (%) | 赢单率（%）', integerCell),
@@ -98,7 +90,7 @@ export const REPORT_LAYOUTS = {
   stockByExpiry: {
     titles: defineLabels('By time to expiry', '按剩余效期'),
     columns: [
-      defineColumn('bucket', 'Time to expiry | 剩余效期', expiryCell),
+      defineColumn('bucket', 'Time to expiry | 剩余效期', expiryBucketCell),
       defineColumn('count', 'Batches | 批次数', integerCell),
       costColumn,
     ],

@@ -7,8 +7,8 @@ import {OPEN_OPPORTUNITY_STAGES} from '../../rules/enums.js';
 import {getMonth} from '../../rules/monthlySales.js';
 import {matchCompany} from '../common/records.js';
 import {matchAssignableOwners} from '../customers/customerOwners.js';
-import {selectTotal} from '../dashboard/totals.js';
-import {rankSalesByRep} from '../reports/salesReport.js';
+import {rankSalesByRep} from './salesReport.js';
+import {selectTotal} from './totals.js';
 
 async function countVisitsByUser(context, startDate) {
   const startTime = sql`${startDate}::timestamp at time zone ${context.company.timeZone}`;
