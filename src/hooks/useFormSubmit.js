@@ -1,6 +1,5 @@
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
-import {describeError} from '../locales/describeError';
+import {describeError, describeFieldError} from '../locales/describeError';
 import {useActionRetryScope} from './useActionRetryScope';
 
 /**
@@ -9,7 +8,6 @@ import {useActionRetryScope} from './useActionRetryScope';
  * the server names, or else as the form's root error.
  */
 export function useFormSubmit(form, saveValues) {
-  const {t} = useTranslation();
   const isRunning = useRef(false);
   useActionRetryScope();
 
@@ -18,10 +16,7 @@ export function useFormSubmit(form, saveValues) {
       ([name]) => form.getValues(name) !== undefined,
     );
     for (const [name, code] of fieldErrors) {
-      const message =
-        code === error.code
-          ? describeError(error)
-          : t([`fieldErrors.${code}`, 'fieldErrors.invalid']);
+      const message = describeFieldError(error, code);
       form.setError(name, {message}, {shouldFocus: true});
     }
     if (fieldErrors.length === 0) {

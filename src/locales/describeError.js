@@ -28,3 +28,10 @@ export function describeError(error) {
     replace: Object.fromEntries(details),
   });
 }
+
+/** The user's wording of `fieldCode`, a value of the error's `details.fields`. */
+export function describeFieldError(error, fieldCode) {
+  return fieldCode === error.code
+    ? describeError(error)
+    : i18n.t([`fieldErrors.${fieldCode}`, 'fieldErrors.invalid']);
+}

@@ -1,12 +1,11 @@
 import {makeObservable} from 'mobx';
 import {createBatchesApi} from '../services/api/batchesApi';
+import {MAX_PAGE_SIZE} from '../services/api/resourceApi';
 import {groupBy, sortBy} from '../utils/collections';
+import {getDateSortKey} from '../utils/dates';
 import {filterBatchesByUdi} from '../utils/udiLabels';
 import {RecordStore} from './RecordStore';
 import {retainedComputed} from './retainedLists';
-
-const NO_EXPIRY_SORT_KEY = '9999-12-32';
-const MAX_PAGE_SIZE = 500;
 
 export class BatchStore extends RecordStore {
   constructor(workspace) {
@@ -34,7 +33,7 @@ export class BatchStore extends RecordStore {
     const batches = this.batchesByProductId.get(productId) ?? [];
     return sortBy(
       batches,
-      batch => `${batch.expiresOn ?? NO_EXPIRY_SORT_KEY} ${batch.searchKey}`,
+      batch => `${getDateSortKey(batch.expiresOn)} ${batch.searchKey}`,
     );
   }
 

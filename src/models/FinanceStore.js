@@ -2,10 +2,9 @@ import {computed, makeObservable} from 'mobx';
 
 import {getBalanceType, getViewAmountFen} from '../utils/balances';
 import {groupBy, sortBy} from '../utils/collections';
+import {getDateSortKey} from '../utils/dates';
 import {normalizeSearchText} from '../utils/search';
 import {MAX_ALLOCATION_COUNT} from '../utils/transfers';
-
-const LAST_DATE = '9999-12-31';
 
 function addInvoiceToSearchKey(order) {
   return order.invoiceNo
@@ -35,7 +34,7 @@ export class FinanceStore {
     const orders = this.workspace.orders.records
       .filter(order => getBalanceType(order) !== null)
       .map(addInvoiceToSearchKey);
-    return sortBy(orders, order => (order.dueOn ?? LAST_DATE) + order.orderNo);
+    return sortBy(orders, order => getDateSortKey(order.dueOn) + order.orderNo);
   }
 
   get ordersByKind() {

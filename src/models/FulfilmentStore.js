@@ -1,4 +1,5 @@
 import {createFulfilmentApi} from '../services/api/fulfilmentApi';
+import {fetchAllItems} from '../services/api/resourceApi';
 import {createStockDocumentsApi} from '../services/api/stockApi';
 
 /** Receipts, shipments and returns, and the documents that record them. */
@@ -28,21 +29,13 @@ export class FulfilmentStore {
     return page?.items[0];
   }
 
-  async fetchOrderDocuments(orderId) {
-    const stockDocuments = [];
-    let cursor;
-    do {
-      const page = await this.documentsApi.listRecords({orderId, cursor});
-      stockDocuments.push(...page.items);
-      cursor = page.nextCursor;
-    } while (cursor);
-    return stockDocuments;
-  }
-
   getOrderDocumentsQuery(orderId) {
     return {
       key: `orders/${orderId}/stockDocuments`,
-      fetch: () => this.fetchOrderDocuments(orderId),
+      fetch: () =>
+        fetchAllItems(cursor =>
+          this.documentsApi.listRecords({orderId, cursor}),
+        ),
     };
   }
 

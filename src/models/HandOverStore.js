@@ -1,5 +1,5 @@
 import {computed, makeObservable} from 'mobx';
-import {OPEN_OPPORTUNITY_STAGES} from '../constants/enums';
+import {isOpenStage} from '../utils/opportunities';
 import {normalizeSearchText} from '../utils/search';
 
 const MAX_ITEMS_PER_REQUEST = 5000;
@@ -20,7 +20,7 @@ function createItem(kind, record, title, formerOwnerId) {
 }
 
 function isOpenOpportunity({stage}) {
-  return OPEN_OPPORTUNITY_STAGES.includes(stage);
+  return isOpenStage(stage);
 }
 
 function getRecordIds(items) {

@@ -1,6 +1,7 @@
 import {computed, makeObservable} from 'mobx';
 
 import {createPaymentsApi} from '../services/api/paymentsApi';
+import {fetchAllItems} from '../services/api/resourceApi';
 import {groupBy, sortBy} from '../utils/collections';
 import {RecordStore} from './RecordStore';
 
@@ -30,14 +31,10 @@ export class PaymentStore extends RecordStore {
 
   /** Adds the order's payments from outside the cache window. Resolves to their count. */
   async fetchOrderPayments(orderId) {
-    let paymentCount = 0;
-    let cursor;
-    do {
-      const page = await this.fetchPage({orderId, cursor});
-      paymentCount += page.items.length;
-      cursor = page.nextCursor;
-    } while (cursor);
-    return paymentCount;
+    const payments = await fetchAllItems(cursor =>
+      this.fetchPage({orderId, cursor}),
+    );
+    return payments.length;
   }
 
   getOrderPaymentsQuery(orderId) {

@@ -126,6 +126,18 @@ export class StockStore {
     return sortBy(purchases, order => order.createdAt).at(-1)?.counterpartyId;
   }
 
+  /** The order editor's params for buying `product`, up to its minimum stock. */
+  getPurchaseParams({id, minStock, qtyOnHand}) {
+    const suppliers = this.workspace.partners.getProductSuppliers(id);
+    const soleSupplierId = suppliers.length === 1 ? suppliers[0].id : undefined;
+    return {
+      kind: 'purchase',
+      counterpartyId: this.findLastSupplierId(id) ?? soleSupplierId,
+      productId: id,
+      qty: String(Math.max(minStock - qtyOnHand, 1)),
+    };
+  }
+
   /** `filter` is `{productId}` or `{batchId}`. Newest first. */
   getMovesQuery(filter) {
     return {

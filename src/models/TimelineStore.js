@@ -1,6 +1,5 @@
+import {MAX_PAGE_SIZE} from '../services/api/resourceApi';
 import {buildTimeline} from '../utils/timeline';
-
-const MAX_PAGE_SIZE = 500;
 
 /** A customer's history, joined from the stores that the user's role reads. */
 export class TimelineStore {

@@ -95,3 +95,11 @@ export function pickFields(record, fieldNames) {
 export function isSameJson(first, second) {
   return JSON.stringify(first) === JSON.stringify(second);
 }
+
+export function getChangedFields(record, fields) {
+  return Object.fromEntries(
+    Object.entries(fields).filter(
+      ([name, value]) => !isSameJson(value, record[name]),
+    ),
+  );
+}

@@ -55,3 +55,8 @@ export function countDays(startDate, endDate) {
 export function isExpired(lastValidDate, today) {
   return lastValidDate !== null && lastValidDate < today;
 }
+
+/** Sorts a missing date after every other. */
+export function getDateSortKey(date) {
+  return date ?? '9999-12-32';
+}

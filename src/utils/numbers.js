@@ -7,6 +7,10 @@ export function formatNumber(value) {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
+export function formatQty(qty, unit = '') {
+  return `${formatNumber(qty)} ${unit}`.trim();
+}
+
 /** Returns `{value}`, or `{errorCode}` for text that is not a whole number. */
 export function parseWholeNumber(text) {
   const digits = text.normalize('NFKC').trim();

@@ -1,9 +1,8 @@
 import {OPEN_OPPORTUNITY_STAGES, OPPORTUNITY_STAGES} from '../constants/enums';
 import {groupBy, sortBy, sumBy} from './collections';
-import {addDays} from './dates';
+import {addDays, getDateSortKey} from './dates';
 
 export const CLOSED_COLUMN_DAYS = 90;
-const MAX_DATE = '9999-12-31';
 
 export function isOpenStage(stage) {
   return OPEN_OPPORTUNITY_STAGES.includes(stage);
@@ -15,8 +14,8 @@ export function sortOpportunities(opportunities) {
   const open = byCreation.filter(({stage}) => isOpenStage(stage));
   const closed = byCreation.filter(({stage}) => !isOpenStage(stage));
   return [
-    ...sortBy(open, ({expectedClose}) => expectedClose ?? MAX_DATE),
-    ...sortBy(closed, ({closedOn}) => closedOn ?? MAX_DATE, 'descending'),
+    ...sortBy(open, ({expectedClose}) => getDateSortKey(expectedClose)),
+    ...sortBy(closed, ({closedOn}) => getDateSortKey(closedOn), 'descending'),
   ];
 }
 

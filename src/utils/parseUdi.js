@@ -1,6 +1,6 @@
 import {getDaysInMonth} from 'date-fns/getDaysInMonth';
 
-export const MAX_UDI_LENGTH = 300;
+const MAX_UDI_LENGTH = 300;
 
 const GROUP_SEPARATOR = '\u001d';
 const SYMBOLOGY_IDENTIFIER = /^\][A-Za-z]\d/;

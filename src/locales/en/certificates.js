@@ -50,8 +50,6 @@ export const certificates = {
     'The codes in its business scope, such as 04, 13, 6840. Leave empty to allow all.',
   scopeCodesError: 'Use codes such as 04, 13 or 6840, separated by commas.',
   coveredProducts: 'SKUs covered',
-  showMore: 'Show more',
-  listSeparator: ', ',
   noExpiryProposed: 'The certificate seems to have no end date. Check that.',
   scanHint:
     'Lotwise reads the number and dates on this phone, and fills them in for you to check.',

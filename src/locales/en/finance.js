@@ -53,7 +53,6 @@ export const finance = {
     deposit: 'Deposit',
     refund: 'Refund due',
   },
-  orderTotal: 'Order total',
   ofTotal: 'Total {{total}}',
   payments: {sales: 'Payments', purchase: 'Payments'},
   paid: 'Paid',

@@ -5,7 +5,6 @@ export const media = {
   next: 'Next',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
-  openSettings: 'Open Settings',
   fullSizeFailed: 'The full-size image didn’t load',
   limitReached: 'That is the limit of {{maxCount}} images.',
   problems: {

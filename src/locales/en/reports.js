@@ -1,7 +1,6 @@
 export const reports = {
   title: 'Reports',
   others: 'All others',
-  showMore: 'Show more',
   emptyTitle: 'Nothing to list',
   emptyMessage: 'Go back to choose another figure or period.',
   period: {

@@ -6,7 +6,6 @@ export const scanner = {
   cameraDenied:
     'Lotwise may not use the camera, so it can’t read labels for you. You can still type the code below.',
   cameraUnavailable: 'No camera is available. Type the code below.',
-  openSettings: 'Open Settings',
   missing: {
     udiDi:
       'Now scan the product barcode on the same label. It starts with (01).',

@@ -35,7 +35,6 @@ export const touchpoints = {
     unavailable: 'Location is switched off or unavailable',
     timeout: 'Your location wasn’t found in time',
     consequence: 'The visit will be saved without where it took place.',
-    openSettings: 'Open Settings',
   },
   yesterday: 'yesterday',
   daysAgo_zero: 'today',

@@ -46,8 +46,6 @@ export const certificates = {
   scopeCodesHint: '经营范围中的分类目录代码，如 04、13、6840。留空表示不限。',
   scopeCodesError: '请填写 04、13、6840 这样的代码，用逗号分隔。',
   coveredProducts: '涵盖的产品',
-  showMore: '显示更多',
-  listSeparator: '、',
   noExpiryProposed: '识别为长期有效，请核对。',
   scanHint: '在本机识别证照编号和日期，自动填入后由你核对。',
   paste: {

@@ -52,7 +52,6 @@ export const finance = {
     deposit: '已结金额',
     refund: '待退金额',
   },
-  orderTotal: '订单金额',
   ofTotal: '总额 {{total}}',
   payments: {sales: '收款', purchase: '付款'},
   paid: '已结金额',

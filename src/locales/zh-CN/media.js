@@ -5,7 +5,6 @@ export const media = {
   next: '下一张',
   zoomIn: '放大',
   zoomOut: '缩小',
-  openSettings: '前往设置',
   fullSizeFailed: '原图加载失败',
   limitReached: '最多可添加{{maxCount}}张图片。',
   problems: {

@@ -1,7 +1,6 @@
 export const reports = {
   title: '报表',
   others: '其他',
-  showMore: '显示更多',
   emptyTitle: '暂无明细',
   emptyMessage: '可返回选择其他数据或期间。',
   period: {

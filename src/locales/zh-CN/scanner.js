@@ -5,7 +5,6 @@ export const scanner = {
   submitCode: '使用此码',
   cameraDenied: '未获得相机权限，无法扫描标签。你仍可在下方手动输入。',
   cameraUnavailable: '相机不可用，请在下方手动输入。',
-  openSettings: '前往设置',
   missing: {
     udiDi: '请继续扫描同一标签上以 (01) 开头的产品条码。',
     batchNo: '此条码不含批号。如标签上还有第二个条码，请继续扫描。',

@@ -35,7 +35,6 @@ export const touchpoints = {
     unavailable: '定位服务已关闭或不可用',
     timeout: '定位超时',
     consequence: '拜访仍可保存，但不会记录拜访地点。',
-    openSettings: '前往设置',
   },
   yesterday: '昨天',
   daysAgo_zero: '今天',

@@ -83,7 +83,7 @@ export function useFieldDescriptions() {
     return [value]
       .flat()
       .map(item => formatScalar(tableName, field, item))
-      .join(t('certificates.listSeparator'));
+      .join(t('common.listSeparator'));
   }
 
   function getFieldLabel(tableName, field) {

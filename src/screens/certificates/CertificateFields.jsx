@@ -18,6 +18,7 @@ import {
   hasUnusualFormat,
   parseScopeCodes,
 } from '../../utils/certificateNumbers';
+import {buildOptions} from '../common/buildOptions';
 import {ClassMismatchBanner} from '../products/ClassMismatchBanner';
 import {
   getOwnerCertificateTypes,
@@ -177,10 +178,7 @@ export function CoverageCard() {
           name="coveredClasses"
           label={t('certificates.coveredClasses')}
           hint={t('certificates.coveredClassesHint')}
-          options={DEVICE_CLASSES.map(value => ({
-            value,
-            label: t(`common.deviceClasses.${value}`),
-          }))}
+          options={buildOptions(t, 'common.deviceClasses', DEVICE_CLASSES)}
           isMultiple
           isRequired
         />

@@ -21,7 +21,7 @@ export const CertificateProperties = observer(({certificate}) => {
   const {ownerType, ownerId, validFrom, validTo, verifiedAt, verifiedBy} =
     certificate;
   const ownerRouteName = ROUTE_BY_OWNER_TYPE[ownerType];
-  const separator = t('certificates.listSeparator');
+  const separator = t('common.listSeparator');
 
   return (
     <PropertyList

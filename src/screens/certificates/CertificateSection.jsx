@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {ListRow, QueryContent, RowGroup, Section} from '../../components';
+import {ListRow, RowGroup, Section} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {
@@ -10,6 +10,7 @@ import {
   summarizeRequirements,
 } from '../../utils/certificates';
 import {sortBy} from '../../utils/collections';
+import {SyncedContent} from '../common/SyncedContent';
 import {CertificateRow} from './CertificateRow';
 
 function MissingRow({requirement, onAdd}) {
@@ -35,7 +36,7 @@ function MissingRow({requirement, onAdd}) {
 export const CertificateSection = observer(({ownerType, owner}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {certificates, sync, today} = useStores();
+  const {certificates, today} = useStores();
   if (!certificates.canRead(ownerType)) {
     return null;
   }
@@ -82,11 +83,6 @@ export const CertificateSection = observer(({ownerType, owner}) => {
       />
     )),
   ];
-  const result = {
-    data: certificates.hasLoaded ? rows : undefined,
-    error: sync.isOnline ? sync.lastError : {code: 'offline'},
-    refresh: sync.syncNow,
-  };
 
   return (
     <Section
@@ -98,9 +94,9 @@ export const CertificateSection = observer(({ownerType, owner}) => {
           onPress: () => openForm(),
         }
       }>
-      <QueryContent result={result} skeletonRowCount={2}>
-        {loadedRows => <RowGroup>{loadedRows}</RowGroup>}
-      </QueryContent>
+      <SyncedContent store={certificates} skeletonRowCount={2}>
+        <RowGroup>{rows}</RowGroup>
+      </SyncedContent>
     </Section>
   );
 });

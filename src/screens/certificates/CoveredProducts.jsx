@@ -39,7 +39,7 @@ export const CoveredProducts = observer(({certificate}) => {
       {products.length > visibleCount && (
         <Button
           variant="plain"
-          label={t('certificates.showMore')}
+          label={t('common.showMore')}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}

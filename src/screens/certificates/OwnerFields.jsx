@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Field, SelectButton, SelectField} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {OWNER_TYPES} from '../../utils/certificates';
+import {buildOptions} from '../common/buildOptions';
 import {RecordField} from '../common/RecordPicker';
 import {CustomerPicker} from '../customers/CustomerPicker';
 import {PartnerPicker} from '../partners/PartnerPicker';
@@ -53,10 +54,7 @@ export const OwnerFields = observer(({isFixed}) => {
         <SelectField
           name="ownerType"
           label={label}
-          options={writableTypes.map(value => ({
-            value,
-            label: t(`certificates.ownerTypes.${value}`),
-          }))}
+          options={buildOptions(t, 'certificates.ownerTypes', writableTypes)}
           onChange={resetDependentFields}
         />
       )}

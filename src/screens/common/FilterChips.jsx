@@ -1,3 +1,4 @@
+import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {Chip} from '../../components';
 
@@ -23,3 +24,18 @@ export function ToggleChip({filters, name, value, label}) {
     />
   );
 }
+
+/** Renders nothing while `store` has no archived record. */
+export const ArchivedChip = observer(({filters, store}) => {
+  const {t} = useTranslation();
+  return (
+    store.archivedRecords.length > 0 && (
+      <ToggleChip
+        filters={filters}
+        name="view"
+        value="archived"
+        label={t('common.archived')}
+      />
+    )
+  );
+});

@@ -1,11 +1,6 @@
 import {observer} from 'mobx-react-lite';
-import {
-  ErrorState,
-  Screen,
-  ScrollContent,
-  SkeletonRows,
-} from '../../components';
 import {useRecord} from '../../hooks/useRecord';
+import {LoadingScreen} from './LoadingScreen';
 
 /**
  * Renders `children(record)` once the record `id` is available, and a loading or
@@ -16,15 +11,5 @@ export const RecordLoader = observer(({store, id, title, children}) => {
   if (record || !id) {
     return children(record);
   }
-  return (
-    <Screen title={title}>
-      <ScrollContent>
-        {error ? (
-          <ErrorState error={error} onRetry={retry} />
-        ) : (
-          <SkeletonRows />
-        )}
-      </ScrollContent>
-    </Screen>
-  );
+  return <LoadingScreen title={title} error={error} onRetry={retry} />;
 });

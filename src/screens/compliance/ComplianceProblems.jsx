@@ -22,7 +22,7 @@ const Problem = observer(({check}) => {
     validTo: validTo && formatDate(validTo),
     classes: check.deviceClasses
       .map(deviceClass => t(`compliance.goods.${deviceClass}`))
-      .join(t('certificates.listSeparator')),
+      .join(t('common.listSeparator')),
   });
 
   return (

@@ -6,7 +6,6 @@ import {
   Badge,
   Button,
   EmptyCard,
-  Icon,
   ListRow,
   RowGroup,
   Screen,
@@ -18,32 +17,10 @@ import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {sumBy} from '../../utils/collections';
 import {joinParts} from '../../utils/text';
+import {ChoiceRow} from '../common/ChoiceRow';
 import {PagedList} from '../common/PagedList';
-import {getProductIcon} from '../products/getProductIcon';
+import {ProductCheckboxRow} from '../products/ProductCheckboxRow';
 import {ProductPicker} from '../products/ProductPicker';
-
-const ICON_NAMES_BY_ROLE = {
-  checkbox: ['checkbox-blank-outline', 'checkbox-marked'],
-  radio: ['radiobox-blank', 'radiobox-marked'],
-};
-
-function ChoiceRow({role, isChecked, ...rowProps}) {
-  const [uncheckedIcon, checkedIcon] = ICON_NAMES_BY_ROLE[role];
-  return (
-    <ListRow
-      role={role}
-      aria-checked={isChecked}
-      trailing={
-        <Icon
-          name={isChecked ? checkedIcon : uncheckedIcon}
-          color={isChecked ? 'primary' : 'secondary'}
-          size={24}
-        />
-      }
-      {...rowProps}
-    />
-  );
-}
 
 const PastCountRow = observer(({stockCount}) => {
   const {t} = useTranslation();
@@ -139,11 +116,8 @@ export const CountStart = observer(() => {
         createForm={null}
         hasDoneButton
         renderRow={product => (
-          <ChoiceRow
-            {...getProductIcon(product)}
-            role="checkbox"
-            title={product.name}
-            subtitle={joinParts([product.sku, product.spec])}
+          <ProductCheckboxRow
+            product={product}
             isChecked={productIds.includes(product.id)}
             onPress={() => toggleProduct(product)}
           />

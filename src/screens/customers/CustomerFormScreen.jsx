@@ -16,6 +16,7 @@ import {EMPTY_CUSTOMER} from '../../models/CustomerStore';
 import {ROUTES} from '../../navigation/routeNames';
 import {ApiError} from '../../services/api/ApiError';
 import {pickFields} from '../../utils/collections';
+import {buildOptions} from '../common/buildOptions';
 import {ContactFields, PaymentTermsField} from '../common/counterpartyProfile';
 import {CreditCodeField} from '../common/CreditCodeField';
 import {RecordFormScreen} from '../common/RecordFormScreen';
@@ -64,19 +65,13 @@ function CustomerForm({customer}) {
         <ChipField
           name="type"
           label={t('customers.type')}
-          options={CUSTOMER_TYPES.map(value => ({
-            value,
-            label: t(`common.counterpartyTypes.${value}`),
-          }))}
+          options={buildOptions(t, 'common.counterpartyTypes', CUSTOMER_TYPES)}
         />
         {customer && (
           <SegmentedField
             name="stage"
             label={t('customers.stage')}
-            options={CUSTOMER_STAGES.map(value => ({
-              value,
-              label: t(`customers.stages.${value}`),
-            }))}
+            options={buildOptions(t, 'customers.stages', CUSTOMER_STAGES)}
           />
         )}
         <CreditCodeField

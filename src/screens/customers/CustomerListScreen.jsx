@@ -6,7 +6,8 @@ import {CUSTOMER_STAGES, CUSTOMER_TYPES} from '../../constants/enums';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {CertificateSummaryBadge} from '../certificates/CertificateSummaryBadge';
-import {AllChip, ToggleChip} from '../common/FilterChips';
+import {buildOptions} from '../common/buildOptions';
+import {AllChip, ArchivedChip} from '../common/FilterChips';
 import {ListScreen} from '../common/ListScreen';
 import {filterByFields, useListFilters} from '../common/useListFilters';
 import {CustomerDetailScreen} from './CustomerDetailScreen';
@@ -34,10 +35,7 @@ const CustomerChips = observer(({filters}) => {
       <AllChip filters={filters} count={customers.activeRecords.length} />
       <FilterChip
         label={t('customers.stage')}
-        options={CUSTOMER_STAGES.map(value => ({
-          value,
-          label: t(`customers.stages.${value}`),
-        }))}
+        options={buildOptions(t, 'customers.stages', CUSTOMER_STAGES)}
         {...filters.getChipProps('stage')}
       />
       {user.role !== 'sales' && (
@@ -55,20 +53,10 @@ const CustomerChips = observer(({filters}) => {
       )}
       <FilterChip
         label={t('customers.type')}
-        options={CUSTOMER_TYPES.map(value => ({
-          value,
-          label: t(`common.counterpartyTypes.${value}`),
-        }))}
+        options={buildOptions(t, 'common.counterpartyTypes', CUSTOMER_TYPES)}
         {...filters.getChipProps('type')}
       />
-      {customers.archivedRecords.length > 0 && (
-        <ToggleChip
-          filters={filters}
-          name="view"
-          value="archived"
-          label={t('common.archived')}
-        />
-      )}
+      <ArchivedChip filters={filters} store={customers} />
     </>
   );
 });

@@ -3,7 +3,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {DateField, FormSheet, showToast, TextField} from '../../components';
 import {useStores} from '../../hooks/useStores';
-import {pickFields} from '../../utils/collections';
+import {getChangedFields, pickFields} from '../../utils/collections';
 import {joinParts} from '../../utils/text';
 
 const FIELD_NAMES = ['dueOn', 'invoiceNo'];
@@ -16,15 +16,9 @@ export function BillingSheet({order, onClose}) {
 
   // An unchanged field is not sent, so it cannot undo a colleague's edit.
   async function saveBilling(values) {
-    const changedNames = FIELD_NAMES.filter(
-      name => values[name] !== defaultValues[name],
-    );
-    if (changedNames.length > 0) {
-      await orders.runAction(
-        order,
-        'billing',
-        pickFields(values, changedNames),
-      );
+    const changedFields = getChangedFields(defaultValues, values);
+    if (Object.keys(changedFields).length > 0) {
+      await orders.runAction(order, 'billing', changedFields);
       showToast(t('common.saved'));
     }
   }

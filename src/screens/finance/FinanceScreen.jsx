@@ -5,6 +5,7 @@ import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {groupByCounterparty, parseView} from '../../utils/balances';
 import {ORDER_KINDS} from '../../utils/orders';
+import {buildOptions} from '../common/buildOptions';
 import {ListScreen} from '../common/ListScreen';
 import {useListFilters} from '../common/useListFilters';
 import {ExportButton} from '../exporting/ExportButton';
@@ -80,10 +81,7 @@ export const FinanceScreen = observer(({navigation, route: {params = {}}}) => {
           canReadPayables && (
             <SegmentedControl
               label={t('finance.title')}
-              options={ORDER_KINDS.map(value => ({
-                value,
-                label: t(`finance.kinds.${value}`),
-              }))}
+              options={buildOptions(t, 'finance.kinds', ORDER_KINDS)}
               value={kind}
               onChange={value => changeList({kind: value})}
             />

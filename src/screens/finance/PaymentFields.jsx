@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {DateField, FieldRow, SegmentedField, TextField} from '../../components';
 import {PAYMENT_METHODS} from '../../constants/enums';
+import {buildOptions} from '../common/buildOptions';
 
 export function getPaymentDefaults(today) {
   return {amountFen: null, method: 'bank', paidOn: today, reference: ''};
@@ -14,10 +15,7 @@ export function PaymentFields({submitsForm}) {
       <SegmentedField
         name="method"
         label={t('finance.method')}
-        options={PAYMENT_METHODS.map(value => ({
-          value,
-          label: t(`finance.methods.${value}`),
-        }))}
+        options={buildOptions(t, 'finance.methods', PAYMENT_METHODS)}
       />
       <FieldRow>
         <DateField name="paidOn" label={t('finance.date')} isRequired />

@@ -7,6 +7,7 @@ import {
   NumberField,
   TextField,
 } from '../../components';
+import {buildOptions} from '../common/buildOptions';
 
 const DISPOSITIONS = ['sent_back', 'awaiting_collection'];
 
@@ -50,10 +51,11 @@ export function RefusalSheet({product, batchNo, onSubmit, onClose}) {
       <ChipField
         name="disposition"
         label={t('fulfilment.refusal.disposition')}
-        options={DISPOSITIONS.map(value => ({
-          value,
-          label: t(`fulfilment.refusal.dispositions.${value}`),
-        }))}
+        options={buildOptions(
+          t,
+          'fulfilment.refusal.dispositions',
+          DISPOSITIONS,
+        )}
       />
     </FormSheet>
   );

@@ -10,6 +10,7 @@ import {
   QUALITY_STATUSES,
 } from '../../utils/returns';
 import {listShipmentEntries} from '../../utils/shipments';
+import {buildOptions} from '../common/buildOptions';
 import {FulfilmentFormScreen} from './FulfilmentFormScreen';
 import {FulfilmentLoader} from './FulfilmentLoader';
 import {ReturnLineCard} from './ReturnLineCard';
@@ -77,10 +78,11 @@ function ReturnForm({action, initialOrder, items}) {
           <ChipField
             name="qualityStatus"
             label={t('fulfilment.qualityStatus')}
-            options={QUALITY_STATUSES.map(value => ({
-              value,
-              label: t(`fulfilment.qualityStatuses.${value}`),
-            }))}
+            options={buildOptions(
+              t,
+              'fulfilment.qualityStatuses',
+              QUALITY_STATUSES,
+            )}
           />
         )}
       </Card>

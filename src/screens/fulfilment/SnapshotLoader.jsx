@@ -1,13 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect, useState} from 'react';
-import {
-  ErrorState,
-  Screen,
-  ScrollContent,
-  SkeletonRows,
-} from '../../components';
 import {useLatestCallback} from '../../hooks/useLatestCallback';
 import {useStores} from '../../hooks/useStores';
+import {LoadingScreen} from '../common/LoadingScreen';
 
 /**
  * Calls `fetchData` once and renders `children(data)`, so that a sync never
@@ -40,15 +35,5 @@ export const SnapshotLoader = observer(({title, fetchData, children}) => {
   if (data) {
     return children(data);
   }
-  return (
-    <Screen title={title}>
-      <ScrollContent>
-        {error ? (
-          <ErrorState error={error} onRetry={retryFetch} />
-        ) : (
-          <SkeletonRows />
-        )}
-      </ScrollContent>
-    </Screen>
-  );
+  return <LoadingScreen title={title} error={error} onRetry={retryFetch} />;
 });

@@ -6,14 +6,11 @@ import {
   AppText,
   Badge,
   CardList,
-  ErrorState,
   ListRow,
   PropertyList,
   Row,
   Screen,
-  ScrollContent,
   Section,
-  SkeletonRows,
   SummaryCard,
 } from '../../components';
 import {useFormat} from '../../hooks/useFormat';
@@ -23,6 +20,7 @@ import {ROUTES} from '../../navigation/routeNames';
 import {spacing} from '../../theme';
 import {getBatchLabel} from '../../utils/batches';
 import {joinParts} from '../../utils/text';
+import {LoadingScreen} from '../common/LoadingScreen';
 import {MOVE_REASON_ICONS} from '../stock/moveReasonIcons';
 import {Quantity} from '../stock/Quantity';
 import {useBatchDates} from '../stock/useBatchDates';
@@ -161,15 +159,11 @@ export const StockDocumentScreen = observer(({route}) => {
 
   if (!stockDocument) {
     return (
-      <Screen title={t('fulfilment.document.title')}>
-        <ScrollContent>
-          {error ? (
-            <ErrorState error={error} onRetry={refresh} />
-          ) : (
-            <SkeletonRows />
-          )}
-        </ScrollContent>
-      </Screen>
+      <LoadingScreen
+        title={t('fulfilment.document.title')}
+        error={error}
+        onRetry={refresh}
+      />
     );
   }
   return (

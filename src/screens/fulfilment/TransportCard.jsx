@@ -18,6 +18,7 @@ import {
   TEMPERATURE_FIELD_NAMES,
   TRANSPORT_MODES,
 } from '../../utils/transport';
+import {buildOptions} from '../common/buildOptions';
 
 // The decimal keypad of iOS has no minus sign.
 const SIGNED_KEYBOARD_TYPE = Platform.select({
@@ -58,10 +59,11 @@ export function TransportCard({products, hasAcceptedGoods}) {
           name="transport.mode"
           label={t('fulfilment.transport.mode')}
           isRequired={isRequired}
-          options={TRANSPORT_MODES.map(value => ({
-            value,
-            label: t(`fulfilment.transport.modes.${value}`),
-          }))}
+          options={buildOptions(
+            t,
+            'fulfilment.transport.modes',
+            TRANSPORT_MODES,
+          )}
         />
         <FieldRow>
           <DateField

@@ -29,7 +29,7 @@ function CaptureProblem({kind, problem}) {
       title={t('media.problems.denied')}
       message={t(`media.${kind}.deniedMessage`)}
       action={
-        openSettings && {label: t('media.openSettings'), onPress: openSettings}
+        openSettings && {label: t('common.openSettings'), onPress: openSettings}
       }
     />
   );

@@ -18,6 +18,7 @@ import {EMPTY_OPPORTUNITY} from '../../models/OpportunityStore';
 import {ROUTES} from '../../navigation/routeNames';
 import {pickFields} from '../../utils/collections';
 import {useHistoryAction} from '../audit/useHistoryAction';
+import {buildOptions} from '../common/buildOptions';
 import {RecordFormScreen} from '../common/RecordFormScreen';
 import {RecordLoader} from '../common/RecordLoader';
 import {showSavedToast} from '../common/showSavedToast';
@@ -96,10 +97,7 @@ function OpportunityForm({opportunity, customerId}) {
         <ChipField
           name="stage"
           label={t('opportunities.stage')}
-          options={OPPORTUNITY_STAGES.map(value => ({
-            value,
-            label: t(`opportunities.stages.${value}`),
-          }))}
+          options={buildOptions(t, 'opportunities.stages', OPPORTUNITY_STAGES)}
         />
         {stage === 'lost' && (
           <TextField

@@ -6,7 +6,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
 import {createStyleHook, spacing} from '../../theme';
 import {formatMoney} from '../../utils/money';
-import {formatNumber} from '../../utils/numbers';
+import {formatQty} from '../../utils/numbers';
 import {getLineTotalFen} from '../../utils/orders';
 import {joinParts} from '../../utils/text';
 import {AmountLine} from '../finance/AmountLine';
@@ -16,7 +16,7 @@ const ImageLine = observer(({line, lineNumber}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const product = useStores().products.getById(line.productId);
-  const quantity = `${formatNumber(line.qty)} ${product?.unit ?? ''}`.trim();
+  const quantity = formatQty(line.qty, product?.unit);
   return (
     <Row align="baseline">
       <AppText

@@ -12,7 +12,7 @@ import {
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {formatMoney} from '../../utils/money';
-import {formatNumber} from '../../utils/numbers';
+import {formatNumber, formatQty} from '../../utils/numbers';
 import {getLineTotalFen} from '../../utils/orders';
 import {LineProduct} from './LineProduct';
 import {LineReview} from './LineReview';
@@ -46,7 +46,7 @@ const OrderLineRow = observer(({order, line}) => {
   const navigation = useNavigation();
   const {products} = useStores();
   const product = products.getById(line.productId);
-  const quantity = `${formatNumber(line.qty)} ${product?.unit ?? ''}`.trim();
+  const quantity = formatQty(line.qty, product?.unit);
   return (
     <RowContainer
       onPress={() =>

@@ -6,6 +6,7 @@ import {useStores} from '../../hooks/useStores';
 import {EMPTY_PARTNER} from '../../models/PartnerStore';
 import {ROUTES} from '../../navigation/routeNames';
 import {pickFields} from '../../utils/collections';
+import {buildOptions} from '../common/buildOptions';
 import {ContactFields, PaymentTermsField} from '../common/counterpartyProfile';
 import {CreditCodeField} from '../common/CreditCodeField';
 import {RecordFormScreen} from '../common/RecordFormScreen';
@@ -40,10 +41,7 @@ function PartnerForm({partner}) {
         <ChipField
           name="kind"
           label={t('partners.kind')}
-          options={PARTNER_KINDS.map(value => ({
-            value,
-            label: t(`partners.kinds.${value}`),
-          }))}
+          options={buildOptions(t, 'partners.kinds', PARTNER_KINDS)}
         />
         <TextField
           name="category"

@@ -6,7 +6,8 @@ import {useStores} from '../../hooks/useStores';
 import {matchesKind} from '../../models/PartnerStore';
 import {ROUTES} from '../../navigation/routeNames';
 import {formatMoney} from '../../utils/money';
-import {AllChip, ToggleChip} from '../common/FilterChips';
+import {buildOptions} from '../common/buildOptions';
+import {AllChip, ArchivedChip} from '../common/FilterChips';
 import {ListScreen} from '../common/ListScreen';
 import {filterByFields, useListFilters} from '../common/useListFilters';
 import {PartnerDetailScreen} from './PartnerDetailScreen';
@@ -21,10 +22,7 @@ const PartnerChips = observer(({filters}) => {
       <AllChip filters={filters} count={partners.activeRecords.length} />
       <FilterChip
         label={t('partners.kind')}
-        options={PARTNER_KINDS.map(value => ({
-          value,
-          label: t(`partners.kinds.${value}`),
-        }))}
+        options={buildOptions(t, 'partners.kinds', PARTNER_KINDS)}
         {...filters.getChipProps('kind')}
       />
       <FilterChip
@@ -37,14 +35,7 @@ const PartnerChips = observer(({filters}) => {
         options={partners.regions.map(value => ({value, label: value}))}
         {...filters.getChipProps('region')}
       />
-      {partners.archivedRecords.length > 0 && (
-        <ToggleChip
-          filters={filters}
-          name="view"
-          value="archived"
-          label={t('common.archived')}
-        />
-      )}
+      <ArchivedChip filters={filters} store={partners} />
     </>
   );
 });

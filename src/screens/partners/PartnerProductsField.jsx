@@ -3,7 +3,6 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Banner,
-  Icon,
   IconButton,
   ListRow,
   RowGroup,
@@ -14,39 +13,11 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
 import {joinParts} from '../../utils/text';
 import {getProductIcon} from '../products/getProductIcon';
+import {ProductCheckboxRow} from '../products/ProductCheckboxRow';
 import {ProductPicker} from '../products/ProductPicker';
 
 const MAX_PRODUCT_COUNT = 2000;
 const MAX_ROW_COUNT = 5;
-
-function CompactProductRow({product, ...rowProps}) {
-  return (
-    <ListRow
-      {...getProductIcon(product)}
-      title={product.name}
-      subtitle={joinParts([product.sku, product.spec])}
-      {...rowProps}
-    />
-  );
-}
-
-function ProductCheckboxRow({product, isChecked, onPress}) {
-  return (
-    <CompactProductRow
-      product={product}
-      role="checkbox"
-      aria-checked={isChecked}
-      trailing={
-        <Icon
-          name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          color={isChecked ? 'primary' : 'secondary'}
-          size={24}
-        />
-      }
-      onPress={onPress}
-    />
-  );
-}
 
 /** Edits the form's `productIds`. The picker stays open while products are toggled. */
 export const PartnerProductsField = observer(() => {
@@ -93,9 +64,11 @@ export const PartnerProductsField = observer(() => {
       {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
       <RowGroup>
         {selectedProducts.slice(0, MAX_ROW_COUNT).map(product => (
-          <CompactProductRow
+          <ListRow
             key={product.id}
-            product={product}
+            {...getProductIcon(product)}
+            title={product.name}
+            subtitle={joinParts([product.sku, product.spec])}
             trailing={
               <IconButton
                 icon="close"

@@ -22,7 +22,7 @@ const ProductDetail = observer(({product}) => {
   const {t} = useTranslation();
   const historyAction = useHistoryAction(product);
   const navigation = useNavigation();
-  const {products, partners, certificates, hasPermission} = useStores();
+  const {products, stock, certificates, hasPermission} = useStores();
   const canWrite = hasPermission('products.write');
   const {archiveAction, conflictSheet} = useArchiveAction(products, product);
   const certificateAction = useMissingCertificateAction('product', product);
@@ -32,12 +32,7 @@ const ProductDetail = observer(({product}) => {
   }
 
   function openPurchaseOrder() {
-    const suppliers = partners.getProductSuppliers(product.id);
-    navigation.push(ROUTES.orderEditor, {
-      kind: 'purchase',
-      productId: product.id,
-      counterpartyId: suppliers.length === 1 ? suppliers[0].id : undefined,
-    });
+    navigation.push(ROUTES.orderEditor, stock.getPurchaseParams(product));
   }
 
   const editAction = {

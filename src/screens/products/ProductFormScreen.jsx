@@ -18,6 +18,7 @@ import {useStores} from '../../hooks/useStores';
 import {EMPTY_PRODUCT} from '../../models/ProductStore';
 import {ROUTES} from '../../navigation/routeNames';
 import {pickFields} from '../../utils/collections';
+import {buildOptions} from '../common/buildOptions';
 import {RecordFormScreen} from '../common/RecordFormScreen';
 import {RecordLoader} from '../common/RecordLoader';
 import {ImagesField} from '../media/ImagesCard';
@@ -95,10 +96,7 @@ const ClassificationFields = observer(({productId}) => {
         name="deviceClass"
         label={t('products.deviceClass')}
         hint={t('products.deviceClassHint')}
-        options={DEVICE_CLASSES.map(value => ({
-          value,
-          label: t(`common.deviceClasses.${value}`),
-        }))}
+        options={buildOptions(t, 'common.deviceClasses', DEVICE_CLASSES)}
         isRequired
       />
       <SelectField

@@ -8,7 +8,8 @@ import {ROUTES} from '../../navigation/routeNames';
 import {formatMoney} from '../../utils/money';
 import {formatNumber} from '../../utils/numbers';
 import {joinParts} from '../../utils/text';
-import {AllChip, ToggleChip} from '../common/FilterChips';
+import {buildOptions} from '../common/buildOptions';
+import {AllChip, ArchivedChip, ToggleChip} from '../common/FilterChips';
 import {ListScreen} from '../common/ListScreen';
 import {filterByFields, useListFilters} from '../common/useListFilters';
 import {getSpecialtyOptions} from './getSpecialtyOptions';
@@ -39,20 +40,10 @@ const ProductChips = observer(({filters}) => {
       />
       <FilterChip
         label={t('products.deviceClass')}
-        options={DEVICE_CLASSES.map(value => ({
-          value,
-          label: t(`common.deviceClasses.${value}`),
-        }))}
+        options={buildOptions(t, 'common.deviceClasses', DEVICE_CLASSES)}
         {...filters.getChipProps('deviceClass')}
       />
-      {products.archivedRecords.length > 0 && (
-        <ToggleChip
-          filters={filters}
-          name="view"
-          value="archived"
-          label={t('common.archived')}
-        />
-      )}
+      <ArchivedChip filters={filters} store={products} />
     </>
   );
 });

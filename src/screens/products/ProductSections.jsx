@@ -15,7 +15,7 @@ import {getSpecialtyLabel} from '../../constants/specialties';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {formatMoney} from '../../utils/money';
-import {formatNumber} from '../../utils/numbers';
+import {formatNumber, formatQty} from '../../utils/numbers';
 import {joinParts} from '../../utils/text';
 import {CertificateSummaryBadge} from '../certificates/CertificateSummaryBadge';
 import {PartnerRow} from '../partners/PartnerRow';
@@ -93,7 +93,7 @@ export function ProductProperties({product}) {
           {label: t('products.udiDi'), value: product.udiDi},
           {
             label: t('products.minStock'),
-            value: `${formatNumber(product.minStock)} ${product.unit}`.trim(),
+            value: formatQty(product.minStock, product.unit),
           },
           {
             label: t('products.storageConditions'),

@@ -30,8 +30,7 @@ const AgeingSection = observer(({kind}) => {
           {title}
         </AppText>
         <ExportButton
-          isIconOnly
-          label={t('reports.ageing.export', {title})}
+          accessibilityLabel={t('reports.ageing.export', {title})}
           path="/reports/ageing/export"
           query={{kind}}
           fileName={title}

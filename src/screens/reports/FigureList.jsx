@@ -47,7 +47,7 @@ export const FigureList = observer(
         <PagedList
           query={query}
           renderRow={renderRow}
-          nextPageLabel={t('reports.showMore')}
+          nextPageLabel={t('common.showMore')}
           empty={
             <EmptyState
               icon="chart-bar"

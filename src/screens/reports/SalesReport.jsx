@@ -16,6 +16,7 @@ import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {isSelectablePeriod, parsePeriod} from '../../utils/periods';
 import {joinParts} from '../../utils/text';
+import {buildOptions} from '../common/buildOptions';
 import {Headline} from './Headline';
 import {ReportColumns} from './ReportColumns';
 import {SalesTrendChart} from './SalesTrendChart';
@@ -111,10 +112,7 @@ export const SalesReport = observer(({period, onChangePeriod}) => {
     <>
       <SegmentedControl
         label={t('reports.sales.breakdown')}
-        options={breakdowns.map(value => ({
-          value,
-          label: t(`reports.sales.breakdowns.${value}`),
-        }))}
+        options={buildOptions(t, 'reports.sales.breakdowns', breakdowns)}
         value={breakdown}
         onChange={value => navigation.setParams({breakdown: value})}
       />

@@ -1,12 +1,8 @@
 import {getSpecialtyLabel} from '../../constants/specialties';
 import {ROUTES} from '../../navigation/routeNames';
 import {formatMoney} from '../../utils/money';
-import {formatNumber} from '../../utils/numbers';
+import {formatNumber, formatQty} from '../../utils/numbers';
 import {joinParts} from '../../utils/text';
-
-function formatQty({qty, unit}) {
-  return `${formatNumber(qty)} ${unit}`.trim();
-}
 
 function linkToSalesEntries(title, filters, period) {
   return {
@@ -46,7 +42,7 @@ export const RANKING_BY_NAME = {
     path: 'sales/products',
     describeItem: (product, {period}) => ({
       ...linkToSalesEntries(product.name, {productId: product.id}, period),
-      subtitle: joinParts([formatQty(product), product.spec]),
+      subtitle: joinParts([formatQty(product.qty, product.unit), product.spec]),
     }),
   },
   specialties: {
@@ -93,7 +89,7 @@ export const RANKING_BY_NAME = {
     path: 'stock/products',
     describeItem: product => ({
       ...linkToRanking(product.name, {name: 'batches', productId: product.id}),
-      subtitle: joinParts([formatQty(product), product.spec]),
+      subtitle: joinParts([formatQty(product.qty, product.unit), product.spec]),
     }),
   },
   batches: {
@@ -107,7 +103,10 @@ export const RANKING_BY_NAME = {
       ]),
       amountNote:
         batch.unitCostFen === null
-          ? joinParts([formatQty(batch), t('reports.stock.noCost')])
+          ? joinParts([
+              formatQty(batch.qty, batch.unit),
+              t('reports.stock.noCost'),
+            ])
           : `${formatNumber(batch.qty)} × ${formatMoney(batch.unitCostFen)}`,
       routeName: ROUTES.batchDetail,
       params: {id: batch.id},

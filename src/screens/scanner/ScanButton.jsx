@@ -4,7 +4,7 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {ScanSheet} from './ScanSheet';
 
 /** A header action that opens a ScanSheet with `sheetProps`. */
-export function ScanButton({hasSurface, ...sheetProps}) {
+export function ScanButton(sheetProps) {
   const {t} = useTranslation();
   const sheet = useDisclosure();
   return (
@@ -12,7 +12,7 @@ export function ScanButton({hasSurface, ...sheetProps}) {
       <IconButton
         icon="barcode-scan"
         label={t('scanner.title')}
-        hasSurface={hasSurface}
+
         onPress={sheet.open}
       />
       <ScanSheet {...sheet.sheetProps} {...sheetProps} />

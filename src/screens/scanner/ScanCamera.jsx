@@ -67,7 +67,7 @@ export function ScanCamera({onScan}) {
         message={t('scanner.cameraDenied')}
         action={
           openSettings && {
-            label: t('scanner.openSettings'),
+            label: t('common.openSettings'),
             onPress: openSettings,
           }
         }

@@ -101,7 +101,7 @@ export function BatchTrace({batch, trace}) {
           ))}
           {recipients.length > visibleCount && (
             <ListRow
-              title={t('certificates.showMore')}
+              title={t('common.showMore')}
               titleColor="info"
               trailing={null}
               onPress={() =>

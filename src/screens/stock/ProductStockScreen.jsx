@@ -91,12 +91,7 @@ const ProductStock = observer(({product}) => {
   };
 
   function startPurchaseOrder() {
-    navigation.navigate(ROUTES.orderEditor, {
-      kind: 'purchase',
-      counterpartyId: stock.findLastSupplierId(id),
-      productId: id,
-      qty: String(minStock - qtyOnHand),
-    });
+    navigation.navigate(ROUTES.orderEditor, stock.getPurchaseParams(product));
   }
 
   return (

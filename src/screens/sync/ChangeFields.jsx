@@ -1,7 +1,6 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {AppText, Column} from '../../components';
-import {describeError} from '../../locales/describeError';
+import {describeFieldError} from '../../locales/describeError';
 import {
   isEmptyValue,
   useFieldDescriptions,
@@ -10,17 +9,10 @@ import {getTableName} from './useChangeDescription';
 
 /** The values of a queued change, with the server's objection under each refused field. */
 export const ChangeFields = observer(({change}) => {
-  const {t} = useTranslation();
   const {getFieldLabel, formatFieldValue} = useFieldDescriptions();
   const {resourceName, type, fields, error} = change;
   const tableName = getTableName(resourceName);
   const codeByField = error?.details?.fields ?? {};
-
-  function describeFieldError(code) {
-    return code === error.code
-      ? describeError(error)
-      : t([`fieldErrors.${code}`, 'fieldErrors.invalid']);
-  }
 
   return Object.entries(fields)
     .filter(
@@ -37,7 +29,7 @@ export const ChangeFields = observer(({change}) => {
         </AppText>
         {codeByField[field] ? (
           <AppText variant="caption" color="danger">
-            {describeFieldError(codeByField[field])}
+            {describeFieldError(error, codeByField[field])}
           </AppText>
         ) : null}
       </Column>

@@ -10,7 +10,7 @@ import {
   TextField,
 } from '../../components';
 import {useStores} from '../../hooks/useStores';
-import {pickFields} from '../../utils/collections';
+import {getChangedFields, pickFields} from '../../utils/collections';
 import {CreditCodeField} from '../common/CreditCodeField';
 import {FormScreen} from '../common/FormScreen';
 
@@ -43,10 +43,7 @@ export function CompanyFormScreen() {
 
   // Only edited fields are sent, so another manager's changes to the others stay.
   async function saveCompany(values) {
-    const editedNames = FIELD_NAMES.filter(
-      name => values[name] !== initialValues[name],
-    );
-    await workspace.team.updateCompany(pickFields(values, editedNames));
+    await workspace.team.updateCompany(getChangedFields(initialValues, values));
     showToast(t('common.saved'));
   }
 

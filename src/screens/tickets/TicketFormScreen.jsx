@@ -17,6 +17,7 @@ import {useStores} from '../../hooks/useStores';
 import {EMPTY_TICKET} from '../../models/TicketStore';
 import {ROUTES} from '../../navigation/routeNames';
 import {pickFields} from '../../utils/collections';
+import {buildOptions} from '../common/buildOptions';
 import {RecordFormScreen} from '../common/RecordFormScreen';
 import {RecordLoader} from '../common/RecordLoader';
 import {RecordField} from '../common/RecordPicker';
@@ -90,10 +91,7 @@ const TicketForm = observer(({ticket, params = {}}) => {
           name="category"
           label={t('tickets.category')}
           hint={category === 'adverse_event' && t('tickets.adverseEventNotice')}
-          options={TICKET_CATEGORIES.map(value => ({
-            value,
-            label: t(`tickets.categories.${value}`),
-          }))}
+          options={buildOptions(t, 'tickets.categories', TICKET_CATEGORIES)}
         />
       </Card>
       <Section title={t('tickets.handling')}>
@@ -106,10 +104,7 @@ const TicketForm = observer(({ticket, params = {}}) => {
           <SegmentedField
             name="status"
             label={t('tickets.status')}
-            options={TICKET_STATUSES.map(value => ({
-              value,
-              label: t(`tickets.statuses.${value}`),
-            }))}
+            options={buildOptions(t, 'tickets.statuses', TICKET_STATUSES)}
           />
           {status === 'closed' && <ResolutionField category={category} />}
         </Card>

@@ -8,6 +8,7 @@ import {
 } from '../../constants/tickets';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
+import {buildOptions} from '../common/buildOptions';
 import {AllChip} from '../common/FilterChips';
 import {ListScreen} from '../common/ListScreen';
 import {useListFilters} from '../common/useListFilters';
@@ -43,10 +44,10 @@ const TicketChips = observer(({filters}) => {
       )}
       <FilterChip
         label={t('tickets.status')}
-        options={['unresolved', ...TICKET_STATUSES].map(value => ({
-          value,
-          label: t(`tickets.statuses.${value}`),
-        }))}
+        options={buildOptions(t, 'tickets.statuses', [
+          'unresolved',
+          ...TICKET_STATUSES,
+        ])}
         {...filters.getChipProps('status')}
       />
       <FilterChip
@@ -61,10 +62,7 @@ const TicketChips = observer(({filters}) => {
       />
       <FilterChip
         label={t('tickets.category')}
-        options={TICKET_CATEGORIES.map(value => ({
-          value,
-          label: t(`tickets.categories.${value}`),
-        }))}
+        options={buildOptions(t, 'tickets.categories', TICKET_CATEGORIES)}
         {...filters.getChipProps('category')}
       />
     </>

@@ -1,15 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {
-  EmptyCard,
-  ListRow,
-  QueryContent,
-  RowGroup,
-  Section,
-} from '../../components';
+import {EmptyCard, ListRow, RowGroup, Section} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
+import {SyncedContent} from '../common/SyncedContent';
 import {TicketRow} from './TicketRow';
 
 const MAX_ROW_COUNT = 3;
@@ -44,17 +39,13 @@ function TicketRows({tickets, filters}) {
 export const TicketSection = observer(({title, emptyMessage, ...filters}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {tickets, sync, hasPermission} = useStores();
+  const {tickets, hasPermission} = useStores();
   if (!hasPermission('tickets.read')) {
     return null;
   }
 
   const {customerId, batchId} = filters;
-  const result = {
-    data: tickets.hasLoaded ? tickets.filterTickets(filters) : undefined,
-    error: sync.isOnline ? sync.lastError : {code: 'offline'},
-    refresh: sync.syncNow,
-  };
+  const matches = tickets.filterTickets(filters);
   return (
     <Section
       title={title ?? t('tickets.title')}
@@ -65,18 +56,16 @@ export const TicketSection = observer(({title, emptyMessage, ...filters}) => {
             navigation.push(ROUTES.ticketForm, {customerId, batchId}),
         }
       }>
-      <QueryContent result={result} skeletonRowCount={1}>
-        {matches =>
-          matches.length > 0 ? (
-            <TicketRows tickets={matches} filters={filters} />
-          ) : (
-            <EmptyCard
-              icon="headset"
-              message={emptyMessage ?? t('tickets.none')}
-            />
-          )
-        }
-      </QueryContent>
+      <SyncedContent store={tickets} skeletonRowCount={1}>
+        {matches.length > 0 ? (
+          <TicketRows tickets={matches} filters={filters} />
+        ) : (
+          <EmptyCard
+            icon="headset"
+            message={emptyMessage ?? t('tickets.none')}
+          />
+        )}
+      </SyncedContent>
     </Section>
   );
 });

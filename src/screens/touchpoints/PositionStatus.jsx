@@ -37,7 +37,7 @@ export function PositionStatus({result, retry}) {
           <TextLink
             isUnderlined
             color="warning"
-            label={t('touchpoints.location.openSettings')}
+            label={t('common.openSettings')}
             onPress={openSettings}
           />
         )}

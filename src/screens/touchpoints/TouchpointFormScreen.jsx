@@ -14,6 +14,7 @@ import {TOUCHPOINT_TYPES} from '../../constants/enums';
 import {useStores} from '../../hooks/useStores';
 import {pickFields} from '../../utils/collections';
 import {getLocalDate} from '../../utils/dates';
+import {buildOptions} from '../common/buildOptions';
 import {RecordFormScreen} from '../common/RecordFormScreen';
 import {RecordLoader} from '../common/RecordLoader';
 import {CustomerField} from '../customers/CustomerField';
@@ -82,10 +83,7 @@ const TouchpointForm = observer(({touchpoint, customer, initialType}) => {
         <SegmentedField
           name="type"
           label={t('touchpoints.type')}
-          options={TOUCHPOINT_TYPES.map(value => ({
-            value,
-            label: t(`touchpoints.types.${value}`),
-          }))}
+          options={buildOptions(t, 'touchpoints.types', TOUCHPOINT_TYPES)}
         />
         <TextField
           name="notes"

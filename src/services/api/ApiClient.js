@@ -2,7 +2,7 @@ import {create as createHttpClient} from 'apisauce';
 import {Buffer} from 'buffer';
 import {ApiError} from './ApiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 // The codes of axios's XMLHttpRequest adapter and of its fetch adapter.
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 

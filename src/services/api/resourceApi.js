@@ -1,3 +1,5 @@
+export const MAX_PAGE_SIZE = 500;
+
 /**
  * @template Record, CreateBody, UpdateBody
  * @typedef {object} ResourceApi
@@ -18,4 +20,16 @@ export function createResourceApi(client, path) {
     postAction: (id, action, body) =>
       client.post(`${path}/${id}/${action}`, body),
   };
+}
+
+/** The items of all pages. `fetchPage(cursor)` resolves to one page. */
+export async function fetchAllItems(fetchPage) {
+  const items = [];
+  let cursor;
+  do {
+    const page = await fetchPage(cursor);
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
 }

@@ -1,6 +1,6 @@
-/** @typedef {import('./schema').components['schemas']} Schemas */
+import {MAX_PAGE_SIZE} from './resourceApi';
 
-const MAX_PAGE_SIZE = 500;
+/** @typedef {import('./schema').components['schemas']} Schemas */
 
 export function createTeamApi(client) {
   return {
