@@ -1,4 +1,18 @@
 import {ApiError, createFieldError} from '../errors/ApiError.js';
+import {hasPermission} from './permissions.js';
+
+/** `order` without the values that reveal payments, unless `reader` may read them. */
+export function hidePaymentAmounts(order, reader) {
+  return hasPermission(reader, 'payments.read')
+    ? order
+    : {
+        ...order,
+        paidFen: null,
+        balanceFen: null,
+        dueFen: null,
+        creditExcessFen: null,
+      };
+}
 
 export function assertPaymentDate(paidOn, today) {
   if (paidOn > today) {

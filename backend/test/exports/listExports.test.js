@@ -224,3 +224,19 @@ test('a ticket names its customer and product', async () => {
     {Customer: 'Binjiang Hospital', Product: 'Locking plate', Status: 'Open'},
   ]);
 });
+
+test.for([
+  ['finance', 25],
+  ['warehouse', null],
+])('the order export gives %s the paid amount %s', async ([role, paidYuan]) => {
+  const order = await createSubmittedOrder(manager, {
+    counterparty: customer,
+    product,
+  });
+  await manager.create('/payments', {orderId: order.id, amountFen: 2500});
+  const colleague = await createColleague(manager, role);
+
+  const [[row]] = await exportSelection(colleague, 'orders', [order]);
+
+  expect(row.Paid).toBe(paidYuan);
+});

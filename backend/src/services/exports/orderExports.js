@@ -2,6 +2,7 @@ import {orderLines, orders} from '../../models/orders.js';
 import {products} from '../../models/products.js';
 import {groupBy} from '../../rules/collections.js';
 import {getCalendarDate} from '../../rules/dates.js';
+import {hidePaymentAmounts} from '../../rules/payments.js';
 import {
   orderLayout,
   orderLineLayout,
@@ -52,7 +53,7 @@ async function loadLineRecords(context, orderRecords) {
 async function createOrderFile(context, rows) {
   const userNamesById = await loadUserNamesById(context);
   const records = rows.map(order => ({
-    ...order,
+    ...hidePaymentAmounts(order, context.user),
     status: order.closedAt ? 'closed' : order.status,
     counterpartyName: order.counterparty.name,
     createdOn: getCalendarDate(order.createdAt, context.company.timeZone),
