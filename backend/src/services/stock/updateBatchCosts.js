@@ -1,4 +1,4 @@
-import {and, inArray, isNull, sql} from 'drizzle-orm';
+import {and, desc, eq, gt, inArray, isNull, sql} from 'drizzle-orm';
 import {batches} from '../../models/batches.js';
 import {getUniqueValues, groupBy, sumBy} from '../../rules/collections.js';
 import {matchCompany, matchRecord} from '../common/records.js';
@@ -33,21 +33,24 @@ async function copyNewestCosts(context, productIds) {
     matchCompany(context, batches),
     inArray(batches.productId, productIds),
   );
-  const newestCostFen = sql`(
-    select source.unit_cost_fen from batches source
-    where (source.company_id, source.product_id) = (batches.company_id, batches.product_id)
-      and source.unit_cost_fen > 0
-    order by source.created_at desc
-    limit 1
-  )`;
+  const newestCosts = context.db
+    .selectDistinctOn([batches.productId], {
+      productId: batches.productId,
+      unitCostFen: batches.unitCostFen,
+    })
+    .from(batches)
+    .where(and(isProductBatch, gt(batches.unitCostFen, 0)))
+    .orderBy(batches.productId, desc(batches.createdAt))
+    .as('newest_costs');
   await context.db
     .update(batches)
-    .set({unitCostFen: newestCostFen})
+    .set({unitCostFen: sql`${newestCosts.unitCostFen}`})
+    .from(newestCosts)
     .where(
       and(
         isProductBatch,
+        eq(batches.productId, newestCosts.productId),
         isNull(batches.unitCostFen),
-        sql`${newestCostFen} is not null`,
       ),
     );
 }
