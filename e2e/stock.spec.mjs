@@ -15,7 +15,7 @@ test('a batch number leads to its product, batch and receipt', async ({
   await signIn(page, manager, 'stock');
   await findText(page, 'Cortical screw').waitFor();
 
-  await page.getByPlaceholder('batch number').fill('x2503');
+  await page.getByPlaceholder('Name, SKU or batch').fill('x2503');
   await expect(findText(page, 'Cortical screw')).toBeHidden();
   await pressRow(page, 'Locking plate');
   await pressRow(page, 'Expires 31 Dec 2098');

@@ -13,7 +13,7 @@ import {authScreens} from './screens/authScreens';
 import {STACK_SCREENS} from './stackScreens';
 import {TAB_SCREENS} from './tabScreens';
 
-// `value && <View />` renders '' and 0 as text, which only a browser accepts.
+// `value && <View />` renders 0 as text, which only a browser accepts.
 const FALSY_VALUES = {string: '', integer: 0, number: 0, boolean: false};
 const TRUTHY_VALUES = {string: 'Sample', integer: 1, number: 1, boolean: true};
 
