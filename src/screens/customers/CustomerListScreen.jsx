@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {AppText, Chip, FilterChip} from '../../components';
 import {CUSTOMER_STAGES, CUSTOMER_TYPES} from '../../constants/enums';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {useStores} from '../../hooks/useStores';
 import {ROUTES} from '../../navigation/routeNames';
 import {CertificateSummaryBadge} from '../certificates/CertificateSummaryBadge';
@@ -14,9 +14,6 @@ import {CustomerDetailScreen} from './CustomerDetailScreen';
 import {CustomerRow} from './CustomerRow';
 import {CustomerStageBadge} from './CustomerStageBadge';
 import {useContactSummary} from './useContactSummary';
-
-// Below this window width, the chip's icon would truncate the title.
-const MIN_WIDTH_FOR_CHIP_ICON = 360;
 
 const ContactSummaryCell = observer(({customer}) => {
   const {text, color} = useContactSummary(customer);
@@ -64,7 +61,7 @@ const CustomerChips = observer(({filters}) => {
 export const CustomerListScreen = observer(({navigation, route}) => {
   const {t} = useTranslation();
   const {customers, users, hasPermission} = useStores();
-  const {width} = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const filters = useListFilters(['view', 'stage', 'ownerId', 'type']);
   const {view, ownerId, ...fieldFilters} = filters.values;
   const records =
@@ -121,11 +118,7 @@ export const CustomerListScreen = observer(({navigation, route}) => {
       actions={
         readsPipeline && (
           <Chip
-            icon={
-              width < MIN_WIDTH_FOR_CHIP_ICON
-                ? undefined
-                : 'view-column-outline'
-            }
+            icon={isNarrow ? undefined : 'view-column-outline'}
             label={t('opportunities.pipeline')}
             onPress={() => navigation.navigate(ROUTES.opportunityBoard)}
           />
