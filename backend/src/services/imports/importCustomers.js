@@ -1,4 +1,4 @@
-import {and, inArray, isNull} from 'drizzle-orm';
+import {and, isNull} from 'drizzle-orm';
 import {contacts} from '../../models/contacts.js';
 import {customers} from '../../models/customers.js';
 import {users} from '../../models/users.js';
@@ -11,7 +11,7 @@ import {
 import {customerRowShape} from '../../schemas/importRows.js';
 import {normalizeName} from '../../spreadsheets/cellText.js';
 import {customerLayout} from '../../spreadsheets/layouts/counterpartyLayouts.js';
-import {matchCompany} from '../common/records.js';
+import {matchCompany, matchIds} from '../common/records.js';
 import {buildContactSearchKey} from '../contacts/contactCommands.js';
 import {reassignCustomers} from '../customers/customerOwners.js';
 import {iterateWithYield} from './iterateWithYield.js';
@@ -133,7 +133,7 @@ async function planContacts(context, customerPlans, report) {
     .where(
       and(
         matchCompany(context, contacts),
-        inArray(contacts.customerId, storedIds),
+        matchIds(contacts.customerId, storedIds),
         isNull(contacts.archivedAt),
       ),
     )

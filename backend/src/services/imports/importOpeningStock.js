@@ -1,4 +1,4 @@
-import {and, eq, inArray, sum} from 'drizzle-orm';
+import {and, eq, sum} from 'drizzle-orm';
 import {splitIntoChunks} from '../../database/insertRows.js';
 import {batches} from '../../models/batches.js';
 import {stockMoves} from '../../models/stockMoves.js';
@@ -9,7 +9,7 @@ import {MAX_QTY} from '../../schemas/fields.js';
 import {openingStockRowShape} from '../../schemas/importRows.js';
 import {openingStockLayout} from '../../spreadsheets/layouts/openingLayouts.js';
 import {selectCertificatesInUse} from '../certificates/certificateQueries.js';
-import {matchCompany} from '../common/records.js';
+import {matchCompany, matchIds} from '../common/records.js';
 import {attachBatches} from '../stock/attachBatches.js';
 import {postStockDocument} from '../stock/postStockDocument.js';
 import {iterateWithYield} from './iterateWithYield.js';
@@ -111,7 +111,7 @@ async function loadBatchesByKey(context, entries) {
     .where(
       and(
         matchCompany(context, batches),
-        inArray(batches.productId, productIds),
+        matchIds(batches.productId, productIds),
       ),
     )
     .groupBy(batches.companyId, batches.id);
@@ -188,7 +188,8 @@ async function planImport(context, rows, report) {
   const getCertificates = indexProductCertificates(
     await selectCertificatesInUse(context, 'product'),
   );
-  for (const [product, [{row}]] of groupBy(entries, entry => entry.product)) {
+  const entriesByProduct = groupBy(entries, entry => entry.product);
+  for await (const [product, [{row}]] of iterateWithYield(entriesByProduct)) {
     reportProductChecks(context, report, row, {
       product,
       certificates: getCertificates(product),

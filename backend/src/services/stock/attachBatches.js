@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {and, gt, inArray, or} from 'drizzle-orm';
+import {and, gt, or} from 'drizzle-orm';
 import {insertRows} from '../../database/insertRows.js';
 import {ApiError} from '../../errors/ApiError.js';
 import {batches} from '../../models/batches.js';
@@ -8,7 +8,7 @@ import {getInheritedHold} from '../../rules/batchHolds.js';
 import {getUniqueValues, groupBy} from '../../rules/collections.js';
 import {normalizeSearchText} from '../../rules/searchKey.js';
 import {addAuditEntry} from '../common/audit.js';
-import {matchCompany} from '../common/records.js';
+import {matchCompany, matchIds} from '../common/records.js';
 
 function getBatchKey({productId, batchNo, serialNo}) {
   return JSON.stringify([productId, batchNo, serialNo]);
@@ -31,11 +31,11 @@ function selectRelatedBatches(context, entries) {
     .where(
       and(
         matchCompany(context, batches),
-        inArray(batches.productId, getValues('productId')),
+        matchIds(batches.productId, getValues('productId')),
         or(
-          inArray(batches.batchNo, getValues('batchNo')),
+          matchIds(batches.batchNo, getValues('batchNo')),
           and(
-            inArray(batches.serialNo, getValues('serialNo')),
+            matchIds(batches.serialNo, getValues('serialNo')),
             gt(batches.qtyOnHand, 0),
           ),
         ),
