@@ -73,6 +73,7 @@ export const UNAUDITED_FIELDS = new Set([
   'snapshot',
   'thumbnail',
   'tokenVersion',
+  'unitCostFen',
   'updatedAt',
   'uploadHash',
   'uploadedBy',

@@ -150,7 +150,6 @@ export const AUDIT_FIELD_LABELS = {
   type: 'Type | 类型',
   udiDi: 'UDI-DI | UDI-DI',
   unit: 'Unit | 单位',
-  unitCostFen: 'Unit cost | 单位成本',
   usedBy: 'Used by | 使用人',
   userId: 'Recorded by | 经办人',
   validFrom: 'Valid from | 生效日期',
