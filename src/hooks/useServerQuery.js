@@ -1,5 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {reaction} from 'mobx';
+import {useCallback} from 'react';
 import {useLatestCallback} from './useLatestCallback';
 import {useStores} from './useStores';
 
@@ -10,15 +11,22 @@ import {useStores} from './useStores';
  */
 export function useServerQuery(query) {
   const {queries, sync} = useStores();
-  const isFocused = useIsFocused();
   const key = query?.key;
   const refreshQuery = useLatestCallback(() => queries.refresh(query));
 
-  useEffect(() => {
-    if (key && isFocused) {
-      refreshQuery();
-    }
-  }, [key, isFocused, sync.isDisconnected, sync.revision, refreshQuery]);
+  // A reaction, so that neither focus nor a sync renders the screen again.
+  useFocusEffect(
+    useCallback(() => {
+      if (!key) {
+        return undefined;
+      }
+      return reaction(
+        () => [sync.isDisconnected, sync.revision],
+        () => refreshQuery(),
+        {fireImmediately: true},
+      );
+    }, [key, sync, refreshQuery]),
+  );
 
   const {data, error} = queries.getState(key);
   return {data, error, refresh: () => queries.refresh(query)};

@@ -1,10 +1,15 @@
 import {makeObservable} from 'mobx';
 import {createCertificatesApi} from '../services/api/certificatesApi';
 import {getExpirySortKey, summarizeCertificates} from '../utils/certificates';
-import {groupBy, sortBy} from '../utils/collections';
+import {groupBy, memoizeByObject, sortBy} from '../utils/collections';
 import {normalizeSearchText} from '../utils/search';
 import {RecordStore} from './RecordStore';
 import {retainedComputed} from './retainedLists';
+
+const addOwnerToSearchKey = memoizeByObject((certificate, owner) => {
+  const ownerKey = owner?.searchKey ?? normalizeSearchText(owner?.name ?? '');
+  return {...certificate, searchKey: `${certificate.searchKey} ${ownerKey}`};
+});
 
 export class CertificateStore extends RecordStore {
   constructor(workspace) {
@@ -17,6 +22,8 @@ export class CertificateStore extends RecordStore {
       recordsByOwnerId: retainedComputed,
       recordsByChainId: retainedComputed,
       productsByChainId: retainedComputed,
+      recordsByExpiry: retainedComputed,
+      verifiedRenewalsByChainId: retainedComputed,
       searchableRecords: retainedComputed,
       registrations: retainedComputed,
     });
@@ -73,17 +80,25 @@ export class CertificateStore extends RecordStore {
     );
   }
 
+  get recordsByExpiry() {
+    return sortBy(this.records, getExpirySortKey);
+  }
+
+  get verifiedRenewalsByChainId() {
+    return groupBy(
+      this.records.filter(
+        ({renewalIndex, verifiedAt, archivedAt}) =>
+          renewalIndex > 0 && verifiedAt && !archivedAt,
+      ),
+      certificate => certificate.chainId,
+    );
+  }
+
   /** Earliest expiry first. Each `searchKey` includes that of the owner. */
   get searchableRecords() {
-    return sortBy(this.records, getExpirySortKey).map(certificate => {
-      const owner = this.getOwner(certificate);
-      const ownerKey =
-        owner?.searchKey ?? normalizeSearchText(owner?.name ?? '');
-      return {
-        ...certificate,
-        searchKey: `${certificate.searchKey} ${ownerKey}`,
-      };
-    });
+    return this.recordsByExpiry.map(certificate =>
+      addOwnerToSearchKey(certificate, this.getOwner(certificate)),
+    );
   }
 
   /** The registrations that a product can be linked to. */
@@ -142,9 +157,10 @@ export class CertificateStore extends RecordStore {
   }
 
   hasVerifiedRenewal(certificate) {
-    return this.getChain(certificate).some(
-      ({renewalIndex, verifiedAt}) =>
-        renewalIndex > certificate.renewalIndex && verifiedAt,
+    const renewals =
+      this.verifiedRenewalsByChainId.get(certificate.chainId) ?? [];
+    return renewals.some(
+      ({renewalIndex}) => renewalIndex > certificate.renewalIndex,
     );
   }
 

@@ -11,9 +11,11 @@ const LIST_READERS = [
   ({certificates}) => certificates.recordsByChainId,
   ({batches}) => batches.batchesByProductId,
   ({stock}) => stock.itemsByView,
+  ({certificates}) => certificates.recordsByExpiry,
+  ({certificates}) => certificates.searchableRecords,
 ];
 
-/** Computes the tabs' lists before their first visit, each in a task of its own. */
+/** Computes the longest lists before their first visit, each in a task of its own. */
 export async function precomputeLists(workspace) {
   for (const readList of LIST_READERS) {
     await new Promise(resolve => setTimeout(resolve, 0));

@@ -1,5 +1,5 @@
 import {groupBy, sortBy} from './collections';
-import {countDays, isExpired} from './dates';
+import {addDays, isExpired} from './dates';
 
 const EXPIRY_WARNING_DAYS = 60;
 export const OWNER_TYPES = ['customer', 'partner', 'product', 'company'];
@@ -41,8 +41,12 @@ export function getExpirySortKey(certificate) {
   return certificate?.validTo ?? '9999-12-32';
 }
 
+// Date arithmetic for each certificate would be too slow for the library's filters.
+const warningEndDateByToday = {};
+
 function isInWarningPeriod(validTo, today) {
-  return validTo !== null && countDays(today, validTo) <= EXPIRY_WARNING_DAYS;
+  warningEndDateByToday[today] ??= addDays(today, EXPIRY_WARNING_DAYS);
+  return validTo !== null && validTo <= warningEndDateByToday[today];
 }
 
 export function getValidity({validFrom, validTo, verifiedAt}, today) {

@@ -140,6 +140,8 @@ export const ListScreen = observer(
             {chips && <ChipRow>{chips}</ChipRow>}
           </Column>
           <CardList
+            // New results start at the top, and only their first rows render at once.
+            key={filters.deferredSearchText}
             items={items}
             renderRow={renderItem}
             header={header}

@@ -19,6 +19,7 @@ export function useListFilters(filterNames = []) {
     values,
     hasFilters,
     searchText,
+    deferredSearchText,
     setSearchText,
     isNarrowed: hasFilters || deferredSearchText.trim() !== '',
     searchRecords: records => searchRecords(records, deferredSearchText),

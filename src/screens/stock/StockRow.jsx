@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Badge, ListRow, Row} from '../../components';
@@ -35,7 +36,7 @@ export function StockBadge({item, view}) {
   return badgeByView[view] || Object.values(badgeByView).find(Boolean);
 }
 
-export function StockRow({item, view, ...rowProps}) {
+export const StockRow = memo(({item, view, ...rowProps}) => {
   const {t} = useTranslation();
   const {product, batches} = item;
   return (
@@ -54,6 +55,6 @@ export function StockRow({item, view, ...rowProps}) {
       </Row>
     </ListRow>
   );
-}
+});
 
 const styles = StyleSheet.create({status: {marginTop: spacing.xxs}});

@@ -42,12 +42,12 @@ export class QueryCache {
     }
   }
 
-  async storeResult(key, data, previousData) {
+  async storeResult(key, data, hasChanged) {
     const evictedKeys = await this.storage.markUsed(key);
     runInAction(() =>
       evictedKeys.forEach(evictedKey => this.stateByKey.delete(evictedKey)),
     );
-    if (this.stateByKey.has(key) && !isSameJson(data, previousData)) {
+    if (this.stateByKey.has(key) && hasChanged) {
       await this.storage.writeResult(key, data ?? null);
     }
   }
@@ -62,11 +62,14 @@ export class QueryCache {
     this.latestRequestByKey.set(key, request);
     const state = await request;
     if (this.latestRequestByKey.get(key) === request) {
-      const previousData = this.getState(key).data;
+      const previousState = this.getState(key);
+      const hasChanged = !isSameJson(state.data, previousState.data);
       this.latestRequestByKey.delete(key);
-      this.setState(key, state);
+      if (hasChanged || state.error !== previousState.error) {
+        this.setState(key, state);
+      }
       // A result that cannot be stored is only missing after a restart.
-      await this.storeResult(key, state.data, previousData).catch(() => {});
+      await this.storeResult(key, state.data, hasChanged).catch(() => {});
     }
   }
 
