@@ -25,6 +25,7 @@ export class CertificateStore extends RecordStore {
       recordsByExpiry: retainedComputed,
       verifiedRenewalsByChainId: retainedComputed,
       searchableRecords: retainedComputed,
+      recordsWithoutHistory: retainedComputed,
       registrations: retainedComputed,
     });
   }
@@ -101,6 +102,12 @@ export class CertificateStore extends RecordStore {
     );
   }
 
+  get recordsWithoutHistory() {
+    return this.searchableRecords.filter(
+      certificate => !this.isHistory(certificate),
+    );
+  }
+
   /** The registrations that a product can be linked to. */
   get registrations() {
     return this.searchableRecords.filter(
@@ -161,6 +168,12 @@ export class CertificateStore extends RecordStore {
       this.verifiedRenewalsByChainId.get(certificate.chainId) ?? [];
     return renewals.some(
       ({renewalIndex}) => renewalIndex > certificate.renewalIndex,
+    );
+  }
+
+  isHistory(certificate) {
+    return (
+      Boolean(certificate.archivedAt) || this.hasVerifiedRenewal(certificate)
     );
   }
 

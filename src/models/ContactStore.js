@@ -1,7 +1,8 @@
-import {computed, makeObservable} from 'mobx';
+import {makeObservable} from 'mobx';
 import {createContactsApi} from '../services/api/contactsApi';
 import {groupBy} from '../utils/collections';
 import {MasterRecordStore} from './MasterRecordStore';
+import {retainedComputed} from './retainedLists';
 
 export const EMPTY_CONTACT = {name: '', title: '', phone: '', note: ''};
 
@@ -16,7 +17,7 @@ export class ContactStore extends MasterRecordStore {
       },
       EMPTY_CONTACT,
     );
-    makeObservable(this, {contactsByCustomerId: computed});
+    makeObservable(this, {contactsByCustomerId: retainedComputed});
   }
 
   get contactsByCustomerId() {

@@ -13,6 +13,7 @@ const LIST_READERS = [
   ({stock}) => stock.itemsByView,
   ({certificates}) => certificates.recordsByExpiry,
   ({certificates}) => certificates.searchableRecords,
+  ({certificates}) => certificates.recordsWithoutHistory,
 ];
 
 /** Computes the longest lists before their first visit, each in a task of its own. */

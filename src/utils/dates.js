@@ -33,11 +33,18 @@ export function getLocalDate(date) {
   return format(date, 'yyyy-MM-dd');
 }
 
+// Creating a formatter takes far longer than using one.
+const dateFormatterByTimeZone = {};
+
 /** The calendar date of a Date in `timeZone`. */
 export function getCalendarDate(date, timeZone) {
   const options = {timeZone, year: 'numeric', month: '2-digit', day: '2-digit'};
-  const [month, day, year] = date
-    .toLocaleDateString('en-US', options)
+  dateFormatterByTimeZone[timeZone] ??= new Intl.DateTimeFormat(
+    'en-US',
+    options,
+  );
+  const [month, day, year] = dateFormatterByTimeZone[timeZone]
+    .format(date)
     .split('/');
   return `${year}-${month}-${day}`;
 }

@@ -11,8 +11,7 @@ export const VALIDITY_FILTERS = [
 
 function matchValidity(store, certificate, validityFilter) {
   const {today} = store.workspace;
-  const isHistory =
-    Boolean(certificate.archivedAt) || store.hasVerifiedRenewal(certificate);
+  const isHistory = store.isHistory(certificate);
   switch (validityFilter) {
     case 'expiring':
       return !isHistory && isExpiring(certificate, today);
@@ -41,6 +40,9 @@ export function filterCertificates(
   store,
   {validity, specialty, ...fieldFilters},
 ) {
+  if (!validity && !specialty) {
+    return filterByFields(store.recordsWithoutHistory, fieldFilters);
+  }
   return filterByFields(store.searchableRecords, fieldFilters).filter(
     certificate =>
       matchValidity(store, certificate, validity) &&

@@ -59,3 +59,11 @@ test('the least recently used of 501 results is removed', async () => {
   expect(await readStoredResult('order 0')).toBeUndefined();
   expect(await readStoredResult('first')).toBe('first result');
 });
+
+test('an unchanged result keeps its state, so no screen renders again', async () => {
+  const state = queries.getState('first');
+
+  await refreshQuery('first');
+
+  expect(queries.getState('first')).toBe(state);
+});
