@@ -117,9 +117,10 @@ export class AppDriver {
     );
   }
 
-  /** Closes an open sheet and restores the connection. */
+  /** Closes an open sheet, removes the focus ring and restores the connection. */
   async resetState() {
     await this.page.keyboard.press('Escape');
+    await this.page.evaluate(() => document.activeElement.blur());
     await this.page.unrouteAll();
     await this.setAirplaneMode(false);
   }
