@@ -109,6 +109,7 @@ export const audit = {
     ticketNo: 'Number',
     timeZone: 'Time zone',
     title: 'Title',
+    unitCostFen: 'Unit cost',
     usedBy: 'Used by',
     userId: 'Recorded by',
     verifiedBy: 'Verified by',

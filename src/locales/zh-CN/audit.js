@@ -107,6 +107,7 @@ export const audit = {
     ticketNo: '工单号',
     timeZone: '时区',
     title: '名称',
+    unitCostFen: '成本单价',
     usedBy: '使用人',
     userId: '经办人',
     verifiedBy: '审核人',
