@@ -5,6 +5,7 @@ import {Button} from '../Button/Button';
 import {Form, FormError} from '../Form/Form';
 import {ConfirmSheet, useDiscardQuestion} from './ConfirmProvider';
 import {Sheet, SheetContent} from './Sheet';
+import {waitForSheetDismissal} from './waitForSheetDismissal';
 
 /**
  * A short form in a sheet that is open while it is mounted. It closes after
@@ -28,6 +29,15 @@ export function FormSheet({
     onClose();
   });
 
+  // On iOS, a sheet that closes together with its child stays presented.
+  async function handleDiscardAnswer(isConfirmed) {
+    setIsConfirmingDiscard(false);
+    if (isConfirmed) {
+      await waitForSheetDismissal();
+      onClose();
+    }
+  }
+
   return (
     <Form form={form} onSubmit={submitForm}>
       <Sheet
@@ -48,12 +58,7 @@ export function FormSheet({
         onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}>
         <SheetContent>{children}</SheetContent>
         {isConfirmingDiscard && (
-          <ConfirmSheet
-            {...discardQuestion}
-            onAnswer={isConfirmed =>
-              isConfirmed ? onClose() : setIsConfirmingDiscard(false)
-            }
-          />
+          <ConfirmSheet {...discardQuestion} onAnswer={handleDiscardAnswer} />
         )}
       </Sheet>
     </Form>

@@ -74,6 +74,7 @@ export function PickerSheet({
   isOpen,
   onClose,
   title,
+  subtitle,
   createAction,
   hasDoneButton,
   onSelect,
@@ -112,6 +113,7 @@ export function PickerSheet({
       isTall
       isOpen={isOpen}
       title={title}
+      subtitle={subtitle}
       footer={footer}
       onClose={onClose}>
       <PickerList {...listProps} onSelect={selectRecord} />

@@ -1,13 +1,19 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AppText, FormSheet, NumberField, showToast} from '../../components';
+import {
+  AppText,
+  FormSheet,
+  NumberField,
+  ReasonField,
+  showToast,
+} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {getBatchLabel} from '../../utils/batches';
 import {formatNumber} from '../../utils/numbers';
 import {joinParts} from '../../utils/text';
 import {RecordField} from '../common/RecordPicker';
 import {PartnerPicker} from '../partners/PartnerPicker';
-import {BatchDateFields, ReasonField} from './BatchFields';
+import {BatchDateFields} from './BatchFields';
 import {CustomerReturnSheet} from './CustomerReturnSheet';
 
 const DESTRUCTIVE_ACTIONS = ['recall', 'dispose'];

@@ -14,20 +14,6 @@ const CODE_INPUT_PROPS = {
   autoCorrect: false,
 };
 
-export function ReasonField({placeholder}) {
-  const {t} = useTranslation();
-  return (
-    <TextField
-      name="reason"
-      label={t('common.reason')}
-      placeholder={placeholder}
-      maxLength={500}
-      isRequired
-      multiline
-    />
-  );
-}
-
 export const BatchDateFields = observer(({product}) => {
   const {t} = useTranslation();
   const {today} = useStores();

@@ -1,15 +1,10 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AppText, FormSheet, showToast} from '../../components';
+import {AppText, FormSheet, ReasonField, showToast} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {RecordField} from '../common/RecordPicker';
 import {CustomerPicker} from '../customers/CustomerPicker';
-import {
-  getGoodsValues,
-  GoodsFields,
-  parseGoodsValues,
-  ReasonField,
-} from './BatchFields';
+import {getGoodsValues, GoodsFields, parseGoodsValues} from './BatchFields';
 
 /** Takes back goods that have no sales order. `goods` holds the batch fields that are known. */
 export function CustomerReturnSheet({goods, onClose}) {

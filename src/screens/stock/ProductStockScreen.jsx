@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Banner,
@@ -10,7 +11,6 @@ import {
   RowGroup,
   Screen,
   Section,
-  showErrorToast,
   SummaryCard,
 } from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
@@ -31,8 +31,9 @@ const VISIBLE_BATCH_COUNT = 6;
 const ProductBatches = observer(({product}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {batches, sync} = useStores();
+  const {batches} = useStores();
   const picker = useDisclosure();
+  const [hasFetchFailed, setHasFetchFailed] = useState(false);
   const productBatches = batches.getProductBatches(product.id);
   const stockedBatches = productBatches.filter(batch => batch.qtyOnHand > 0);
   const emptyBatches = productBatches.filter(batch => batch.qtyOnHand === 0);
@@ -43,9 +44,10 @@ const ProductBatches = observer(({product}) => {
 
   function showAllBatches() {
     picker.open();
-    if (sync.isOnline) {
-      batches.fetchOlderBatches({productId: product.id}).catch(showErrorToast);
-    }
+    setHasFetchFailed(false);
+    batches
+      .fetchOlderBatches({productId: product.id})
+      .catch(() => setHasFetchFailed(true));
   }
 
   if (!batches.hasLoaded) {
@@ -70,6 +72,7 @@ const ProductBatches = observer(({product}) => {
       <BatchPicker
         {...picker.sheetProps}
         title={t('stock.batches')}
+        subtitle={hasFetchFailed && t('search.cacheOnly')}
         batches={[...stockedBatches, ...emptyBatches]}
         onSelect={openBatch}
       />
