@@ -10,6 +10,7 @@ import {createStyleHook, radius, sizes, spacing} from '../theme';
 import {BUSINESS_MENU} from './businessMenu';
 import {isTopLevelRoute} from './topLevelRoutes';
 import {ROUTES} from './routeNames';
+import {STACK_SCREENS} from './stackScreens';
 import {TAB_SCREENS} from './tabScreens';
 
 const TAB_ENTRIES = TAB_SCREENS.map(tab => ({
@@ -23,6 +24,14 @@ const ENTRIES = [
   ...TAB_ENTRIES.slice(-1),
 ];
 
+/** The first segment of each screen's path, such as `orders` for an order's detail. */
+const SECTION_BY_ROUTE_NAME = Object.fromEntries(
+  [...TAB_SCREENS, ...STACK_SCREENS].map(({name, path}) => [
+    name,
+    path.split('/')[0],
+  ]),
+);
+
 /** The entry of the topmost screen in the stack that has one. */
 function findSelectedEntry(state) {
   return state.routes
@@ -31,7 +40,13 @@ function findSelectedEntry(state) {
         ? (getFocusedRouteNameFromRoute(route) ?? ROUTES.dashboard)
         : route.name,
     )
-    .map(routeName => ENTRIES.find(entry => entry.routeName === routeName))
+    .map(routeName =>
+      ENTRIES.find(
+        entry =>
+          SECTION_BY_ROUTE_NAME[entry.routeName] ===
+          SECTION_BY_ROUTE_NAME[routeName],
+      ),
+    )
     .findLast(Boolean);
 }
 
