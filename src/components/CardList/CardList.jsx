@@ -39,8 +39,9 @@ export function CardList({
       data={items}
       keyExtractor={item => item.id}
       renderItem={renderItem}
-      initialNumToRender={12}
-      windowSize={7}
+      initialNumToRender={8}
+      maxToRenderPerBatch={6}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={useRefreshControl(onRefresh)}

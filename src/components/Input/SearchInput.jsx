@@ -1,9 +1,13 @@
+import {startTransition, useOptimistic} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../Button/IconButton';
 import {Icon} from '../Icon/Icon';
 import {Input} from './Input';
 
-/** `trailing` is shown while the input is empty. */
+/**
+ * Shows typed text at once, and calls `onChangeText` in a transition, so the
+ * results never delay typing. `trailing` is shown while the input is empty.
+ */
 export function SearchInput({
   value,
   onChangeText,
@@ -12,28 +16,37 @@ export function SearchInput({
   ...inputProps
 }) {
   const {t} = useTranslation();
+  const [text, setOptimisticText] = useOptimistic(value);
+
+  function changeText(newText) {
+    startTransition(() => {
+      setOptimisticText(newText);
+      onChangeText(newText);
+    });
+  }
+
   const clearButton = (
     <IconButton
       icon="close-circle"
       label={t('common.clearSearch')}
       color="secondary"
       size={18}
-      onPress={() => onChangeText('')}
+      onPress={() => changeText('')}
     />
   );
   return (
     <Input
       role="searchbox"
       aria-label={placeholder}
-      value={value}
+      value={text}
       placeholder={placeholder}
       maxLength={100}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
       leading={<Icon name="magnify" />}
-      trailing={value ? clearButton : trailing}
-      onChangeText={onChangeText}
+      trailing={text ? clearButton : trailing}
+      onChangeText={changeText}
       {...inputProps}
     />
   );

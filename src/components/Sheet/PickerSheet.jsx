@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme';
@@ -23,11 +23,6 @@ function PickerList({
 }) {
   const {t} = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const deferredText = useDeferredValue(searchText);
-  const matches = useMemo(
-    () => searchRecords(records, deferredText),
-    [records, deferredText],
-  );
 
   if (records.length === 0) {
     return (
@@ -48,15 +43,18 @@ function PickerList({
         />
       </View>
       <FlatList
-        data={matches}
+        key={searchText}
+        data={searchRecords(records, searchText)}
         keyExtractor={record => record.id}
         renderItem={({item}) => renderRow(item, () => onSelect(item))}
-        windowSize={7}
+        initialNumToRender={7}
+        maxToRenderPerBatch={6}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={RowSeparator}
         ListEmptyComponent={
           <NoMatchState
-            searchText={deferredText}
+            searchText={searchText}
             onClear={() => setSearchText('')}
           />
         }

@@ -141,7 +141,7 @@ export const ListScreen = observer(
           </Column>
           <CardList
             // New results start at the top, and only their first rows render at once.
-            key={filters.deferredSearchText}
+            key={filters.searchText}
             items={items}
             renderRow={renderItem}
             header={header}

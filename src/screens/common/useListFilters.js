@@ -1,5 +1,5 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {pickFields} from '../../utils/collections';
 import {searchRecords} from '../../utils/search';
 
@@ -11,7 +11,6 @@ export function useListFilters(filterNames = []) {
   const navigation = useNavigation();
   const {params = {}} = useRoute();
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText);
   const values = pickFields(params, filterNames);
   const hasFilters = Object.values(values).some(value => value !== undefined);
 
@@ -19,10 +18,9 @@ export function useListFilters(filterNames = []) {
     values,
     hasFilters,
     searchText,
-    deferredSearchText,
     setSearchText,
-    isNarrowed: hasFilters || deferredSearchText.trim() !== '',
-    searchRecords: records => searchRecords(records, deferredSearchText),
+    isNarrowed: hasFilters || searchText.trim() !== '',
+    searchRecords: records => searchRecords(records, searchText),
     setFilter: (name, value) => navigation.setParams({[name]: value}),
     clearFilters: () => navigation.setParams(pickFields({}, filterNames)),
     /** The `value` and `onChange` props of a FilterChip. */

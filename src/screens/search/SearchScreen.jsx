@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -143,7 +143,6 @@ const SearchResults = observer(({searchText, onChangeText}) => {
 export function SearchScreen() {
   const {t} = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText.trim());
   return (
     <Screen title={t('common.search')}>
       <Column style={styles.controls}>
@@ -155,7 +154,7 @@ export function SearchScreen() {
         />
       </Column>
       <SearchResults
-        searchText={deferredSearchText}
+        searchText={searchText.trim()}
         onChangeText={setSearchText}
       />
     </Screen>
