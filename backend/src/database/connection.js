@@ -6,13 +6,18 @@ import pg from 'pg';
 const CONNECTION_TIMEOUT_MS = 10_000;
 // An idle connection is worth keeping, because it holds the prepared statements.
 const IDLE_TIMEOUT_MS = 600_000;
-// Compiling a report's query takes longer than running it, and the default page
-// cost is that of a spinning disk. `options` in DATABASE_URL replaces these.
-const SESSION_OPTIONS = '-c jit=off -c random_page_cost=1.1 -c work_mem=16MB';
-// Releases the locks of a process that froze or lost its network. An import can
-// spend 30 s between two statements.
-const IDLE_TRANSACTION_TIMEOUT_MS = 90_000;
 const DEADLOCK_DETECTED = '40P01';
+
+const SESSION_SETTINGS = `
+  -- Compiling a report's query takes longer than running it.
+  set jit = off;
+  -- The default is the cost on a spinning disk.
+  set random_page_cost = 1.1;
+  -- A year's sales are grouped in memory.
+  set work_mem = '16MB';
+  -- Releases the locks of a process that froze or lost its network. An import
+  -- can spend 30 s between two statements.
+  set idle_in_transaction_session_timeout = '90s'`;
 
 // libpq's default for a URL without a user; pg reads only the USER variable.
 pg.defaults.user ??= userInfo().username;
@@ -22,15 +27,6 @@ function createDrizzle(client) {
 }
 
 export function connectDatabase(databaseUrl, logger) {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    idleTimeoutMillis: IDLE_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
-    options: SESSION_OPTIONS,
-  });
   // A connection keeps one Drizzle instance, so that its prepared queries are
   // reused by later transactions.
   const dbByClient = new WeakMap();
@@ -39,13 +35,23 @@ export function connectDatabase(databaseUrl, logger) {
     logger.warn({error}, 'database connection closed');
   }
 
-  pool.on('error', logConnectionError);
-  pool.on('connect', client => {
+  async function prepareConnection(client) {
     client.on('error', logConnectionError);
     // pg's own promise form keeps every result in memory until a full collection.
     const query = promisify(client.query).bind(client);
     dbByClient.set(client, createDrizzle({query}));
+    await query(SESSION_SETTINGS);
+  }
+
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+    onConnect: prepareConnection,
   });
+  pool.on('error', logConnectionError);
 
   async function attemptTransaction(callback) {
     const client = await pool.connect();
