@@ -626,6 +626,7 @@ CREATE INDEX "stock_moves_created_index" ON "stock_moves" USING btree ("company_
 CREATE INDEX "stock_moves_batch_index" ON "stock_moves" USING btree ("company_id","batch_id");--> statement-breakpoint
 CREATE INDEX "stock_moves_product_index" ON "stock_moves" USING btree ("company_id","product_id","created_at");--> statement-breakpoint
 CREATE INDEX "stock_moves_order_index" ON "stock_moves" USING btree ("company_id","order_id");--> statement-breakpoint
+CREATE INDEX "stock_moves_line_index" ON "stock_moves" USING btree ("company_id","order_line_id");--> statement-breakpoint
 CREATE INDEX "touchpoints_sync_index" ON "touchpoints" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "touchpoints_created_index" ON "touchpoints" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "touchpoints_customer_index" ON "touchpoints" USING btree ("company_id","customer_id","at");--> statement-breakpoint

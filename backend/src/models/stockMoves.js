@@ -79,5 +79,7 @@ export const stockMoves = pgTable(
       table.createdAt,
     ),
     index('stock_moves_order_index').on(table.companyId, table.orderId),
+    // Deleting a draft's line checks this foreign key.
+    index('stock_moves_line_index').on(table.companyId, table.orderLineId),
   ],
 );
