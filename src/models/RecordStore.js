@@ -1,18 +1,10 @@
 import {computed, makeObservable} from 'mobx';
 import {v4 as createUuid} from 'uuid';
 import {ApiError} from '../services/api/ApiError';
-import {isSameJson} from '../utils/collections';
+import {getChangedFields} from '../utils/collections';
 import {retainedComputed} from './retainedLists';
 
 const NO_RECORDS = new Map();
-
-function getChangedFields(record, fields) {
-  return Object.fromEntries(
-    Object.entries(fields).filter(
-      ([name, value]) => !isSameJson(value, record[name]),
-    ),
-  );
-}
 
 /**
  * The records of one resource as the user sees them: the server's, with the

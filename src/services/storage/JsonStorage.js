@@ -22,7 +22,7 @@ function getPartKeys(key, partCount) {
 }
 
 /** The device could not store a value. */
-export class StorageError extends Error {
+class StorageError extends Error {
   code = 'storage_failed';
 }
 

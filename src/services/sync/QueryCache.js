@@ -61,15 +61,18 @@ export class QueryCache {
     const request = this.fetchState(query);
     this.latestRequestByKey.set(key, request);
     const state = await request;
-    if (this.latestRequestByKey.get(key) === request) {
-      const previousState = this.getState(key);
-      const hasChanged = !isSameJson(state.data, previousState.data);
+    const isLatest = () => this.latestRequestByKey.get(key) === request;
+    const previousState = this.getState(key);
+    const hasChanged = !isSameJson(state.data, previousState.data);
+    if (isLatest()) {
+      // Stored first, so what the user sees survives a restart, unless storing fails.
+      await this.storeResult(key, state.data, hasChanged).catch(() => {});
+    }
+    if (isLatest()) {
       this.latestRequestByKey.delete(key);
       if (hasChanged || state.error !== previousState.error) {
         this.setState(key, state);
       }
-      // A result that cannot be stored is only missing after a restart.
-      await this.storeResult(key, state.data, hasChanged).catch(() => {});
     }
   }
 
