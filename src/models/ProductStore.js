@@ -77,6 +77,7 @@ export class ProductStore extends MasterRecordStore {
   }
 
   isLowStock(product) {
-    return !product.archivedAt && product.qtyOnHand < product.minStock;
+    const {archivedAt, qtyOnHand, minStock} = product;
+    return !archivedAt && qtyOnHand !== null && qtyOnHand < minStock;
   }
 }

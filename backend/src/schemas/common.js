@@ -59,9 +59,7 @@ export function createPageResponse(itemSchema) {
   return z.object({
     items: z.array(itemSchema),
     nextCursor: z.string().nullable(),
-    syncedAt: timestamp
-      .nullable()
-      .meta({description: "The next pull's updatedSince; null for a search."}),
+    syncedAt: timestamp.meta({description: "The next pull's updatedSince."}),
     scopeVersion: z.int(),
   });
 }

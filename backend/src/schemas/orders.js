@@ -102,21 +102,25 @@ export const orderResponse = recordResponse
     invoiceNo: z.string(),
     isOpeningBalance: z.boolean(),
     totalFen: z.int(),
-    paidFen: z.int(),
+    paidFen: z.int().nullable(),
     creditNoteTotalFen: z.int(),
     fulfilledFen: z
       .int()
       .meta({description: 'The value of the goods that moved, less returns.'}),
-    balanceFen: z.int().meta({description: 'Negative when a refund is due.'}),
+    balanceFen: z
+      .int()
+      .nullable()
+      .meta({description: 'Negative when a refund is due.'}),
     dueFen: z
       .int()
+      .nullable()
       .meta({description: 'The amount that is overdue after dueOn.'}),
     dueOn: calendarDate.nullable(),
     createdBy: id,
     approvedBy: id.nullable(),
     approvedAt: timestamp.nullable(),
     approvedOn: calendarDate.nullable(),
-    creditExcessFen: z.int().meta({
+    creditExcessFen: z.int().nullable().meta({
       description:
         'The amount over the credit limit that the approver confirmed.',
     }),
@@ -125,7 +129,11 @@ export const orderResponse = recordResponse
     searchKey: z.string(),
     allowedActions: z.array(z.enum(ORDER_ACTIONS)),
   })
-  .meta({id: 'Order'});
+  .meta({
+    id: 'Order',
+    description:
+      'paidFen, balanceFen, dueFen and creditExcessFen are null without the permission payments.read.',
+  });
 
 export const orderCreditResponse = z
   .object({

@@ -122,3 +122,11 @@ test("a sales user cannot move a draft to a colleague's customer", async () => {
 
   expect(response.status).toBe(404);
 });
+
+test('hides the payment amounts of an order from a warehouse user', async () => {
+  const {id} = await createDraftOrder(manager, {counterparty: customer});
+
+  const order = await clientByRole.warehouse.read(`/orders/${id}`);
+
+  expect(order).toMatchObject({paidFen: null, balanceFen: null, dueFen: null});
+});

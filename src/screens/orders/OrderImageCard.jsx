@@ -62,7 +62,7 @@ function Settlement({order}) {
       {paidFen > 0 && (
         <AmountLine label={t('finance.paid')} amountFen={-paidFen} />
       )}
-      {balanceFen !== totalFen && (
+      {balanceFen !== null && balanceFen !== totalFen && (
         <AmountLine
           label={balanceFen < 0 ? t('finance.refundDue') : t('finance.balance')}
           amountFen={Math.abs(balanceFen)}

@@ -17,7 +17,9 @@ const incrementCounter = prepareQuery('increment_document_counter', db =>
         documentCounters.prefix,
         documentCounters.year,
       ],
-      set: {lastNumber: sql`${documentCounters.lastNumber} + excluded.last_number`},
+      set: {
+        lastNumber: sql`${documentCounters.lastNumber} + excluded.last_number`,
+      },
     })
     .returning({lastNumber: documentCounters.lastNumber}),
 );

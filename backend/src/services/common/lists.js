@@ -82,7 +82,7 @@ export async function listRecords(
     ...conditions,
   );
 
-  const syncedAt = query.q ? null : await getSyncedAt(db);
+  const syncedAt = await getSyncedAt(db);
   const rows = await runStatement(
     db,
     sql`select ${getColumnList(table)} from ${table} where ${condition}

@@ -15,6 +15,7 @@ import {
   assertOrderAction,
   getAllowedActions,
 } from '../../rules/orderActions.js';
+import {hidePaymentAmounts} from '../../rules/payments.js';
 import {listRecords, matchFields, matchFlag} from '../common/lists.js';
 import {
   assertVersion,
@@ -44,7 +45,10 @@ export function getOrderChildScope(context, orderIdColumn) {
 }
 
 export function formatOrder({customerId, partnerId, ...order}, reader) {
-  return {...order, allowedActions: getAllowedActions(order, reader)};
+  return {
+    ...hidePaymentAmounts(order, reader),
+    allowedActions: getAllowedActions(order, reader),
+  };
 }
 
 export function formatOrderLine({companyId, lineIndex, ...line}) {
