@@ -1,6 +1,14 @@
-import {and, eq, getTableColumns, is, sql, SQL} from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  getTableName,
+  is,
+  sql,
+  SQL,
+} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
-import {runPreparedStatement} from './statements.js';
+import {runCachedStatement} from './statements.js';
 
 // Rows travel as one JSON parameter, because building a statement with a
 // parameter for every value blocks the event loop for seconds.
@@ -23,15 +31,15 @@ function joinList(items) {
   return sql.join(items, sql`, `);
 }
 
-function buildSource(columns, rows) {
+function buildSource(columns) {
   const definitions = columns.map(
     ([key, column]) =>
       sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
   );
   // Without the limit, the planner assumes 100 rows and may scan a whole table.
   return sql`(
-    select * from json_to_recordset(${JSON.stringify(rows)}) as (${joinList(definitions)})
-    limit ${rows.length}
+    select * from json_to_recordset(${sql.placeholder('json')}) as (${joinList(definitions)})
+    limit ${sql.placeholder('rowCount')}
   ) source`;
 }
 
@@ -54,50 +62,67 @@ export async function refreshStatistics(db, table) {
   await db.execute(sql`analyze (skip_locked) ${table} (company_id)`);
 }
 
+/** Runs `buildStatement(columns)` for each chunk of `rows`. */
+async function writeRows(db, table, rows, {name, companyId, buildStatement}) {
+  const columns = getUsedColumns(table, rows);
+  const cacheKey = `${name} ${getTableName(table)} ${columns.map(([key]) => key)}`;
+  for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
+    await runCachedStatement(db, cacheKey, () => buildStatement(columns), {
+      companyId,
+      json: JSON.stringify(chunk),
+      rowCount: chunk.length,
+    });
+  }
+}
+
 /** `rows` hold JSON values and Dates, not SQL expressions. */
 export async function insertRows(db, table, rows) {
-  const columns = getUsedColumns(table, rows);
-  const names = columns.map(([key]) => sql.identifier(toSnakeCase(key)));
-  for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
-    await runPreparedStatement(
-      db,
-      sql`
-      insert into ${table} (${joinList(names)})
+  function buildStatement(columns) {
+    const names = columns.map(([key]) => sql.identifier(toSnakeCase(key)));
+    return sql`insert into ${table} (${joinList(names)})
       select ${joinList(columns.map(selectValueOrDefault))}
-      from ${buildSource(columns, chunk)}`,
-    );
+      from ${buildSource(columns)}`;
   }
+  await writeRows(db, table, rows, {name: 'insert', buildStatement});
   if (rows.length > ROWS_PER_STATEMENT) {
     await refreshStatistics(db, table);
   }
 }
 
-async function assignRows(db, table, companyId, rows, buildValue) {
-  const columns = getUsedColumns(table, rows);
-  const assignments = columns
-    .filter(([key]) => key !== 'id')
-    .map(([key]) => [key, buildValue(key)]);
-  for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
-    await runPreparedStatement(
-      db,
-      db
-        .update(table)
-        .set(Object.fromEntries(assignments))
-        .from(buildSource(columns, chunk))
-        .where(
-          and(eq(table.companyId, companyId), eq(table.id, selectValue('id'))),
+function assignRows(db, table, rows, {name, companyId, buildValue}) {
+  function buildStatement(columns) {
+    const assignments = columns
+      .filter(([key]) => key !== 'id')
+      .map(([key]) => [key, buildValue(key)]);
+    return db
+      .update(table)
+      .set(Object.fromEntries(assignments))
+      .from(buildSource(columns))
+      .where(
+        and(
+          eq(table.companyId, sql.placeholder('companyId')),
+          eq(table.id, selectValue('id')),
         ),
-    );
+      );
   }
+  return writeRows(db, table, rows, {name, companyId, buildStatement});
 }
 
 /** Every row has a distinct `id` and the same other keys. */
 export function updateRows(db, table, companyId, rows) {
-  return assignRows(db, table, companyId, rows, selectValue);
+  return assignRows(db, table, rows, {
+    name: 'update',
+    companyId,
+    buildValue: selectValue,
+  });
 }
 
 /** Like `updateRows`, but adds each value to the stored one. */
 export function incrementRows(db, table, companyId, rows) {
   const addValue = key => sql`${table[key]} + ${selectValue(key)}`;
-  return assignRows(db, table, companyId, rows, addValue);
+  return assignRows(db, table, rows, {
+    name: 'increment',
+    companyId,
+    buildValue: addValue,
+  });
 }

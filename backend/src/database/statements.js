@@ -1,4 +1,9 @@
-import {DrizzleQueryError, getTableColumns, sql} from 'drizzle-orm';
+import {
+  DrizzleQueryError,
+  fillPlaceholders,
+  getTableColumns,
+  sql,
+} from 'drizzle-orm';
 import {PgDialect} from 'drizzle-orm/pg-core';
 import pg from 'pg';
 
@@ -11,6 +16,7 @@ const MAX_PREPARED_STATEMENT_COUNT = 300;
 
 const dialect = new PgDialect({casing: 'snake_case'});
 const columnListByTable = new Map();
+const queryByKey = new Map();
 const statementNameByText = new Map();
 
 // The same values as the models' columns give.
@@ -39,10 +45,7 @@ function getStatementName(text) {
   return statementNameByText.get(text);
 }
 
-/** Returns the rows of `statement`, which PostgreSQL plans for its values. */
-export async function runStatement(db, statement, {isPrepared} = {}) {
-  const {sql: text, params} = dialect.sqlToQuery(statement.getSQL());
-  const name = isPrepared ? getStatementName(text) : undefined;
+async function sendQuery(db, {name, text}, params) {
   try {
     const {rows} = await db.$client.query({name, text, types}, params);
     return rows;
@@ -51,7 +54,32 @@ export async function runStatement(db, statement, {isPrepared} = {}) {
   }
 }
 
+/** Returns the rows of `statement`, which PostgreSQL plans for its values. */
+export function runStatement(db, statement) {
+  const {sql: text, params} = dialect.sqlToQuery(statement.getSQL());
+  return sendQuery(db, {text}, params);
+}
+
 /** For a statement whose best plan does not depend on its values, such as a lookup by key. */
 export function runPreparedStatement(db, statement) {
-  return runStatement(db, statement, {isPrepared: true});
+  const {sql: text, params} = dialect.sqlToQuery(statement.getSQL());
+  return sendQuery(db, {name: getStatementName(text), text}, params);
+}
+
+/** Like `runPreparedStatement`, but calls `buildStatement` only once per `cacheKey`. */
+export function runCachedStatement(
+  db,
+  cacheKey,
+  buildStatement,
+  placeholderValues,
+) {
+  if (!queryByKey.has(cacheKey)) {
+    queryByKey.set(cacheKey, dialect.sqlToQuery(buildStatement().getSQL()));
+  }
+  const {sql: text, params} = queryByKey.get(cacheKey);
+  return sendQuery(
+    db,
+    {name: getStatementName(text), text},
+    fillPlaceholders(params, placeholderValues),
+  );
 }

@@ -8,9 +8,12 @@ const SERVER_FILE = fileURLToPath(
   new URL('../../src/server.js', import.meta.url),
 );
 
+// The same as in `npm start`.
+const NODE_FLAGS = ['--heap-growing-percent=50'];
+
 /** Runs src/server.js with only `environment`, in a directory without a .env file. */
 export function spawnServer(environment) {
-  return spawn(process.execPath, [SERVER_FILE], {
+  return spawn(process.execPath, [...NODE_FLAGS, SERVER_FILE], {
     cwd: tmpdir(),
     env: {PORT: '0', ...environment},
   });

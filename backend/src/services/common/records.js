@@ -1,6 +1,7 @@
 import {and, eq, getTableName, sql} from 'drizzle-orm';
 import {
   getColumnList,
+  runCachedStatement,
   runPreparedStatement,
 } from '../../database/statements.js';
 import {ApiError} from '../../errors/ApiError.js';
@@ -32,6 +33,23 @@ export function selectRecords(context, table, condition, clauses) {
   );
 }
 
+function selectByIds(context, table, ids, {scope, lock}) {
+  const clauses = lock ? 'order by id for no key update' : 'order by id';
+  if (scope || ids.length !== 1) {
+    const condition = and(matchIds(table.id, ids), scope);
+    return selectRecords(context, table, condition, sql.raw(clauses));
+  }
+  // Most requests read several single records.
+  return runCachedStatement(
+    context.db,
+    `select ${getTableName(table)} ${clauses}`,
+    () => sql`select ${getColumnList(table)} from ${table}
+      where company_id = ${sql.placeholder('companyId')} and id = ${sql.placeholder('id')}
+      ${sql.raw(clauses)}`,
+    {companyId: context.company.id, id: ids[0]},
+  );
+}
+
 async function runReturningRecord({db}, table, statement) {
   const [record] = await runPreparedStatement(
     db,
@@ -51,12 +69,7 @@ export async function getRecords(
   {scope, lock = false} = {},
 ) {
   const recordById = indexById(
-    await selectRecords(
-      context,
-      table,
-      and(matchIds(table.id, ids), scope),
-      lock ? sql`order by id for no key update` : sql`order by id`,
-    ),
+    await selectByIds(context, table, ids, {scope, lock}),
   );
 
   const missingId = ids.find(id => !recordById.has(id));
