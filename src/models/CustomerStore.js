@@ -56,7 +56,10 @@ export class CustomerStore extends MasterRecordStore {
 
   /** Whether a customer or an opportunity lacks an owner who can work on it. */
   isUnassigned({ownerId}) {
-    return !this.owners.some(owner => owner.id === ownerId);
+    return (
+      this.workspace.users.hasLoaded &&
+      !this.owners.some(owner => owner.id === ownerId)
+    );
   }
 
   get unassignedRecords() {
@@ -98,6 +101,10 @@ export class CustomerStore extends MasterRecordStore {
     }
     try {
       const {items} = await this.api.findDuplicates({name, socialCreditCode});
+      // The warning names each owner.
+      if (items.length > 0 && !this.workspace.users.hasLoaded) {
+        await this.sync.syncNow();
+      }
       return items.length > 0 ? items : localDuplicates;
     } catch {
       return localDuplicates;

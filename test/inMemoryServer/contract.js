@@ -64,7 +64,9 @@ export function fillDefaults(schemaOrReference, value) {
   const schema = resolveSchema(schemaOrReference);
   const variants = schema.anyOf ?? schema.oneOf ?? schema.allOf ?? [schema];
   const types = variants.flatMap(variant => variant.type);
-  if (value === null || (value === undefined && types.includes('null'))) {
+  // The API sends null for an array only to a role that may not read it.
+  const defaultsToNull = types.includes('null') && !types.includes('array');
+  if (value === null || (value === undefined && defaultsToNull)) {
     return null;
   }
   if (variants[0] !== schema) {
