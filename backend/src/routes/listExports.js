@@ -1,6 +1,8 @@
 import {selectionBody} from '../schemas/exportFilters.js';
 import {languageQuery} from '../schemas/exports.js';
 import {exportCertificates} from '../services/exports/exportCertificates.js';
+import {exportStockCounts} from '../services/exports/exportStockCounts.js';
+import {exportTeam} from '../services/exports/exportTeam.js';
 import {exportTickets} from '../services/exports/exportTickets.js';
 import {exportBalances} from '../services/exports/financeExports.js';
 import {
@@ -96,5 +98,19 @@ export const listExportRoutes = [
     summary: 'Export service tickets',
     permission: 'tickets.read',
     handler: exportTickets,
+  },
+  {
+    ...selectionRoute,
+    path: '/exports/users',
+    summary: 'Export the team',
+    permission: 'team.write',
+    handler: exportTeam,
+  },
+  {
+    ...selectionRoute,
+    path: '/exports/stock-counts',
+    summary: 'Export the lines of stock counts',
+    permission: 'stock.read',
+    handler: exportStockCounts,
   },
 ];

@@ -240,3 +240,9 @@ test.for([
 
   expect(row.Paid).toBe(paidYuan);
 });
+
+test('names the role of each team member', async () => {
+  const [rows] = await exportSelection(manager, 'users', [manager.user]);
+
+  expect(rows).toMatchObject([{Name: 'Chen Jing', Role: 'Manager'}]);
+});

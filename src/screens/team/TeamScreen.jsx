@@ -35,6 +35,7 @@ export const TeamScreen = observer(() => {
     <>
       <ListScreen
         title={t('team.title')}
+        exportPath="/exports/users"
         filters={filters}
         searchPlaceholder={t('team.searchPlaceholder')}
         header={<HandOverBanner />}
