@@ -246,3 +246,18 @@ test('names the role of each team member', async () => {
 
   expect(rows).toMatchObject([{Name: 'Chen Jing', Role: 'Manager'}]);
 });
+
+test('lists the expected and counted quantity of a stock count', async () => {
+  const batch = await receiveBatch(manager, product, {qty: 50});
+  const count = await manager.create('/stock-counts', {
+    lines: [
+      {batchId: batch.id, expectedQty: 50, countedQty: 48, reason: 'Damaged'},
+    ],
+  });
+
+  const [rows] = await exportSelection(manager, 'stock-counts', [count]);
+
+  expect(rows).toMatchObject([
+    {SKU: '00123', Expected: 50, Counted: 48, Reason: 'Damaged'},
+  ]);
+});

@@ -16,6 +16,7 @@ import {sortBy} from '../../utils/collections';
 import {formatNumber} from '../../utils/numbers';
 import {getDifference} from '../../utils/stockCounts';
 import {joinParts} from '../../utils/text';
+import {ExportButton} from '../exporting/ExportButton';
 import {MOVE_REASON_ICONS} from '../stock/moveReasonIcons';
 import {OfflineBanner} from '../sync/OfflineBanner';
 import {CountResultRow} from './CountResultRow';
@@ -63,7 +64,17 @@ export const CountDetailScreen = observer(({route, navigation}) => {
   );
 
   return (
-    <Screen title={t('counts.title')}>
+    <Screen
+      title={t('counts.title')}
+      actions={
+        result.data && (
+          <ExportButton
+            path="/exports/stock-counts"
+            records={[result.data]}
+            fileName={result.data.documentNo}
+          />
+        )
+      }>
       <CardList
         items={lines}
         keyExtractor={line => line.batchId}
