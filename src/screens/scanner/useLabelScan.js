@@ -18,7 +18,7 @@ import {useConflictSheet} from '../sync/useConflictSheet';
  */
 export function useLabelScan({expectedProducts = [], onScan, onClose}) {
   const {t} = useTranslation();
-  const {products} = useStores();
+  const {products, sync} = useStores();
   const {resolveConflicts, conflictSheet} = useConflictSheet();
   const [pendingLabel, setPendingLabel] = useState(null);
   const [notice, setNotice] = useState(null);
@@ -52,6 +52,14 @@ export function useLabelScan({expectedProducts = [], onScan, onClose}) {
     }
   }
 
+  /** Just after a launch or sign-in, a known code would look unknown. */
+  async function waitForProducts() {
+    await sync.restoreState();
+    if (!products.hasLoaded) {
+      await sync.syncNow();
+    }
+  }
+
   async function readBarcode(text) {
     const udiPart = parseUdi(text);
     // Otherwise the last label's batch would be joined to the next product.
@@ -59,6 +67,9 @@ export function useLabelScan({expectedProducts = [], onScan, onClose}) {
       return;
     }
     const udi = mergeUdiParts(pendingLabel?.udi, udiPart);
+    if (!products.hasLoaded) {
+      await waitForProducts();
+    }
     const product = findProductByUdiDi(
       [
         ...expectedProducts,
