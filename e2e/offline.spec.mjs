@@ -99,6 +99,8 @@ test('a first visit to a new customer survives a restart offline and syncs', asy
   await fillFields(page, {Name: '滨江人民医院'});
   await pressButton(page, 'Save customer');
   await logTouchpoint(page);
+  // The address changes shortly after the form has closed.
+  await page.waitForURL(/\/customers\//);
   await page.reload();
   await findText(page, '2 changes will sync').waitFor();
 
