@@ -31,8 +31,6 @@ module.exports = defineConfig({
   timeout: 180_000,
   expect: {timeout: 20_000},
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only on a retry is reported as flaky.
-  retries: process.env.CI ? 2 : 0,
   projects: [
     {name: 'flows', testIgnore: [ACCESSIBILITY_SPEC, ROLES_SPEC]},
     DEMO_PROJECT,
