@@ -7,11 +7,14 @@ jest.mock('react-native-geolocation-service', () => ({
 }));
 jest.mock('./permissions', () => ({requestLocationPermission: jest.fn()}));
 
+const PRECISE_POSITION = {coords: {latitude: 30.27, longitude: 120.15}};
+const APPROXIMATE_POSITION = {coords: {latitude: 30.3, longitude: 120.2}};
+
 beforeEach(() => {
   jest.clearAllMocks();
   requestLocationPermission.mockResolvedValue('ok');
   Geolocation.getCurrentPosition.mockImplementation(onSuccess =>
-    onSuccess({coords: {latitude: 30.27, longitude: 120.15}}),
+    onSuccess(PRECISE_POSITION),
   );
 });
 
@@ -28,6 +31,26 @@ test('reads the position without Play services and with a timeout', async () => 
 
   const [, , options] = Geolocation.getCurrentPosition.mock.lastCall;
   expect(options).toMatchObject({forceLocationManager: true, timeout: 15000});
+});
+
+test('prefers the precise position to an earlier approximate one', async () => {
+  Geolocation.getCurrentPosition.mockImplementation(
+    (onSuccess, onError, {enableHighAccuracy}) =>
+      enableHighAccuracy
+        ? setImmediate(onSuccess, PRECISE_POSITION)
+        : onSuccess(APPROXIMATE_POSITION),
+  );
+
+  expect(await location.getPosition()).toMatchObject({lat: 30.27, lng: 120.15});
+});
+
+test('returns the approximate position when GPS times out', async () => {
+  Geolocation.getCurrentPosition.mockImplementation(
+    (onSuccess, onError, {enableHighAccuracy}) =>
+      enableHighAccuracy ? onError({code: 3}) : onSuccess(APPROXIMATE_POSITION),
+  );
+
+  expect(await location.getPosition()).toMatchObject({lat: 30.3, lng: 120.2});
 });
 
 test('reads no position after a denial', async () => {
