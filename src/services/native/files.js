@@ -1,4 +1,9 @@
-import {errorCodes, pick, types} from '@react-native-documents/picker';
+import {
+  errorCodes,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
 import {resolveFileUri} from './images';
 
 // The server explains why it refuses .xls. Excel saves tab-separated text as .txt.
@@ -10,14 +15,25 @@ const SPREADSHEET_TYPES = [
   types.plainText,
 ].flat();
 
+/** An import uploads its file repeatedly, and iOS deletes a picked file within minutes. */
+async function copyIntoCache(uri, fileName) {
+  const [copy] = await keepLocalCopy({
+    files: [{uri, fileName}],
+    destination: 'cachesDirectory',
+  });
+  // Android does not copy an empty file; the server explains why it refuses one.
+  return copy.status === 'success' ? copy.localUri : uri;
+}
+
 export const files = {
   async chooseSpreadsheet() {
     try {
       const [{uri, name, type}] = await pick({type: SPREADSHEET_TYPES});
       // An Android document provider may omit the name and the type.
+      const fileName = name ?? 'spreadsheet';
       const file = {
-        uri,
-        name: name ?? 'spreadsheet',
+        uri: await copyIntoCache(uri, fileName),
+        name: fileName,
         mimeType: type ?? 'application/octet-stream',
       };
       return {status: 'ok', file};
