@@ -78,7 +78,7 @@
 /**
  * @typedef {object} Images
  * @property {(photo: LocalFile) => Promise<LocalFile>} storeImage Returns a
- *   resized JPEG that survives a restart.
+ *   resized JPEG that survives a restart. May delete the temporary `photo`.
  * @property {(image: LocalFile) => Promise<void>} deleteImage
  */
 

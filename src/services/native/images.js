@@ -44,6 +44,8 @@ export const images = {
     const path = `${DIRECTORY_PATH}/${name}`;
     await mkdir(DIRECTORY_PATH);
     await moveFile(resizedImage.path, path);
+    // `photo` is the picker's full-size temporary copy, which it never deletes.
+    await unlink(photo.uri);
     return {uri: `file://${path}`, name, mimeType: STORED_IMAGE.mimeType};
   },
 

@@ -46,6 +46,12 @@ test('moves the image from the cache to the documents directory', async () => {
   });
 });
 
+test('deletes the full-size photo after storing it', async () => {
+  await images.storeImage({uri: 'file:///tmp/a.png'});
+
+  expect(unlink).toHaveBeenCalledWith('file:///tmp/a.png');
+});
+
 test('deletes a stored image', async () => {
   exists.mockResolvedValue(true);
 
