@@ -1,7 +1,7 @@
 import {createFieldError} from '../errors/ApiError.js';
 import {createContext, runCommand} from '../services/common/context.js';
 import {runOperationOnce} from '../services/common/operations.js';
-import {getParamsSchema, parseInput} from './parseInput.js';
+import {getParamsSchema, parseInput, parseQuery} from './parseInput.js';
 
 function parseRequest(route, request) {
   if (route.maxFileBytes && !request.file) {
@@ -13,7 +13,7 @@ function parseRequest(route, request) {
   }
   return {
     params: parseInput(getParamsSchema(route), request.params),
-    query: parseInput(route.query, request.query),
+    query: parseQuery(route.query, request.query),
     body: parseInput(route.body, request.body),
     file: request.file,
   };

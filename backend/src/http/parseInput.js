@@ -1,4 +1,4 @@
-import {ApiError} from '../errors/ApiError.js';
+import {ApiError, createFieldError} from '../errors/ApiError.js';
 import {idParams} from '../schemas/common.js';
 
 const MAX_REPORTED_ISSUE_COUNT = 50;
@@ -40,4 +40,16 @@ export function parseInput(schema, input = {}) {
     messages.push(`${fieldPath}: ${issue.message}`);
   }
   throw new ApiError('validation_failed', messages.join('; '), {fields});
+}
+
+/** An undeclared `q` is refused, because ignoring it would present every record as a match. */
+export function parseQuery(schema, query) {
+  if (query.q && !schema?.shape.q) {
+    throw createFieldError(
+      'q',
+      'invalid',
+      'this route does not support search',
+    );
+  }
+  return parseInput(schema, query);
 }

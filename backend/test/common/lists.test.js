@@ -103,3 +103,13 @@ test.for([
 
   expect(await readNamePages({q})).toEqual([[expectedName]]);
 });
+
+test.for(['/payments', '/opportunities', '/touchpoints', '/users'])(
+  '%s has no search, and refuses q',
+  async path => {
+    const response = await manager.get(path, {q: 'binjiang'});
+
+    expect(response.status).toBe(422);
+    expect(response.body.error.details.fields).toEqual({q: 'invalid'});
+  },
+);
