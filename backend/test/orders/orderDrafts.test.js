@@ -1,7 +1,9 @@
 import {randomUUID} from 'node:crypto';
+import {sql} from 'drizzle-orm';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {createManager} from '../support/accounts.js';
-import {setNow} from '../support/testServer.js';
+import {waitUntilBlocking} from '../support/locks.js';
+import {database, setNow} from '../support/testServer.js';
 import {
   createDraftOrder,
   createLicensedCustomer,
@@ -218,4 +220,19 @@ describe('invalid input', () => {
       details: {current: {status: 'draft', notes: 'Urgent'}},
     });
   });
+});
+
+test('a draft that is saved while its customer is renamed gets the new name', async () => {
+  let pendingResponse;
+
+  await database.runTransaction(async db => {
+    await db.execute(
+      sql`update customers set name = 'Xihu Clinic' where id = ${customer.id}`,
+    );
+    pendingResponse = postOrder();
+    await waitUntilBlocking(db);
+  });
+
+  const {body: order} = await pendingResponse;
+  expect(order.counterparty.name).toBe('Xihu Clinic');
 });

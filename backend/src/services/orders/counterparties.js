@@ -11,9 +11,9 @@ export function getCounterpartyTable(orderKind) {
   return orderKind === 'sales' ? customers : partners;
 }
 
-export function loadCounterparty(context, orderKind, id) {
+export function loadCounterparty(context, orderKind, id, {lock} = {}) {
   const scope = orderKind === 'sales' ? getCustomerScope(context) : undefined;
-  return getRecord(context, getCounterpartyTable(orderKind), id, {scope});
+  return getRecord(context, getCounterpartyTable(orderKind), id, {scope, lock});
 }
 
 export function formatCounterparty(counterparty, reader) {

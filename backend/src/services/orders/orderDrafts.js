@@ -29,12 +29,17 @@ import {
 
 const NUMBER_PREFIX_BY_KIND = {sales: 'SO', purchase: 'PO'};
 
-/** Checks every record that `draft` refers to, and returns its counterparty. */
+/**
+ * Checks every record that a draft refers to, and returns its counterparty. The
+ * lock keeps a concurrent `copyProfileToOrders` from missing the draft.
+ */
 async function validateDraft(
   context,
   {kind, counterpartyId, opportunityId, lines},
 ) {
-  const counterparty = await loadCounterparty(context, kind, counterpartyId);
+  const counterparty = await loadCounterparty(context, kind, counterpartyId, {
+    lock: true,
+  });
   const productById = await getRecords(
     context,
     products,
