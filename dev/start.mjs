@@ -48,6 +48,7 @@ const {result} = concurrently(
         HOST,
         PORT,
         JWT_SECRET: randomBytes(32).toString('hex'),
+        REGISTRATION_LIMIT: '10000',
         LOG_LEVEL: 'warn',
       },
     },

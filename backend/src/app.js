@@ -24,13 +24,14 @@ export function createApp({
   jwtSecret,
   logger,
   trustedProxyCount = 0,
+  registrationLimit,
   getNow = () => new Date(),
 }) {
   const dependencies = {
     database,
     getNow,
     tokenKey: createSecretKey(jwtSecret, 'utf8'),
-    attemptLimiter: createAttemptLimiter(database.pool),
+    attemptLimiter: createAttemptLimiter(database.pool, registrationLimit),
   };
 
   const app = express();

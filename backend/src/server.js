@@ -12,6 +12,7 @@ const app = createApp({
   logger,
   jwtSecret: environment.JWT_SECRET,
   trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
+  registrationLimit: environment.REGISTRATION_LIMIT,
 });
 
 const server = createHttpServer(app);

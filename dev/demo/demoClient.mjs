@@ -17,7 +17,8 @@ function matchRoute(method, path) {
 export function createDemoClient(dependencies, account) {
   function callRoute(method, path, input) {
     const {route, params} = matchRoute(method, path);
-    return executeRoute(route, {...input, params, account}, dependencies);
+    const request = {...input, params, account, ip: '127.0.0.1'};
+    return executeRoute(route, request, dependencies);
   }
 
   const addOpId = body => ({opId: crypto.randomUUID(), ...body});

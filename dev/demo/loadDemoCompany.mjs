@@ -5,6 +5,7 @@ import {
   getCalendarDate,
   MS_PER_DAY,
 } from '../../backend/src/rules/dates.js';
+import {createAttemptLimiter} from '../../backend/src/services/accounts/attemptLimiter.js';
 import {TEST_LOGINS} from '../testLogins.mjs';
 import {createRandom} from './random.mjs';
 import {seedCustomerActivity} from './seedCustomerActivity.mjs';
@@ -32,7 +33,7 @@ const SEED_STEPS = [
   seedFinance,
 ];
 
-function createDemo(db) {
+function createDemo(db, attemptLimiter) {
   const loadTime = new Date();
   let now = loadTime;
   return {
@@ -45,6 +46,7 @@ function createDemo(db) {
         return now;
       },
       tokenKey: crypto.randomUUID(),
+      attemptLimiter,
     },
     /** Moves the server's clock to `dayOffset` days from today. */
     setDay: dayOffset => {
@@ -67,7 +69,7 @@ export async function loadDemoCompany(databaseUrl) {
     ]);
     if (rowCount === 0) {
       await runTransaction(async db => {
-        const demo = createDemo(db);
+        const demo = createDemo(db, createAttemptLimiter(pool));
         for (const seedStep of SEED_STEPS) {
           await seedStep(demo);
         }

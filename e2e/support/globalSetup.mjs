@@ -12,10 +12,12 @@ export default async function startServers() {
   const logger = createLogger('error');
   const database = connectDatabase(databaseUrl, logger);
   const jwtSecret = randomBytes(32).toString('hex');
-  const apiServer = createApp({database, logger, jwtSecret}).listen(
-    0,
-    '127.0.0.1',
-  );
+  const apiServer = createApp({
+    database,
+    logger,
+    jwtSecret,
+    registrationLimit: 10_000,
+  }).listen(0, '127.0.0.1');
   await once(apiServer, 'listening');
   process.env.VITE_SERVER_URL = `http://127.0.0.1:${apiServer.address().port}`;
 

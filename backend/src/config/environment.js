@@ -1,6 +1,8 @@
 import dotenv from 'dotenv';
 import {z} from 'zod';
 
+export const DEFAULT_REGISTRATION_LIMIT = 10;
+
 export const databaseEnvironment = z.object({
   DATABASE_URL: z.string('is required').min(1, 'is required'),
 });
@@ -12,6 +14,11 @@ export const serverEnvironment = databaseEnvironment.extend({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  REGISTRATION_LIMIT: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .default(DEFAULT_REGISTRATION_LIMIT),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
 });
 

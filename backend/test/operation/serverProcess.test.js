@@ -1,15 +1,18 @@
 import {once} from 'node:events';
 import {request as createRequest} from 'node:http';
 import {text} from 'node:stream/consumers';
+import supertest from 'supertest';
 import {expect, inject, onTestFinished, test} from 'vitest';
+import {buildRegistration} from '../support/accounts.js';
 import {spawnServer, startServerProcess} from '../support/serverProcess.js';
 
 const DATABASE_URL = inject('databaseUrl');
 
-async function startServer() {
+async function startServer(environment) {
   const server = await startServerProcess({
     DATABASE_URL,
     JWT_SECRET: 'a secret that only this test uses',
+    ...environment,
   });
   onTestFinished(() => server.serverProcess.kill('SIGKILL'));
   return server;
@@ -44,6 +47,24 @@ test('answers a request in progress after SIGTERM, then exits with status 0', as
     once(serverProcess, 'exit'),
   ]);
   expect([response.statusCode, exitCode]).toEqual([204, 0]);
+});
+
+test('applies REGISTRATION_LIMIT to each client address', async () => {
+  const {serverUrl} = await startServer({
+    REGISTRATION_LIMIT: '1',
+    TRUSTED_PROXY_COUNT: '1',
+  });
+
+  const statuses = [];
+  for (const clientAddress of ['192.0.2.1', '192.0.2.1', '192.0.2.2']) {
+    const response = await supertest(serverUrl)
+      .post('/auth/register')
+      .set('X-Forwarded-For', clientAddress)
+      .send(buildRegistration());
+    statuses.push(response.status);
+  }
+
+  expect(statuses).toEqual([201, 429, 201]);
 });
 
 test('serves openapi.json', async () => {

@@ -15,16 +15,20 @@ export function createEmail() {
   return `${randomUUID()}@example.com`;
 }
 
-/** Returns the session of a new company's manager. */
-export function registerCompany(fields) {
-  return anonymous.create('/auth/register', {
+export function buildRegistration(fields) {
+  return {
     companyName: 'Hengkang Medical',
     licenceNo: '91330108MA2GK7L339',
     displayName: 'Chen Jing',
     email: createEmail(),
     password: PASSWORD,
     ...fields,
-  });
+  };
+}
+
+/** Returns the session of a new company's manager. */
+export function registerCompany(fields) {
+  return anonymous.create('/auth/register', buildRegistration(fields));
 }
 
 /** Returns a client for the manager of a new company. */

@@ -41,6 +41,7 @@ export const server = createApp({
   logger,
   jwtSecret: JWT_SECRET,
   trustedProxyCount: 1,
+  registrationLimit: 10_000,
   getNow,
 }).listen(0, '127.0.0.1');
 

@@ -1,4 +1,5 @@
 import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
+import {DEFAULT_REGISTRATION_LIMIT} from '../../config/environment.js';
 import {ApiError} from '../../errors/ApiError.js';
 import {hashSecret} from './hashSecret.js';
 
@@ -28,14 +29,20 @@ async function consumePoint(limiter, key) {
     const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
     throw new ApiError(
       'too_many_requests',
-      `more than ${limiter.points} failed attempts; retry after ${retryAfterSeconds} s`,
+      `more than ${limiter.points} attempts in ${WINDOW_SECONDS} s; retry after ${retryAfterSeconds} s`,
       {retryAfterSeconds},
     );
   }
 }
 
-/** Limits failed attempts to guess a secret, per subject and per IP address. */
-export function createAttemptLimiter(pool) {
+/**
+ * Limits failed attempts to guess a secret, per subject and per IP address, and
+ * registrations per IP address.
+ */
+export function createAttemptLimiter(
+  pool,
+  registrationLimit = DEFAULT_REGISTRATION_LIMIT,
+) {
   const subjectLimiter = createLimiter(
     pool,
     'subject',
@@ -45,6 +52,11 @@ export function createAttemptLimiter(pool) {
     pool,
     'address',
     MAX_FAILURES_PER_ADDRESS,
+  );
+  const registrationLimiter = createLimiter(
+    pool,
+    'registration',
+    registrationLimit,
   );
 
   // An attempt counts before it runs, so that parallel guesses cannot exceed
@@ -60,5 +72,9 @@ export function createAttemptLimiter(pool) {
     return result;
   }
 
-  return {runAttempt};
+  function countRegistration(ipAddress) {
+    return consumePoint(registrationLimiter, hashSecret(ipAddress));
+  }
+
+  return {runAttempt, countRegistration};
 }

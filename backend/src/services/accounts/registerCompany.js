@@ -6,8 +6,10 @@ import {hashPassword} from './passwords.js';
 import {issueSession} from './sessions.js';
 
 export async function registerCompany(publicContext) {
-  const {companyName, licenceNo, displayName, email, password} =
-    publicContext.body;
+  const {body, ipAddress, attemptLimiter} = publicContext;
+  const {companyName, licenceNo, displayName, email, password} = body;
+  // A refused registration counts too, because duplicate_email reveals an account.
+  await attemptLimiter.countRegistration(ipAddress);
   const passwordHash = await hashPassword(password);
 
   return runCommand(publicContext, async context => {
