@@ -1,4 +1,4 @@
-import {beforeEach, expect, test} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {createManager} from '../support/accounts.js';
 import {importFile, listErrors, listItems} from './importActions.js';
 
@@ -115,4 +115,118 @@ test('reports unknown names and repeated rows', async () => {
     [3, '往来单位', 'unknown_supplier'],
     [5, '往来单位', 'duplicate_row'],
   ]);
+});
+
+describe('an amount of zero', () => {
+  test('corrects an unpaid receivable', async () => {
+    await importRows([RECEIVABLE]);
+
+    const result = await importRows(['滨江医院,0']);
+
+    expect(result.changes).toMatchObject([{action: 'update', amountFen: 0}]);
+    expect(await getCustomerBalanceFen()).toBe(0);
+  });
+
+  test('corrects an unpaid payable', async () => {
+    await importRows(['安捷医疗,,500']);
+
+    await importRows(['安捷医疗,0.00,0.00']);
+
+    expect(await listItems(manager, '/partners')).toMatchObject([
+      {balanceFen: 0},
+    ]);
+  });
+
+  test('leaves nothing overdue', async () => {
+    await importRows([RECEIVABLE]);
+
+    await importRows(['滨江医院,0']);
+
+    expect(await manager.read('/dashboard')).toMatchObject({
+      overdueReceivablesFen: 0,
+    });
+  });
+
+  test('corrects only the invoice that it names', async () => {
+    await importRows(['滨江医院,100,,,A1', '滨江医院,200,,,A2']);
+
+    await importRows(['滨江医院,0,,,A1']);
+
+    expect(await getCustomerBalanceFen()).toBe(20_000);
+  });
+
+  test('needs the invoice number of a balance that has one', async () => {
+    await importRows([`${RECEIVABLE},A1`]);
+
+    const result = await importRows(['滨江医院,0']);
+
+    expect(listErrors(result)).toEqual([[2, '发票号', 'required']]);
+  });
+
+  test('does not take the balance that another row corrects', async () => {
+    await importRows([RECEIVABLE]);
+
+    await importRows(['滨江医院,0,,2026-12-31', '滨江医院,900']);
+
+    expect(await listItems(manager, '/orders')).toMatchObject([
+      {totalFen: 90_000},
+    ]);
+  });
+
+  test('corrects one balance for each of its rows', async () => {
+    await importRows(['滨江医院,100', '滨江医院,200']);
+
+    await importRows(['滨江医院,0', '滨江医院,0']);
+
+    expect(await getCustomerBalanceFen()).toBe(0);
+  });
+
+  test('changes nothing when it is imported again', async () => {
+    await importRows([RECEIVABLE, '滨江医院,200,,2027-02-28']);
+    await importRows(['滨江医院,0,,2026-12-31']);
+
+    const result = await importRows(['滨江医院,0,,2026-12-31']);
+
+    expect(result).toMatchObject({updatedCount: 0, unchangedCount: 1});
+  });
+
+  test('can be corrected to an amount again', async () => {
+    await importRows([RECEIVABLE]);
+    await importRows(['滨江医院,0']);
+
+    await importRows([RECEIVABLE]);
+
+    expect(await listItems(manager, '/orders')).toMatchObject([
+      {orderNo: 'OB-2027-0001', balanceFen: 100_000},
+    ]);
+  });
+
+  test('is refused once a payment is recorded', async () => {
+    await importRows([RECEIVABLE]);
+    await payOpeningBalance(40_000);
+
+    const result = await importRows(['滨江医院,0']);
+
+    expect(listErrors(result)).toEqual([
+      [2, '期初应收', 'balance_has_payments'],
+    ]);
+  });
+
+  test('creates no balance, and needs no known name', async () => {
+    const result = await importRows(['滨江医院,0,0', '西湖药房,0,0']);
+
+    expect(result).toMatchObject({
+      createdCount: 0,
+      unchangedCount: 2,
+      errors: [],
+    });
+  });
+});
+
+test('a blank amount keeps the balance', async () => {
+  await importRows([RECEIVABLE]);
+
+  await importRows(['滨江医院,,,2026-12-31']);
+
+  expect(await getCustomerBalanceFen()).toBe(100_000);
 });

@@ -81,7 +81,13 @@ export class ImportReport {
     } else if (changedFields.length > 0) {
       const fields = [...new Set(changedFields)];
       this.changes.push({rowNumber, action: 'update', ...record, fields});
-    } else if (!this.hasError({rowNumber})) {
+    } else {
+      this.addUnchanged({rowNumber});
+    }
+  }
+
+  addUnchanged(row) {
+    if (!this.hasError(row)) {
       this.unchangedCount += 1;
     }
   }

@@ -13,6 +13,7 @@ import {
 } from '../orders/counterparties.js';
 import {iterateWithYield} from './iterateWithYield.js';
 import {lockCounterparties, narrowCandidates} from './matchCounterparties.js';
+import {matchOpeningBalances} from './matchOpeningBalances.js';
 import {RecordPlan, saveRecordPlans} from './RecordPlan.js';
 import {runImport} from './runImport.js';
 
@@ -40,38 +41,48 @@ function findMatchError(matches, {unknownCode}) {
   return matches[0].archivedAt ? 'record_archived' : null;
 }
 
+function getCounterpartyIds(storedOrders) {
+  return new Set(storedOrders.map(order => order.counterpartyId));
+}
+
 /** Returns `{row, counterparty, values}` for each row with an amount in `ledger`. */
-async function collectEntries(context, rows, report, ledger) {
-  const ledgerRows = rows.filter(row => row.values[ledger.amountField] > 0);
+async function collectEntries(context, rows, report, {ledger, storedOrders}) {
+  const ledgerRows = rows.filter(row => ledger.amountField in row.values);
+  const storedCounterpartyIds = getCounterpartyIds(storedOrders);
   const table = getCounterpartyTable(ledger.kind);
   const findCandidates = await lockCounterparties(context, table, ledgerRows);
 
-  const entryByKey = new Map();
+  const entries = [];
+  const rowByKey = new Map();
   for await (const row of iterateWithYield(ledgerRows)) {
     const matches = narrowCandidates(findCandidates(row), [
       record => !record.archivedAt,
     ]);
+    const totalFen = row.values[ledger.amountField];
+    // Accounting software also writes 0 in a supplier's receivable column.
+    if (
+      totalFen === 0 &&
+      !matches.some(({id}) => storedCounterpartyIds.has(id))
+    ) {
+      continue;
+    }
     const errorCode = findMatchError(matches, ledger);
     if (errorCode) {
       report.addError(row, 'name', errorCode);
       continue;
     }
     const [counterparty] = matches;
-    const {
-      [ledger.amountField]: totalFen,
-      invoiceNo = '',
-      dueOn,
-      notes,
-    } = row.values;
+    const {invoiceNo = '', dueOn, notes} = row.values;
     const values = {totalFen, invoiceNo, dueOn, notes};
     const key = JSON.stringify([counterparty.id, values]);
-    if (entryByKey.has(key)) {
-      report.addError(row, 'name', 'duplicate_row', entryByKey.get(key).row);
+    if (totalFen > 0 && rowByKey.has(key)) {
+      report.addError(row, 'name', 'duplicate_row', rowByKey.get(key));
     } else {
-      entryByKey.set(key, {row, counterparty, values});
+      rowByKey.set(key, row);
+      entries.push({row, counterparty, values});
     }
   }
-  return [...entryByKey.values()];
+  return entries;
 }
 
 function lockOpeningOrders(context) {
@@ -83,50 +94,6 @@ function lockOpeningOrders(context) {
     )
     .orderBy(orders.id)
     .for('no key update');
-}
-
-// The closest match first. Finance may have changed a due date or added an
-// invoice number since the first import.
-const MATCH_KEYS = [
-  ({invoiceNo, totalFen, dueOn, notes = ''}) => [
-    invoiceNo,
-    totalFen,
-    dueOn,
-    notes,
-  ],
-  ({invoiceNo, totalFen, notes = ''}) => [invoiceNo, totalFen, notes],
-  ({invoiceNo, totalFen}) => [invoiceNo, totalFen],
-  ({invoiceNo, dueOn}) => [invoiceNo, dueOn],
-  ({invoiceNo}) => [invoiceNo],
-];
-
-/** Returns a Map from each entry to the stored opening balance that it repeats or corrects. */
-function matchOrders(entries, storedOrders) {
-  const orderByEntry = new Map();
-  const freeOrders = new Set(storedOrders);
-
-  function matchBy(getKey, candidateEntries) {
-    const ordersByKey = groupBy(freeOrders, order =>
-      JSON.stringify([order.counterpartyId, getKey(order)]),
-    );
-    for (const entry of candidateEntries.filter(
-      item => !orderByEntry.has(item),
-    )) {
-      const key = JSON.stringify([entry.counterparty.id, getKey(entry.values)]);
-      const order = ordersByKey.get(key)?.pop();
-      if (order) {
-        orderByEntry.set(entry, order);
-        freeOrders.delete(order);
-      }
-    }
-  }
-
-  MATCH_KEYS.forEach(getKey => matchBy(getKey, entries));
-  matchBy(
-    ({totalFen}) => totalFen,
-    entries.filter(entry => !entry.values.invoiceNo),
-  );
-  return orderByEntry;
 }
 
 function planOrder(
@@ -174,6 +141,38 @@ function reportOrder(plan, report, {amountField}) {
   });
 }
 
+async function planLedger(context, rows, report, {ledger, storedOrders}) {
+  const entries = await collectEntries(context, rows, report, {
+    ledger,
+    storedOrders,
+  });
+  const {orderByEntry, unmatchedOrders} = matchOpeningBalances(
+    entries,
+    storedOrders,
+  );
+  const unmatchedCounterpartyIds = getCounterpartyIds(
+    unmatchedOrders.filter(order => order.totalFen > 0),
+  );
+
+  const plans = [];
+  for await (const entry of iterateWithYield(entries)) {
+    const {row, counterparty, values} = entry;
+    const previous = orderByEntry.get(entry);
+    if (previous || values.totalFen > 0) {
+      const plan = planOrder(context, entry, previous, ledger);
+      reportOrder(plan, report, ledger);
+      plans.push(plan);
+    } else if (
+      !values.invoiceNo &&
+      unmatchedCounterpartyIds.has(counterparty.id)
+    ) {
+      // The zero does not say which invoice it corrects.
+      report.addError(row, 'invoiceNo', 'required');
+    }
+  }
+  return plans;
+}
+
 async function saveLedger(context, {kind, idField}, plans) {
   const newPlans = plans.filter(plan => plan.isNew);
   const orderNos = await allocateDocumentNos(
@@ -212,23 +211,21 @@ async function planImport(context, rows, report) {
   if (!LEDGERS.some(ledger => report.getColumnName(ledger.amountField))) {
     report.addMissingColumn('receivableFen');
   }
-  report.unchangedCount += rows.filter(
-    ({values}) => !values.receivableFen && !values.payableFen,
-  ).length;
 
   const storedOrders = await lockOpeningOrders(context);
-  const plansByLedger = new Map(LEDGERS.map(ledger => [ledger, []]));
-  for (const [ledger, plans] of plansByLedger) {
-    const entries = await collectEntries(context, rows, report, ledger);
-    const orderByEntry = matchOrders(
-      entries,
-      storedOrders.filter(order => order.kind === ledger.kind),
-    );
-    for await (const entry of iterateWithYield(entries)) {
-      const plan = planOrder(context, entry, orderByEntry.get(entry), ledger);
-      reportOrder(plan, report, ledger);
-      plans.push(plan);
-    }
+  const plansByLedger = new Map();
+  for (const ledger of LEDGERS) {
+    const plans = await planLedger(context, rows, report, {
+      ledger,
+      storedOrders: storedOrders.filter(order => order.kind === ledger.kind),
+    });
+    plansByLedger.set(ledger, plans);
+  }
+  const plannedRows = new Set(
+    [...plansByLedger.values()].flat().map(plan => plan.row),
+  );
+  for (const row of rows.filter(candidate => !plannedRows.has(candidate))) {
+    report.addUnchanged(row);
   }
 
   return async function saveOpeningBalances() {

@@ -168,8 +168,10 @@ async function saveEntries(context, entries, getCertificates) {
 }
 
 async function planImport(context, rows, report) {
-  const stockedRows = rows.filter(row => row.values.qty > 0);
-  report.unchangedCount += rows.length - stockedRows.length;
+  for (const row of rows.filter(({values}) => values.qty === 0)) {
+    report.addUnchanged(row);
+  }
+  const stockedRows = rows.filter(({values}) => values.qty > 0);
   const entries = await collectEntries(context, stockedRows, report);
   const batchByKey = await loadBatchesByKey(context, entries);
 
