@@ -1,5 +1,8 @@
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
+// Covers uploading the largest file on a mobile network, and saving its rows.
+const IMPORT_TIMEOUT_MS = 300_000;
+
 export function getTemplateUrl(resource) {
   return `/imports/${resource}/template`;
 }
@@ -15,6 +18,7 @@ export function createImportsApi(client) {
       return client.uploadForm(`/imports/${resource}`, formData, {
         params: {dryRun: isDryRun},
         onProgress,
+        timeout: IMPORT_TIMEOUT_MS,
       });
     },
   };
