@@ -82,8 +82,13 @@ export function defineChoiceCell(spellingsByValue) {
       ]),
     ),
   );
-  const format = (value, language) =>
-    defineLabels(...splitSpellings(spellingsByValue[value]))[language];
+  const labelsByValue = Object.fromEntries(
+    entries.map(([value, spellings]) => [
+      value,
+      defineLabels(...splitSpellings(spellings)),
+    ]),
+  );
+  const format = (value, language) => labelsByValue[value][language];
   const listLabels = language =>
     entries.map(([value]) => format(value, language));
   return {

@@ -9,8 +9,14 @@ const WIDEST_NUMBER_FORMAT = new Intl.NumberFormat('en', {
   minimumFractionDigits: 2,
 });
 
-// The text format keeps 00123 and =A1 as they are, also when the cell is edited.
+const STARTS_WITH_HAN = /^\p{Script=Han}/u;
+
 function buildCell(value, numberFormat) {
+  // Excel leaves such text alone, and a cell without a format is written faster.
+  if (typeof value === 'string' && STARTS_WITH_HAN.test(value)) {
+    return value;
+  }
+  // The text format keeps 00123 and =A1 as they are, also when the cell is edited.
   if (typeof value === 'string' || !numberFormat) {
     return {value: value ?? '', type: String, format: '@'};
   }

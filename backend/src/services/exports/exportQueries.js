@@ -1,10 +1,10 @@
-import {and, gte, inArray, lt, lte, sql} from 'drizzle-orm';
+import {and, gte, lt, lte, sql} from 'drizzle-orm';
 import {splitIntoChunks} from '../../database/insertRows.js';
 import {ApiError} from '../../errors/ApiError.js';
 import {users} from '../../models/users.js';
 import {getUniqueValues, indexById} from '../../rules/collections.js';
 import {MAX_ROW_COUNT} from '../../spreadsheets/limits.js';
-import {matchCompany, matchIds} from '../common/records.js';
+import {matchCompany, matchIds, selectRecords} from '../common/records.js';
 
 // Other requests are served between the chunks.
 const IDS_PER_QUERY = 1000;
@@ -32,12 +32,7 @@ export async function selectInChunks(ids, selectChunk) {
 /** Returns a Map by id, without the ids outside the company or `scope`. */
 async function loadByIds(context, table, ids, scope) {
   const rows = await selectInChunks(ids, chunk =>
-    context.db
-      .select()
-      .from(table)
-      .where(
-        and(matchCompany(context, table), inArray(table.id, chunk), scope),
-      ),
+    selectRecords(context, table, and(matchIds(table.id, chunk), scope)),
   );
   return indexById(rows);
 }

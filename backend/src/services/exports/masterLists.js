@@ -50,9 +50,7 @@ function selectList(context, table, condition) {
 }
 
 function markNoExpiry(certificate) {
-  return (
-    certificate && {...certificate, validTo: certificate.validTo ?? NO_EXPIRY}
-  );
+  return {...certificate, validTo: certificate.validTo ?? NO_EXPIRY};
 }
 
 /** A record takes a further row for each further contact or certificate of a group. */
@@ -68,16 +66,14 @@ function buildCounterpartyRows(
     ({type}) => GROUP_BY_CERTIFICATE_TYPE[type] ?? permitGroup,
   ).set(contactGroup, ownContacts);
 
-  const rows = [{...counterparty}];
+  const rows = [{}];
   for (const [group, records] of recordsByGroup) {
     for (const [index, record] of records.entries()) {
-      rows[index] = {
-        ...(rows[index] ?? counterparty),
-        ...group.writeValues(record),
-      };
+      rows[index] ??= {};
+      group.writeValues(rows[index], record);
     }
   }
-  return rows;
+  return rows.map(row => Object.assign(row, counterparty));
 }
 
 async function loadCertificatesByOwnerId(context, ownerType) {
@@ -106,18 +102,17 @@ async function createProductFile(context, records) {
   const getCertificates = indexProductCertificates(
     await selectCertificatesInUse(context, 'product'),
   );
-  const rows = records.map(product => {
+  for (const product of records) {
     const {certificate} = selectRegistration(
       product,
       getCertificates(product),
       context.today,
     );
-    return {
-      ...product,
-      ...registrationGroup.writeValues(markNoExpiry(certificate)),
-    };
-  });
-  return createExportFile(context, productLayout, rows);
+    if (certificate) {
+      registrationGroup.writeValues(product, markNoExpiry(certificate));
+    }
+  }
+  return createExportFile(context, productLayout, records);
 }
 
 export async function exportProducts(context) {
@@ -143,7 +138,7 @@ async function createCustomerFile(context, records) {
   const userNamesById = await loadUserNamesById(context);
   const rows = records.flatMap(customer =>
     buildCounterpartyRows(
-      {...customer, owner: userNamesById.get(customer.ownerId)},
+      {owner: userNamesById.get(customer.ownerId), ...customer},
       certificatesByOwnerId.get(customer.id),
       contactsByCustomerId.get(customer.id),
     ),

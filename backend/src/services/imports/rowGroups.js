@@ -10,20 +10,24 @@ function defineRowGroup(prefix, names) {
   );
   return {
     fieldByName,
-    readValues: rowValues =>
-      Object.fromEntries(
-        names
-          .map(name => [name, rowValues[fieldByName[name]]])
-          .filter(([, value]) => value !== undefined),
-      ),
+    readValues(rowValues) {
+      const values = {};
+      for (const name of names) {
+        if (fieldByName[name] in rowValues) {
+          values[name] = rowValues[fieldByName[name]];
+        }
+      }
+      return values;
+    },
     getChangedFields: plan =>
       (plan.isNew ? [names[0]] : plan.getChangedNames()).map(
         name => fieldByName[name],
       ),
-    writeValues: record =>
-      Object.fromEntries(
-        names.map(name => [fieldByName[name], record?.[name]]),
-      ),
+    writeValues(rowValues, record) {
+      for (const name of names) {
+        rowValues[fieldByName[name]] = record[name];
+      }
+    },
   };
 }
 
