@@ -106,6 +106,23 @@ test('lists a customer without certificates as unable to trade', async () => {
   ]);
 });
 
+test.for([
+  ['an expired permit', '浙药监械经营许20200001号,2026-12-31', 'expired'],
+  ["only a hospital's permit", '执业许可001,2030-12-31', 'missing'],
+])(
+  'lists a supplier with %s as unable to trade',
+  async ([, permitCells, status]) => {
+    const {blockedRecords} = await importFile(manager, 'partners', [
+      '供应商名称,营业执照号,营业期限,许可证号,许可证有效期',
+      `安捷医疗,91330108MA2GK7L339,长期,${permitCells}`,
+    ]);
+
+    expect(blockedRecords).toMatchObject([
+      {reasons: [{requirement: 'permit', status}]},
+    ]);
+  },
+);
+
 test('a rep owns the customers that the rep imports', async () => {
   const rep = await createColleague(manager, 'sales');
 

@@ -11,7 +11,8 @@ import {normalizeName} from '../../spreadsheets/cellText.js';
 import {refreshCurrentCertificates} from '../certificates/refreshCurrentCertificates.js';
 import {assertVersion, getRecords} from '../common/records.js';
 import {iterateWithYield} from './iterateWithYield.js';
-import {RecordPlan, saveRecordPlans} from './RecordPlan.js';
+import {RecordPlan} from './RecordPlan.js';
+import {saveRecordPlans} from './saveRecordPlans.js';
 
 const IDS_PER_REFRESH = 5000;
 const CLASS_I_FILING_NUMBER = /械备/;
@@ -89,12 +90,13 @@ export class CertificatePlanner {
       );
     }
     const plan = this.planByKey.get(planKey);
+    const {number, coveredClasses, ...otherValues} = values;
     const conflictingNames = plan.mergeValues({
-      ...values,
-      number: plan.getRecord().number ?? values.number,
+      // Another spelling of the number is neither a change nor a conflict.
+      number: previous?.number ?? plan.values.number ?? number,
       coveredClasses:
-        values.coveredClasses &&
-        getCoveredClasses(values.type, values.coveredClasses),
+        coveredClasses && getCoveredClasses(values.type, coveredClasses),
+      ...otherValues,
     });
     for (const name of conflictingNames) {
       this.report.addError(
@@ -159,9 +161,7 @@ export class CertificatePlanner {
   async saveCertificates() {
     const plans = [...this.planByKey.values()];
     // They were read without a lock, and a manager may have verified one since.
-    const corrections = plans.filter(
-      plan => !plan.isNew && plan.getChangedNames().length > 0,
-    );
+    const corrections = plans.filter(plan => !plan.isNew && plan.hasChanges());
     const currentById = await getRecords(
       this.context,
       certificates,

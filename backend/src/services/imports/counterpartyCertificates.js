@@ -1,5 +1,5 @@
-import {CHECK_STATUSES, checkCompliance} from '../../rules/compliance.js';
-import {DEVICE_CLASSES} from '../../rules/enums.js';
+import {selectCertificate} from '../../rules/compliance.js';
+import {PERMIT_TYPES} from '../../rules/enums.js';
 import {filingGroup, licenceGroup, permitGroup} from './rowGroups.js';
 
 const PERMIT_TYPE_PATTERNS = [
@@ -10,10 +10,6 @@ const PERMIT_TYPE_PATTERNS = [
   ['institution_permit', /执业许可|^[A-Z\d-]{22}$/],
 ];
 const INSTITUTION_TYPES = ['hospital', 'clinic'];
-
-const PRODUCT_OF_EACH_CLASS = DEVICE_CLASSES.map(deviceClass => ({
-  deviceClass,
-}));
 
 function findPermitType(text) {
   return PERMIT_TYPE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
@@ -45,12 +41,12 @@ export function readCertificates(row, counterparty, report) {
   ]);
 
   const entries = [];
-  for (const [group, defaults] of defaultsByGroup) {
+  for (const [group, {type, number}] of defaultsByGroup) {
     const cellValues = group.readValues(row.values);
     if (Object.keys(cellValues).length === 0) {
       continue;
     }
-    const values = {...defaults, ...cellValues};
+    const values = {type, number, ...cellValues};
     const missingName = ['number', 'type'].find(name => !values[name]);
     if (missingName) {
       report.addError(row, group.fieldByName[missingName], 'required');
@@ -61,26 +57,29 @@ export function readCertificates(row, counterparty, report) {
   return entries;
 }
 
-/** The licence check, and the permit check of the class that fares best. */
-export function getCounterpartyChecks(
-  {company, today},
-  {ownerType, counterparty, certificates},
-) {
-  const checks = checkCompliance({
-    kind: ownerType === 'customer' ? 'sales' : 'purchase',
-    products: PRODUCT_OF_EACH_CLASS,
-    company,
-    counterparty,
-    certificates,
-    today,
-  })
-    .filter(check => check.ownerType === ownerType)
-    .sort(
-      (first, second) =>
-        CHECK_STATUSES.indexOf(first.status) -
-        CHECK_STATUSES.indexOf(second.status),
-    );
-  return ['licence', 'permit'].map(requirement =>
-    checks.find(check => check.requirement === requirement),
+function getPermitStatus(certificates, ownerType, today) {
+  // An institution permit authorizes buying, not selling.
+  const permits = certificates.filter(
+    ({type}) =>
+      PERMIT_TYPES.includes(type) &&
+      (type !== 'institution_permit' || ownerType === 'customer'),
   );
+  const coveringPermits = permits.filter(
+    permit => permit.coveredClasses.length > 0,
+  );
+  return permits.length > 0 && coveringPermits.length === 0
+    ? 'class_not_covered'
+    : selectCertificate(coveringPermits, today).status;
+}
+
+/** Checks whether a counterparty's `certificates` let it trade any class. */
+export function getCounterpartyChecks(certificates, ownerType, today) {
+  const licences = certificates.filter(({type}) => type === 'business_licence');
+  return [
+    {requirement: 'licence', status: selectCertificate(licences, today).status},
+    {
+      requirement: 'permit',
+      status: getPermitStatus(certificates, ownerType, today),
+    },
+  ];
 }

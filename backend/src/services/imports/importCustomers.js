@@ -17,9 +17,10 @@ import {reassignCustomers} from '../customers/customerOwners.js';
 import {iterateWithYield} from './iterateWithYield.js';
 import {narrowCandidates} from './matchCounterparties.js';
 import {planCounterparties} from './planCounterparties.js';
-import {hasSameValues, RecordPlan, saveRecordPlans} from './RecordPlan.js';
+import {hasSameValues, RecordPlan} from './RecordPlan.js';
 import {contactGroup} from './rowGroups.js';
 import {runImport} from './runImport.js';
+import {saveRecordPlans} from './saveRecordPlans.js';
 
 /** Returns `findUsers(text)`, for an e-mail address or a display name. */
 async function indexUsers(context) {

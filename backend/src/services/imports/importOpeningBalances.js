@@ -14,8 +14,9 @@ import {
 import {iterateWithYield} from './iterateWithYield.js';
 import {lockCounterparties, narrowCandidates} from './matchCounterparties.js';
 import {matchOpeningBalances} from './matchOpeningBalances.js';
-import {RecordPlan, saveRecordPlans} from './RecordPlan.js';
+import {RecordPlan} from './RecordPlan.js';
 import {runImport} from './runImport.js';
+import {saveRecordPlans} from './saveRecordPlans.js';
 
 const ORDER_NO_PREFIX = 'OB';
 
@@ -117,7 +118,7 @@ function planOrder(
       dueOn: values.dueOn ?? addDays(today, counterparty.paymentTermDays),
       createdBy: user.id,
       approvedBy: user.id,
-      approvedAt: now,
+      approvedAt: now.toISOString(),
       approvedOn: today,
     });
   }

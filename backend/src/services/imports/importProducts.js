@@ -19,9 +19,10 @@ import {
   lockProductsBySku,
   reportProductChecks,
 } from './productLookups.js';
-import {RecordPlan, saveRecordPlans} from './RecordPlan.js';
+import {RecordPlan} from './RecordPlan.js';
 import {readTableValues, registrationGroup} from './rowGroups.js';
 import {runImport} from './runImport.js';
+import {saveRecordPlans} from './saveRecordPlans.js';
 
 function planProduct(row, previous) {
   const plan = new RecordPlan(row, previous);
@@ -49,7 +50,7 @@ function planRegistration(plan, {planner, report, ownCertificates}) {
     row: plan.row,
     group: registrationGroup,
     ownerId: plan.id,
-    values: {...values, type: 'registration'},
+    values: {type: 'registration', ...values},
     ownCertificates,
   });
   const {previous, renewed} = plan.registration;

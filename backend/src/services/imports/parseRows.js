@@ -27,6 +27,17 @@ function parseCell(cell, {type, isRequired}, schema) {
   return success ? data : new CellError(getIssueCode(error.issues[0]));
 }
 
+/** Most columns repeat a few texts, such as a unit or a date, so each is parsed once. */
+function createCellParser(column, schema) {
+  const valueByCell = new Map();
+  return cell => {
+    if (!valueByCell.has(cell)) {
+      valueByCell.set(cell, parseCell(cell, column, schema));
+    }
+    return valueByCell.get(cell);
+  };
+}
+
 /** Returns the valid rows, each with the `values` of its cells that are not blank. */
 export async function parseRows(table, {layout, rowShape}, report) {
   const {columnIndexByField} = report;
@@ -41,7 +52,11 @@ export async function parseRows(table, {layout, rowShape}, report) {
     return [];
   }
 
-  const mappedColumns = layout.columns.filter(isMapped);
+  const mappedColumns = layout.columns.filter(isMapped).map(column => ({
+    field: column.field,
+    index: columnIndexByField.get(column.field),
+    parseValue: createCellParser(column, rowShape[column.field]),
+  }));
   const rows = [];
   for await (const row of iterateWithYield(table.rows)) {
     if (row.cells.length > table.columnNames.length) {
@@ -49,13 +64,12 @@ export async function parseRows(table, {layout, rowShape}, report) {
       continue;
     }
     const values = {};
-    for (const column of mappedColumns) {
-      const cell = row.cells[columnIndexByField.get(column.field)];
-      const value = parseCell(cell, column, rowShape[column.field]);
+    for (const {field, index, parseValue} of mappedColumns) {
+      const value = parseValue(row.cells[index]);
       if (value instanceof CellError) {
-        report.addError(row, column.field, value.code);
+        report.addError(row, field, value.code);
       } else if (value !== undefined) {
-        values[column.field] = value;
+        values[field] = value;
       }
     }
     if (!report.hasError(row)) {

@@ -1,10 +1,10 @@
-import {and, inArray} from 'drizzle-orm';
+import {and} from 'drizzle-orm';
 import {orders} from '../../models/orders.js';
 import {groupBy, indexById} from '../../rules/collections.js';
 import {buildSearchKey} from '../../rules/searchKey.js';
 import {normalizeName} from '../../spreadsheets/cellText.js';
 import {selectCertificatesInUse} from '../certificates/certificateQueries.js';
-import {getRecords, matchCompany} from '../common/records.js';
+import {getRecords, matchCompany, matchIds} from '../common/records.js';
 import {copyProfileToOrders} from '../orders/counterparties.js';
 import {CertificatePlanner} from './CertificatePlanner.js';
 import {
@@ -13,8 +13,9 @@ import {
 } from './counterpartyCertificates.js';
 import {iterateWithYield} from './iterateWithYield.js';
 import {lockCounterparties, narrowCandidates} from './matchCounterparties.js';
-import {hasSameValues, RecordPlan, saveRecordPlans} from './RecordPlan.js';
+import {hasSameValues, RecordPlan} from './RecordPlan.js';
 import {readTableValues} from './rowGroups.js';
+import {saveRecordPlans} from './saveRecordPlans.js';
 
 /** Returns `{previous}`, which is undefined for a new record, or `{errorCode}`. */
 function chooseRecord(candidates, values, isWritable) {
@@ -67,7 +68,7 @@ async function planProfiles(
 
 async function copyProfilesToOrders(context, table, plans) {
   const planById = indexById(
-    plans.filter(plan => !plan.isNew && plan.getChangedNames().length > 0),
+    plans.filter(plan => !plan.isNew && plan.hasChanges()),
   );
   const tradedRows = await context.db
     .selectDistinct({id: orders.counterpartyId})
@@ -75,7 +76,7 @@ async function copyProfilesToOrders(context, table, plans) {
     .where(
       and(
         matchCompany(context, orders),
-        inArray(orders.counterpartyId, [...planById.keys()]),
+        matchIds(orders.counterpartyId, [...planById.keys()]),
       ),
     );
   const recordById = await getRecords(
@@ -128,14 +129,13 @@ export async function planCounterparties(context, rows, report, options) {
   );
   for await (const plan of iterateWithYield(plans)) {
     const {id, row, isNew, relatedFields} = plan;
-    const counterparty = plan.getRecord();
-    const {name} = counterparty;
+    const {name} = plan.getRecord();
     const changedFields = [...plan.getChangedNames(), ...relatedFields];
-    const checks = getCounterpartyChecks(context, {
+    const checks = getCounterpartyChecks(
+      certificatesByOwnerId.get(id) ?? [],
       ownerType,
-      counterparty,
-      certificates: certificatesByOwnerId.get(id) ?? [],
-    });
+      context.today,
+    );
     report.addOutcome(row, {name, isNew, changedFields});
     report.addTradeChecks(row, {recordType: ownerType, id, name, checks});
   }
