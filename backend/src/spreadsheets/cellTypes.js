@@ -5,8 +5,8 @@ import {parseInteger, parseMoney} from './parseNumber.js';
 
 /**
  * @typedef {object} CellType
- * @property {(cell: string) => unknown} parse Returns the value of a cell that
- *   is not blank, or a CellError.
+ * @property {(cell: string, notation?: {usesDecimalComma: boolean}) => unknown} parse
+ *   Returns the value of a cell that is not blank, or a CellError.
  * @property {(value: any, language: string) => string | number | Date} format
  * @property {string} [numberFormat] Excel's format for numbers and dates.
  * @property {boolean} [keepsPlaceholder] Whether `-`, `/` and 无 are values.
@@ -125,7 +125,7 @@ export function defineListCell(itemType, hint) {
         .split(/[,，、;；/]/)
         .map(item => item.trim())
         .filter(Boolean)
-        .map(itemType.parse);
+        .map(item => itemType.parse(item));
       return (
         items.find(item => item instanceof CellError) ?? [...new Set(items)]
       );

@@ -6,7 +6,11 @@ const COMPACT = /^(\d{4})(\d{2})(\d{2})$/;
 const YEAR_LAST = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4})$/;
 const TWO_DIGIT_YEAR = /^\d{1,2}[-/.]\d{1,2}[-/.]\d{1,2}$/;
 const DAY_SERIAL = /^\d{5}(\.\d+)?$/;
-const MONTH_COUNT = 12;
+const NAMED_MONTH = /^(\d{1,2})-?([a-z]{3})-?(\d{4})$/i;
+const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
+  ' ',
+);
+const MONTH_COUNT = MONTH_NAMES.length;
 
 function buildDate(year, month, day) {
   const date = [year, month, day]
@@ -40,6 +44,12 @@ export function parseDate(cell) {
   const yearLastMatch = text.match(YEAR_LAST);
   if (yearLastMatch) {
     return parseYearLastDate(yearLastMatch.slice(1).map(Number));
+  }
+  const namedMonthMatch = text.match(NAMED_MONTH);
+  if (namedMonthMatch) {
+    const [, day, monthName, year] = namedMonthMatch;
+    const month = MONTH_NAMES.indexOf(monthName.toLowerCase()) + 1;
+    return buildDate(year, month, day);
   }
   if (DAY_SERIAL.test(text)) {
     return new CellError('date_as_number');

@@ -4,13 +4,20 @@ const CURRENCY = /CN¥|¥|RMB|CNY|元/gi;
 const POINT_DECIMAL = /^(\d*|[1-9]\d{0,2}(?:[, ']\d{3})+)(?:\.(\d+))?$/;
 // Three digits after a comma are a thousands group, as written in China.
 const COMMA_DECIMAL = /^(\d+|[1-9]\d{0,2}(?:[. ]\d{3})+),(\d{1,2})$/;
+const POINT_GROUP = /^[1-9]\d{0,2}\.\d{3}$/;
+
+export function hasDecimalComma(cell = '') {
+  return /\d,\d{1,2}\D*$/.test(cell);
+}
 
 /** Splits a number into digit strings, so that no float arithmetic rounds it. */
-function splitDecimal(text) {
+function splitDecimal(text, {usesDecimalComma} = {}) {
   const sign = /^[-−(]/.test(text) ? '-' : '';
   const digits = text.replace(/^[-−+]|^\((.*)\)$/, '$1').trim();
   const match = digits.match(POINT_DECIMAL) ?? digits.match(COMMA_DECIMAL);
-  if (!digits || !match) {
+  // 12.000 is 12 in China, but beside 12,50 it may be 12000.
+  const isAmbiguous = usesDecimalComma && POINT_GROUP.test(digits);
+  if (!digits || !match || isAmbiguous) {
     return null;
   }
   const [, whole, fraction = ''] = match;
@@ -26,9 +33,10 @@ function createNumberError(cell, code) {
 }
 
 /** Returns fen for an amount in yuan, or a CellError. */
-export function parseMoney(cell) {
+export function parseMoney(cell, notation) {
   const parts = splitDecimal(
     cell.normalize('NFKC').replaceAll(CURRENCY, '').trim(),
+    notation,
   );
   if (!parts) {
     return createNumberError(cell, 'not_amount');
@@ -38,8 +46,8 @@ export function parseMoney(cell) {
     : Number(parts.whole + parts.fraction.padEnd(2, '0'));
 }
 
-export function parseInteger(cell) {
-  const parts = splitDecimal(cell.normalize('NFKC'));
+export function parseInteger(cell, notation) {
+  const parts = splitDecimal(cell.normalize('NFKC'), notation);
   return parts && !parts.fraction
     ? Number(parts.whole)
     : createNumberError(cell, 'not_whole_number');

@@ -10,6 +10,8 @@ test.for([
   '20270301',
   '２０２７／３／１',
   '2027/3/1 0:00',
+  '1 Mar 2027',
+  '01-MAR-2027',
 ])('reads the date %s', cell => {
   expect(parseDate(cell)).toBe('2027-03-01');
 });
@@ -18,6 +20,7 @@ test.for([
   ['01/03/2027', 'ambiguous_date'],
   ['27-03-01', 'ambiguous_date'],
   ['2027-02-30', 'not_date'],
+  ['1 Mrz 2027', 'not_date'],
   ['46447', 'date_as_number'],
   ['2027-03', 'not_date'],
 ])('refuses the date %s as %s', ([cell, code]) => {

@@ -53,6 +53,17 @@ test('a further row with the same name adds a contact', async () => {
   ]);
 });
 
+test('a phone number that was exported as a decimal loses its fraction', async () => {
+  await importFile(manager, 'customers', [
+    '客户名称,电话',
+    '滨江医院,13800000001.0',
+  ]);
+
+  expect(await listItems(manager, '/customers')).toMatchObject([
+    {phone: '13800000001'},
+  ]);
+});
+
 test('two simultaneous imports create a customer once', async () => {
   await Promise.all([
     importFile(manager, 'customers', HOSPITAL),

@@ -34,6 +34,7 @@ test.for([
   ],
   ['decorated headers', ['*货号, 品名* ,单价（元）', '00123,纱布,1234.50']],
   ['full-width digits', ['货号,品名,单价', '００１２３,纱布,１２３４．５０']],
+  ['a decimal comma', ['货号;品名;单价', '00123;纱布;1.234,50']],
   ['a currency sign', ['货号,品名,单价', '="00123",纱布,"¥1,234.50"']],
 ])('a file with %s gives the clean result', async ([, content]) => {
   await importFile(manager, 'products', content);
@@ -142,6 +143,30 @@ test.for(['6.90123E+12', 6.90123e12])(
     expect(listErrors(result)).toEqual([[4, 'UDI-DI', 'damaged_code']]);
   },
 );
+
+test('reads three decimals that end in zeros', async () => {
+  await importFile(manager, 'products', [
+    '货号,品名,单价,最低库存',
+    'P1,A,12.500,12.000',
+  ]);
+
+  expect(await listItems(manager, '/products')).toMatchObject([
+    {priceFen: 1250, minStock: 12},
+  ]);
+});
+
+test('reports three digits after a point in a file with decimal commas', async () => {
+  const result = await importFile(manager, 'products', [
+    '货号;品名;单价;最低库存',
+    'P1;A;12.500;12.000',
+    'P2;B;2,35;1',
+  ]);
+
+  expect(listErrors(result)).toEqual([
+    [2, '单价', 'not_amount'],
+    [2, '最低库存', 'not_whole_number'],
+  ]);
+});
 
 test('reports a row that an unquoted comma has shifted', async () => {
   const result = await importFile(manager, 'products', [

@@ -1,4 +1,6 @@
 import {CellError} from '../../spreadsheets/CellError.js';
+import {moneyCell} from '../../spreadsheets/cellTypes.js';
+import {hasDecimalComma} from '../../spreadsheets/parseNumber.js';
 import {iterateWithYield} from './iterateWithYield.js';
 
 const PLACEHOLDER = /^([-–—－/／]+|无|暂无|n\/?a|null|none)$/i;
@@ -12,14 +14,14 @@ function getIssueCode({code, origin}) {
 }
 
 /** Returns the value, a CellError, or undefined for a blank cell. */
-function parseCell(cell, {type, isRequired}, schema) {
+function parseCell(cell, {type, isRequired}, schema, notation) {
   if (!cell || (!type.keepsPlaceholder && PLACEHOLDER.test(cell))) {
     return isRequired ? new CellError('required') : undefined;
   }
   if (FORMULA_ERROR.test(cell)) {
     return new CellError('formula_error');
   }
-  const value = type.parse(cell);
+  const value = type.parse(cell, notation);
   if (value instanceof CellError) {
     return value;
   }
@@ -28,14 +30,24 @@ function parseCell(cell, {type, isRequired}, schema) {
 }
 
 /** Most columns repeat a few texts, such as a unit or a date, so each is parsed once. */
-function createCellParser(column, schema) {
+function createCellParser(column, schema, notation) {
   const valueByCell = new Map();
   return cell => {
     if (!valueByCell.has(cell)) {
-      valueByCell.set(cell, parseCell(cell, column, schema));
+      valueByCell.set(cell, parseCell(cell, column, schema, notation));
     }
     return valueByCell.get(cell);
   };
+}
+
+function getNumberNotation({rows}, columns, columnIndexByField) {
+  const amountIndexes = columns
+    .filter(column => column.type === moneyCell)
+    .map(column => columnIndexByField.get(column.field));
+  const usesDecimalComma = rows.some(({cells}) =>
+    amountIndexes.some(index => hasDecimalComma(cells[index])),
+  );
+  return {usesDecimalComma};
 }
 
 /** Returns the valid rows, each with the `values` of its cells that are not blank. */
@@ -52,10 +64,12 @@ export async function parseRows(table, {layout, rowShape}, report) {
     return [];
   }
 
-  const mappedColumns = layout.columns.filter(isMapped).map(column => ({
+  const mappedColumns = layout.columns.filter(isMapped);
+  const notation = getNumberNotation(table, mappedColumns, columnIndexByField);
+  const columnParsers = mappedColumns.map(column => ({
     field: column.field,
     index: columnIndexByField.get(column.field),
-    parseValue: createCellParser(column, rowShape[column.field]),
+    parseValue: createCellParser(column, rowShape[column.field], notation),
   }));
   const rows = [];
   for await (const row of iterateWithYield(table.rows)) {
@@ -64,7 +78,7 @@ export async function parseRows(table, {layout, rowShape}, report) {
       continue;
     }
     const values = {};
-    for (const {field, index, parseValue} of mappedColumns) {
+    for (const {field, index, parseValue} of columnParsers) {
       const value = parseValue(row.cells[index]);
       if (value instanceof CellError) {
         report.addError(row, field, value.code);

@@ -32,6 +32,12 @@ export const partnerKindCell = defineChoiceCell({
   both: 'Supplier and distributor | 供应商兼经销商',
 });
 
+// Software that holds a phone number as a number exports it as 13800000001.0.
+const phoneCell = {
+  ...codeCell,
+  parse: cell => codeCell.parse(cell.replace(/^(\d+)\.0+$/, '$1')),
+};
+
 const profileColumns = [
   defineColumn('region', 'Region | 地区 | 区域 | 所在地区'),
   defineColumn('address', 'Address | 地址 | 详细地址 | 联系地址 | 收货地址'),
@@ -120,7 +126,7 @@ export const customerLayout = {
     defineColumn('type', 'Customer type | 客户类型 | 类型', customerTypeCell),
     defineColumn('stage', 'Stage | 客户阶段 | 阶段', customerStageCell),
     defineColumn('owner', 'Owner | 业务员 | 负责业务员 | 销售员 | Sales rep'),
-    defineColumn('phone', 'Phone | 联系电话 | 电话 | Telephone', codeCell),
+    defineColumn('phone', 'Phone | 联系电话 | 电话 | Telephone', phoneCell),
     ...profileColumns,
     defineColumn('creditLimitFen', 'Credit limit | 信用额度', moneyCell),
     defineColumn('contactName', 'Contact | 联系人 | 联系人姓名'),
@@ -128,7 +134,7 @@ export const customerLayout = {
     defineColumn(
       'contactPhone',
       'Contact phone | 手机号码 | 联系人电话 | 手机号 | 手机 | Mobile',
-      codeCell,
+      phoneCell,
     ),
     defineColumn('contactNote', 'Contact note | 联系人备注'),
     ...certificateColumns,
@@ -148,7 +154,7 @@ export const partnerLayout = {
     defineColumn(
       'phone',
       'Phone | 联系电话 | 手机号码 | 电话 | 手机 | Telephone | Mobile',
-      codeCell,
+      phoneCell,
     ),
     ...profileColumns,
     ...certificateColumns,
