@@ -1,13 +1,10 @@
-import {setImmediate} from 'node:timers/promises';
+import {iterateWithYield} from './iterateWithYield.js';
 import {runWorkerTask} from './workerTasks.js';
 
 export const XLSX_MEDIA_TYPE =
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 const WORKER_URL = new URL('./writeWorkbookWorker.js', import.meta.url);
-
-// Other requests are served between the turns.
-const ROWS_PER_TURN = 1000;
 
 function formatRecord(record, columns, language) {
   return columns.map(({field, type}) => {
@@ -18,11 +15,8 @@ function formatRecord(record, columns, language) {
 
 async function formatSheet({name, columns, records}, language) {
   const rows = [];
-  for (const record of records) {
+  for await (const record of iterateWithYield(records)) {
     rows.push(formatRecord(record, columns, language));
-    if (rows.length % ROWS_PER_TURN === 0) {
-      await setImmediate();
-    }
   }
   return {
     name,

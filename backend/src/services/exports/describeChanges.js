@@ -1,5 +1,6 @@
 import {getLocalDateTime} from '../../rules/dates.js';
 import {formatYuan} from '../../rules/money.js';
+import {truncateText} from '../../spreadsheets/cellText.js';
 import {booleanCell, defineLabels} from '../../spreadsheets/cellTypes.js';
 import {getAuditFieldLabel} from '../../spreadsheets/layouts/auditCells.js';
 import {ENUM_CELLS_BY_TABLE} from '../../spreadsheets/layouts/auditLayout.js';
@@ -8,8 +9,8 @@ const REFERENCE_FIELD = /(Ids?|By)$/;
 const INSTANT_FIELD = /At$|^at$/;
 const EMPTY_VALUE = '–';
 const UNNAMED_RECORD = defineLabels('Another record', '其他记录');
-// Excel reports a workbook with a longer cell as damaged.
-const MAX_CELL_LENGTH = 32_767;
+// With its ellipsis, this is the longest cell that Excel opens.
+const MAX_TEXT_LENGTH = 32_766;
 
 /** A changed value is a scalar, an array, or absent. */
 function listItems(value) {
@@ -72,8 +73,5 @@ export function describeChanges({tableName, changes}, options) {
     }
     return to === EMPTY_VALUE ? [] : `${label}: ${to}`;
   });
-  const text = lines.join('\n');
-  return text.length > MAX_CELL_LENGTH
-    ? `${text.slice(0, MAX_CELL_LENGTH - 1).toWellFormed()}…`
-    : text;
+  return truncateText(lines.join('\n'), MAX_TEXT_LENGTH);
 }

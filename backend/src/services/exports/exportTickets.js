@@ -6,6 +6,7 @@ import {getLocalDateTime} from '../../rules/dates.js';
 import {ticketLayout} from '../../spreadsheets/layouts/ticketLayout.js';
 import {getTicketScope} from '../tickets/ticketQueries.js';
 import {createExportFile} from './createExportFile.js';
+import {describeProduct} from './describeProduct.js';
 import {
   loadReferences,
   loadSelection,
@@ -34,13 +35,10 @@ export async function exportTickets(context) {
   const batchById = await loadReferences(context, batches, rows, 'batchId');
   const userNamesById = await loadUserNamesById(context);
   const records = rows.map(ticket => {
-    const {sku, name, spec} = productById.get(ticket.productId);
     const {batchNo, serialNo} = batchById.get(ticket.batchId) ?? {};
     return {
       ...ticket,
-      sku,
-      name,
-      spec,
+      ...describeProduct(productById.get(ticket.productId)),
       batchNo,
       serialNo,
       customerName: customerById.get(ticket.customerId).name,

@@ -9,6 +9,7 @@ import {
 } from '../../spreadsheets/layouts/orderLayouts.js';
 import {getOrderScope} from '../orders/orderQueries.js';
 import {createWorkbookFile} from './createExportFile.js';
+import {describeProduct} from './describeProduct.js';
 import {
   loadReferences,
   loadSelection,
@@ -32,21 +33,15 @@ async function loadLineRecords(context, orderRecords) {
   );
   return orderRecords.flatMap(
     ({id, orderNo, createdOn, counterpartyName, status}) =>
-      (linesByOrderId.get(id) ?? []).map(line => {
-        const {sku, name, spec, unit} = productById.get(line.productId);
-        return {
-          ...line,
-          orderNo,
-          createdOn,
-          counterpartyName,
-          status,
-          sku,
-          name,
-          spec,
-          unit,
-          amountFen: line.qty * line.unitPriceFen,
-        };
-      }),
+      (linesByOrderId.get(id) ?? []).map(line => ({
+        ...line,
+        ...describeProduct(productById.get(line.productId)),
+        orderNo,
+        createdOn,
+        counterpartyName,
+        status,
+        amountFen: line.qty * line.unitPriceFen,
+      })),
   );
 }
 

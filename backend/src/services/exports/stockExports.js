@@ -12,6 +12,7 @@ import {
 import {matchFields} from '../common/lists.js';
 import {formatStockMoves} from '../stock/formatStockMoves.js';
 import {createExportFile, createWorkbookFile} from './createExportFile.js';
+import {describeProduct} from './describeProduct.js';
 import {
   loadReferences,
   loadSelection,
@@ -21,10 +22,6 @@ import {
   selectInChunks,
   selectRows,
 } from './exportQueries.js';
-
-function describeProduct({sku, name, spec, unit}) {
-  return {sku, name, spec, unit};
-}
 
 /** The selected products, and on a second sheet their batches in stock. */
 export async function exportStock(context) {

@@ -8,9 +8,9 @@ import {groupBy, indexById} from '../../rules/collections.js';
 import {hasPermission} from '../../rules/permissions.js';
 import {normalizeSearchText} from '../../rules/searchKey.js';
 import {normalizeName} from '../../spreadsheets/cellText.js';
+import {iterateWithYield} from '../../spreadsheets/iterateWithYield.js';
 import {refreshCurrentCertificates} from '../certificates/refreshCurrentCertificates.js';
 import {assertVersion, getRecords} from '../common/records.js';
-import {iterateWithYield} from './iterateWithYield.js';
 import {RecordPlan} from './RecordPlan.js';
 import {saveRecordPlans} from './saveRecordPlans.js';
 

@@ -10,11 +10,11 @@ import {
 } from '../../rules/permissions.js';
 import {customerRowShape} from '../../schemas/importRows.js';
 import {normalizeName} from '../../spreadsheets/cellText.js';
+import {iterateWithYield} from '../../spreadsheets/iterateWithYield.js';
 import {customerLayout} from '../../spreadsheets/layouts/counterpartyLayouts.js';
 import {matchCompany, matchIds} from '../common/records.js';
 import {buildContactSearchKey} from '../contacts/contactCommands.js';
 import {reassignCustomers} from '../customers/customerOwners.js';
-import {iterateWithYield} from './iterateWithYield.js';
 import {narrowCandidates} from './matchCounterparties.js';
 import {planCounterparties} from './planCounterparties.js';
 import {hasSameValues, RecordPlan} from './RecordPlan.js';
@@ -165,28 +165,10 @@ async function saveReassignments(context, reassignments) {
   }
 }
 
-async function planImport(context, rows, report) {
-  const {user} = context;
-  let reassignments;
-  let contactPlans;
-  const saveCounterparties = await planCounterparties(
-    context,
-    rows.map(row => completePhones(row, report)),
-    report,
-    {
-      table: customers,
-      ownerType: 'customer',
-      isWritable: ({ownerId}) =>
-        !isLimitedToOwnCustomers(user) || ownerId === user.id,
-      planRelated: async plans => {
-        reassignments = await planOwners(context, plans, report);
-        contactPlans = await planContacts(context, plans, report);
-      },
-    },
-  );
-
-  return async function saveCustomers() {
-    await saveCounterparties();
+async function planOwnersAndContacts(context, plans, report) {
+  const reassignments = await planOwners(context, plans, report);
+  const contactPlans = await planContacts(context, plans, report);
+  return async function saveOwnersAndContacts() {
     await saveReassignments(context, reassignments);
     await saveRecordPlans(
       context,
@@ -195,6 +177,22 @@ async function planImport(context, rows, report) {
       buildContactSearchKey,
     );
   };
+}
+
+function planImport(context, rows, report) {
+  const {user} = context;
+  return planCounterparties(
+    context,
+    rows.map(row => completePhones(row, report)),
+    report,
+    {
+      table: customers,
+      ownerType: 'customer',
+      isWritable: ({ownerId}) =>
+        !isLimitedToOwnCustomers(user) || ownerId === user.id,
+      planRelated: planOwnersAndContacts,
+    },
+  );
 }
 
 export function importCustomers(context) {

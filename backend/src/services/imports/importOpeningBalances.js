@@ -4,6 +4,7 @@ import {orders} from '../../models/orders.js';
 import {groupBy, sumBy} from '../../rules/collections.js';
 import {addDays} from '../../rules/dates.js';
 import {openingBalanceRowShape} from '../../schemas/importRows.js';
+import {iterateWithYield} from '../../spreadsheets/iterateWithYield.js';
 import {openingBalanceLayout} from '../../spreadsheets/layouts/openingLayouts.js';
 import {allocateDocumentNos} from '../common/documentNumbers.js';
 import {matchCompany} from '../common/records.js';
@@ -11,7 +12,6 @@ import {
   getCounterpartyProfile,
   getCounterpartyTable,
 } from '../orders/counterparties.js';
-import {iterateWithYield} from './iterateWithYield.js';
 import {lockCounterparties, narrowCandidates} from './matchCounterparties.js';
 import {matchOpeningBalances} from './matchOpeningBalances.js';
 import {RecordPlan} from './RecordPlan.js';

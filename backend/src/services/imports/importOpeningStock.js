@@ -7,12 +7,12 @@ import {selectRegistration} from '../../rules/compliance.js';
 import {getReceiptErrors} from '../../rules/receipts.js';
 import {MAX_QTY} from '../../schemas/fields.js';
 import {openingStockRowShape} from '../../schemas/importRows.js';
+import {iterateWithYield} from '../../spreadsheets/iterateWithYield.js';
 import {openingStockLayout} from '../../spreadsheets/layouts/openingLayouts.js';
 import {selectCertificatesInUse} from '../certificates/certificateQueries.js';
 import {matchCompany, matchIds} from '../common/records.js';
 import {attachBatches} from '../stock/attachBatches.js';
 import {postStockDocument} from '../stock/postStockDocument.js';
-import {iterateWithYield} from './iterateWithYield.js';
 import {
   indexProductCertificates,
   lockProductsBySku,

@@ -2,6 +2,7 @@ import {updateRows} from '../../database/insertRows.js';
 import {products} from '../../models/products.js';
 import {getUniqueValues} from '../../rules/collections.js';
 import {productRowShape} from '../../schemas/importRows.js';
+import {iterateWithYield} from '../../spreadsheets/iterateWithYield.js';
 import {productLayout} from '../../spreadsheets/layouts/productLayout.js';
 import {specialtyCell} from '../../spreadsheets/layouts/specialtyCell.js';
 import {selectCertificatesInUse} from '../certificates/certificateQueries.js';
@@ -12,7 +13,6 @@ import {
 } from '../products/classificationLock.js';
 import {buildProductSearchKey} from '../products/productCommands.js';
 import {CertificatePlanner} from './CertificatePlanner.js';
-import {iterateWithYield} from './iterateWithYield.js';
 import {
   getProductName,
   indexProductCertificates,

@@ -1,7 +1,7 @@
 import {CellError} from '../../spreadsheets/CellError.js';
 import {moneyCell} from '../../spreadsheets/cellTypes.js';
+import {iterateWithYield} from '../../spreadsheets/iterateWithYield.js';
 import {hasDecimalComma} from '../../spreadsheets/parseNumber.js';
-import {iterateWithYield} from './iterateWithYield.js';
 
 const PLACEHOLDER = /^([-–—－/／]+|无|暂无|n\/?a|null|none)$/i;
 const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|#{3,})$/;

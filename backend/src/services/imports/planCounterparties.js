@@ -3,6 +3,7 @@ import {orders} from '../../models/orders.js';
 import {groupBy, indexById} from '../../rules/collections.js';
 import {buildSearchKey} from '../../rules/searchKey.js';
 import {normalizeName} from '../../spreadsheets/cellText.js';
+import {iterateWithYield} from '../../spreadsheets/iterateWithYield.js';
 import {selectCertificatesInUse} from '../certificates/certificateQueries.js';
 import {getRecords, matchCompany, matchIds} from '../common/records.js';
 import {copyProfileToOrders} from '../orders/counterparties.js';
@@ -11,7 +12,6 @@ import {
   getCounterpartyChecks,
   readCertificates,
 } from './counterpartyCertificates.js';
-import {iterateWithYield} from './iterateWithYield.js';
 import {lockCounterparties, narrowCandidates} from './matchCounterparties.js';
 import {hasSameValues, RecordPlan} from './RecordPlan.js';
 import {readTableValues} from './rowGroups.js';
@@ -66,6 +66,33 @@ async function planProfiles(
   return [...planByKey.values()];
 }
 
+async function planCertificates(context, plans, report, ownerType) {
+  const planner = new CertificatePlanner(
+    context,
+    report,
+    ownerType,
+    await selectCertificatesInUse(context, ownerType),
+  );
+  for await (const plan of iterateWithYield(plans)) {
+    for (const row of plan.rows) {
+      for (const {group, values} of readCertificates(
+        row,
+        plan.getRecord(),
+        report,
+      )) {
+        const certificatePlan = planner.planCertificate({
+          row,
+          group,
+          values,
+          ownerId: plan.id,
+        });
+        plan.relatedFields.push(...group.getChangedFields(certificatePlan));
+      }
+    }
+  }
+  return planner;
+}
+
 async function copyProfilesToOrders(context, table, plans) {
   const planById = indexById(
     plans.filter(plan => !plan.isNew && plan.hasChanges()),
@@ -91,37 +118,14 @@ async function copyProfilesToOrders(context, table, plans) {
 
 /**
  * Plans customers or partners with their certificates, and returns the function
- * that saves them. `planRelated(plans)` may plan more for each record, and adds
- * the fields that it changes to `plan.relatedFields`.
+ * that saves them. `planRelated(context, plans, report)` does the same for other
+ * related records, and adds the fields that it changes to `plan.relatedFields`.
  */
 export async function planCounterparties(context, rows, report, options) {
   const {table, ownerType, planRelated} = options;
   const plans = await planProfiles(context, rows, report, options);
-  await planRelated?.(plans);
-
-  const planner = new CertificatePlanner(
-    context,
-    report,
-    ownerType,
-    await selectCertificatesInUse(context, ownerType),
-  );
-  for await (const plan of iterateWithYield(plans)) {
-    for (const row of plan.rows) {
-      for (const {group, values} of readCertificates(
-        row,
-        plan.getRecord(),
-        report,
-      )) {
-        const certificatePlan = planner.planCertificate({
-          row,
-          group,
-          values,
-          ownerId: plan.id,
-        });
-        plan.relatedFields.push(...group.getChangedFields(certificatePlan));
-      }
-    }
-  }
+  const saveRelated = await planRelated?.(context, plans, report);
+  const planner = await planCertificates(context, plans, report, ownerType);
 
   const certificatesByOwnerId = groupBy(
     await planner.completePlans(),
@@ -147,5 +151,6 @@ export async function planCounterparties(context, rows, report, options) {
     await copyProfilesToOrders(context, table, plans);
     await planner.saveCertificates();
     await planner.refreshChains({ownerPlans: plans});
+    await saveRelated?.();
   };
 }

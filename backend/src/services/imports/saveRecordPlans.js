@@ -7,8 +7,8 @@ import {
   updateRows,
 } from '../../database/insertRows.js';
 import {groupBy} from '../../rules/collections.js';
+import {iterateWithYield} from '../../spreadsheets/iterateWithYield.js';
 import {addAuditEntry, saveAuditEntries} from '../common/audit.js';
-import {iterateWithYield} from './iterateWithYield.js';
 
 function createEmptyWrites() {
   return {newRows: [], changedRows: [], auditEntries: []};
