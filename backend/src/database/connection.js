@@ -50,27 +50,36 @@ export function connectDatabase(databaseUrl, logger) {
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     onConnect: prepareConnection,
+    pipeline: true,
   });
   pool.on('error', logConnectionError);
 
-  async function attemptTransaction(callback) {
+  async function useConnection(callback) {
     const client = await pool.connect();
     try {
-      await client.query('begin');
-      const result = await callback(dbByClient.get(client));
-      const {command} = await client.query('commit');
-      if (command !== 'COMMIT') {
-        throw new Error(
-          `commit ended in ${command}, because callback ignored a failed statement`,
-        );
-      }
-      return result;
-    } catch (error) {
-      await client.query('rollback').catch(logConnectionError);
-      throw error;
+      return await callback(dbByClient.get(client));
     } finally {
       client.release();
     }
+  }
+
+  function attemptTransaction(callback) {
+    return useConnection(async db => {
+      try {
+        await db.$client.query('begin');
+        const result = await callback(db);
+        const {command} = await db.$client.query('commit');
+        if (command !== 'COMMIT') {
+          throw new Error(
+            `commit ended in ${command}, because callback ignored a failed statement`,
+          );
+        }
+        return result;
+      } catch (error) {
+        await db.$client.query('rollback').catch(logConnectionError);
+        throw error;
+      }
+    });
   }
 
   // Stock commands lock in a fixed order. A rare pair of other commands, such as
@@ -87,5 +96,5 @@ export function connectDatabase(databaseUrl, logger) {
     }
   }
 
-  return {pool, db: createDrizzle(pool), runTransaction};
+  return {pool, db: createDrizzle(pool), useConnection, runTransaction};
 }

@@ -11,7 +11,7 @@ import pg from 'pg';
 // cell by cell. For the statements that most requests run, the list is rendered
 // once, and pg builds the records.
 
-// Limits the memory that prepared statements take in each connection.
+// Limits the memory that prepared statements take here and in each connection.
 const MAX_PREPARED_STATEMENT_COUNT = 300;
 
 const dialect = new PgDialect({casing: 'snake_case'});
@@ -45,6 +45,17 @@ function getStatementName(text) {
   return statementNameByText.get(text);
 }
 
+function getCachedQuery(cacheKey, buildStatement) {
+  if (queryByKey.has(cacheKey)) {
+    return queryByKey.get(cacheKey);
+  }
+  const query = dialect.sqlToQuery(buildStatement().getSQL());
+  if (queryByKey.size < MAX_PREPARED_STATEMENT_COUNT) {
+    queryByKey.set(cacheKey, query);
+  }
+  return query;
+}
+
 async function sendQuery(db, {name, text}, params) {
   try {
     const {rows} = await db.$client.query({name, text, types}, params);
@@ -73,13 +84,16 @@ export function runCachedStatement(
   buildStatement,
   placeholderValues,
 ) {
-  if (!queryByKey.has(cacheKey)) {
-    queryByKey.set(cacheKey, dialect.sqlToQuery(buildStatement().getSQL()));
-  }
-  const {sql: text, params} = queryByKey.get(cacheKey);
+  const {sql: text, params} = getCachedQuery(cacheKey, buildStatement);
   return sendQuery(
     db,
     {name: getStatementName(text), text},
     fillPlaceholders(params, placeholderValues),
   );
+}
+
+/** Returns `(db, placeholderValues) => rows` for a constant `statement`. */
+export function prepareStatement(statement) {
+  return (db, placeholderValues) =>
+    runCachedStatement(db, statement, () => statement, placeholderValues);
 }

@@ -1,4 +1,5 @@
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
+import {incrementBy} from '../../database/insertRows.js';
 import {passwordResets} from '../../models/credentials.js';
 import {users} from '../../models/users.js';
 import {matchCompany, updateDerivedValues} from '../common/records.js';
@@ -14,6 +15,6 @@ export async function revokeUserAccess(context, userId) {
       ),
     );
   return updateDerivedValues(context, users, userId, {
-    tokenVersion: sql`${users.tokenVersion} + 1`,
+    tokenVersion: incrementBy(1),
   });
 }

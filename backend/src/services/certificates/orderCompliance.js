@@ -1,4 +1,5 @@
 import {or, sql} from 'drizzle-orm';
+import {waitForAll} from '../../database/waitForAll.js';
 import {ApiError} from '../../errors/ApiError.js';
 import {certificates} from '../../models/certificates.js';
 import {products} from '../../models/products.js';
@@ -6,34 +7,27 @@ import {checkCompliance} from '../../rules/compliance.js';
 import {getOrderWritePermission} from '../../rules/orderActions.js';
 import {assertPermission} from '../../rules/permissions.js';
 import {
+  COMPANY_ID,
   getRecords,
-  matchCompany,
-  matchIds,
-  selectRecords,
+  matchKeys,
+  prepareLookup,
 } from '../common/records.js';
 import {loadCounterparty} from '../orders/counterparties.js';
 import {loadOrder} from '../orders/orderQueries.js';
 
-function selectCertificates(context, counterparty, productRows) {
-  const ownerIds = [
-    context.company.id,
-    counterparty.id,
-    ...productRows.map(product => product.id),
-  ];
-  const linkedIds = productRows
-    .map(product => product.certificateId)
-    .filter(Boolean);
-  const isInLinkedChain = sql`${certificates.chainId} = any(array(
-    select chain_id from ${certificates}
-    where ${matchCompany(context, certificates)} and ${matchIds(certificates.id, linkedIds)}
-  ))`;
-  return selectRecords(
-    context,
-    certificates,
-    or(matchIds(certificates.ownerId, ownerIds), isInLinkedChain),
-    sql`order by id`,
-  );
-}
+const isInLinkedChain = sql`chain_id = any(array(
+  select chain_id from ${certificates}
+  where company_id = ${COMPANY_ID} and id = any(array(
+    select certificate_id from ${products}
+    where company_id = ${COMPANY_ID} and ${matchKeys(products.id, 'productIds')}
+  ))
+))`;
+
+const selectCertificates = prepareLookup(
+  certificates,
+  or(matchKeys(certificates.ownerId, 'ownerIds'), isInLinkedChain),
+  sql`order by id`,
+);
 
 /**
  * Loads the parties, products and certificates of a trade in `lines`. Commands
@@ -42,21 +36,23 @@ function selectCertificates(context, counterparty, productRows) {
 export async function loadTrade(
   context,
   {kind, counterpartyId, lines},
-  {lockProducts} = {},
+  {lockProducts, lockCounterparty} = {},
 ) {
+  const {company, today} = context;
   const productIds = lines.map(line => line.productId);
-  const productById = await getRecords(context, products, productIds, {
-    lock: lockProducts,
-  });
-  const productRows = [...productById.values()];
-  const counterparty = await loadCounterparty(context, kind, counterpartyId);
+  const ownerIds = [company.id, counterpartyId, ...productIds];
+  const [productById, counterparty, tradeCertificates] = await waitForAll([
+    getRecords(context, products, productIds, {lock: lockProducts}),
+    loadCounterparty(context, kind, counterpartyId, {lock: lockCounterparty}),
+    selectCertificates(context, {ownerIds, productIds}),
+  ]);
   return {
     kind,
-    company: context.company,
+    company,
     counterparty,
-    products: productRows,
-    certificates: await selectCertificates(context, counterparty, productRows),
-    today: context.today,
+    products: [...productById.values()],
+    certificates: tradeCertificates,
+    today,
   };
 }
 

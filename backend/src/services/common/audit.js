@@ -40,6 +40,7 @@ export function addAuditEntry(
   });
 }
 
+/** Saves the entries that were added since the last call. */
 export function saveAuditEntries(context) {
-  return insertRows(context.db, auditEntries, context.auditEntries);
+  return insertRows(context.db, auditEntries, context.auditEntries.splice(0));
 }

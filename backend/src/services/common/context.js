@@ -25,3 +25,13 @@ export function runCommand(context, command) {
     return result;
   });
 }
+
+/** Runs `callback` with one connection as `db`, so that its statements run in the order sent. */
+export function useOneConnection(context, callback) {
+  const {db, database} = context;
+  return db === database.db
+    ? database.useConnection(connection =>
+        callback({...context, db: connection}),
+      )
+    : callback(context);
+}

@@ -1,8 +1,10 @@
 import {createHash} from 'node:crypto';
 import {and, eq, sql} from 'drizzle-orm';
 import {prepareQuery} from '../../database/prepareQuery.js';
+import {waitForAll} from '../../database/waitForAll.js';
 import {ApiError} from '../../errors/ApiError.js';
 import {operations} from '../../models/operations.js';
+import {saveAuditEntries} from './audit.js';
 
 const matchesKey = and(
   eq(operations.companyId, sql.placeholder('companyId')),
@@ -64,6 +66,9 @@ export async function runOperationOnce(context, opId, route) {
   }
 
   const response = await route.handler(context);
-  await storeResponse(db, {...key, response});
+  await waitForAll([
+    storeResponse(db, {...key, response}),
+    saveAuditEntries(context),
+  ]);
   return response;
 }

@@ -1,6 +1,8 @@
 import {and, eq, getTableName, sql} from 'drizzle-orm';
+import {incrementBy, insertRow, updateRow} from '../../database/insertRows.js';
 import {
   getColumnList,
+  prepareStatement,
   runCachedStatement,
   runPreparedStatement,
 } from '../../database/statements.js';
@@ -8,12 +10,27 @@ import {ApiError} from '../../errors/ApiError.js';
 import {indexById} from '../../rules/collections.js';
 import {addAuditEntry} from './audit.js';
 
+// Up to this many ids, an index lookup is the best plan whatever their values.
+const MAX_LOOKUP_ID_COUNT = 200;
+
+export const COMPANY_ID = sql.placeholder('companyId');
+
 export function matchCompany(context, table) {
   return eq(table.companyId, context.company.id);
 }
 
 export function matchRecord(context, table, id) {
   return and(matchCompany(context, table), eq(table.id, id));
+}
+
+/**
+ * Matches the keys in the array of `placeholderName`. The subquery hides their
+ * number, for which PostgreSQL would plan the statement again on each call.
+ */
+export function matchKeys(column, placeholderName) {
+  const keys = sql.placeholder(placeholderName);
+  const arrayType = sql.raw(`${column.getSQLType()}[]`);
+  return sql`${column} = any((select ${keys}::${arrayType})::${arrayType})`;
 }
 
 /** Like `inArray`, but with one parameter, so that the statement can be reused. */
@@ -24,38 +41,51 @@ export function matchIds(column, ids) {
     : sql`${column} = any(${sql.param(ids)})`;
 }
 
+function buildSelect(table, companyId, condition, clauses) {
+  return sql`select ${getColumnList(table)} from ${table}
+    where ${table.companyId} = ${companyId} and ${condition} ${clauses}`;
+}
+
 /** The company's rows of `table` that match `condition`, which is a lookup by an indexed key. */
 export function selectRecords(context, table, condition, clauses) {
   return runPreparedStatement(
     context.db,
-    sql`select ${getColumnList(table)} from ${table}
-      where ${matchCompany(context, table)} and ${condition} ${clauses}`,
+    buildSelect(table, context.company.id, condition, clauses),
   );
+}
+
+/**
+ * `selectRecords` for a frequent lookup, which is built only once. Returns
+ * `(context, placeholderValues) => rows`.
+ */
+export function prepareLookup(table, condition, clauses) {
+  const statement = buildSelect(table, COMPANY_ID, condition, clauses);
+  const runLookup = prepareStatement(statement);
+  return (context, placeholderValues) =>
+    runLookup(context.db, {
+      companyId: context.company.id,
+      ...placeholderValues,
+    });
 }
 
 function selectByIds(context, table, ids, {scope, lock}) {
   const clauses = lock ? 'order by id for no key update' : 'order by id';
-  if (scope || ids.length !== 1) {
+  if (scope || ids.length > MAX_LOOKUP_ID_COUNT) {
     const condition = and(matchIds(table.id, ids), scope);
     return selectRecords(context, table, condition, sql.raw(clauses));
   }
-  // Most requests read several single records.
   return runCachedStatement(
     context.db,
     `select ${getTableName(table)} ${clauses}`,
-    () => sql`select ${getColumnList(table)} from ${table}
-      where company_id = ${sql.placeholder('companyId')} and id = ${sql.placeholder('id')}
-      ${sql.raw(clauses)}`,
-    {companyId: context.company.id, id: ids[0]},
+    () =>
+      buildSelect(
+        table,
+        COMPANY_ID,
+        matchKeys(table.id, 'ids'),
+        sql.raw(clauses),
+      ),
+    {companyId: context.company.id, ids},
   );
-}
-
-async function runReturningRecord({db}, table, statement) {
-  const [record] = await runPreparedStatement(
-    db,
-    sql`${statement.getSQL()} returning ${getColumnList(table)}`,
-  );
-  return record;
 }
 
 /**
@@ -94,15 +124,11 @@ export async function getRecord(context, table, id, options) {
 
 /** A key of `values` that is not a column of `table` is only audited. */
 export async function insertRecord(context, table, values) {
-  const record = await runReturningRecord(
-    context,
-    table,
-    context.db.insert(table).values({
-      ...values,
-      companyId: context.company.id,
-      createdAt: context.now,
-    }),
-  );
+  const record = await insertRow(context.db, table, {
+    ...values,
+    companyId: context.company.id,
+    createdAt: context.now,
+  });
   addAuditEntry(context, {
     table,
     recordId: record.id,
@@ -129,7 +155,7 @@ export function updateRecord(
   });
   return updateDerivedValues(context, table, record.id, {
     ...values,
-    version: sql`${table.version} + 1`,
+    version: incrementBy(1),
   });
 }
 
@@ -138,14 +164,7 @@ export function updateRecord(
  * `version` stays, so it cannot conflict with a user's edit.
  */
 export function updateDerivedValues(context, table, id, values) {
-  return runReturningRecord(
-    context,
-    table,
-    context.db
-      .update(table)
-      .set(values)
-      .where(matchRecord(context, table, id)),
-  );
+  return updateRow(context.db, table, context.company.id, {...values, id});
 }
 
 /** `current` is the record in its API form. An undefined version is not checked. */

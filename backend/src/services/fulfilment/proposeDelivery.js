@@ -1,28 +1,35 @@
 import {and, eq, isNull, sql} from 'drizzle-orm';
-import {runPreparedStatement} from '../../database/statements.js';
+import {prepareStatement} from '../../database/statements.js';
 import {contacts} from '../../models/contacts.js';
 import {orders} from '../../models/orders.js';
 import {stockDocuments} from '../../models/stockMoves.js';
-import {matchCompany, selectRecords} from '../common/records.js';
+import {COMPANY_ID, selectRecords} from '../common/records.js';
 
 // Bounds the search for a customer with years of orders.
 const RECENT_SHIPMENT_COUNT = 20;
 
-async function findLastDelivery(context, customerId) {
-  const [shipment] = await runPreparedStatement(
-    context.db,
-    sql`select snapshot -> 'delivery' as delivery
-      from (
-        select snapshot, stock_documents.created_at
-        from ${orders}
-        join ${stockDocuments} on ${matchCompany(context, stockDocuments)} and order_id = orders.id
-        where ${matchCompany(context, orders)} and counterparty_id = ${customerId} and reason = 'ship'
-        order by orders.created_at desc, stock_documents.created_at desc
-        limit ${RECENT_SHIPMENT_COUNT}
-      ) shipments
-      order by created_at desc
-      limit 1`,
-  );
+const selectLastShipment = prepareStatement(sql`
+  select snapshot -> 'delivery' as delivery
+  from (
+    select snapshot
+    from (
+      select snapshot, stock_documents.created_at
+      from ${orders}
+      join ${stockDocuments} on stock_documents.company_id = orders.company_id and order_id = orders.id
+      where orders.company_id = ${COMPANY_ID} and counterparty_id = ${sql.placeholder('customerId')}
+        and reason = 'ship'
+      order by orders.created_at desc, stock_documents.created_at desc
+      limit ${sql.raw(String(RECENT_SHIPMENT_COUNT))}
+    ) recent_shipments
+    order by created_at desc
+    limit 1
+  ) last_shipment`);
+
+async function findLastDelivery({db, company}, customerId) {
+  const [shipment] = await selectLastShipment(db, {
+    companyId: company.id,
+    customerId,
+  });
   return shipment?.delivery;
 }
 

@@ -1,4 +1,5 @@
-import {and, gt} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
+import {waitForAll} from '../../database/waitForAll.js';
 import {batches} from '../../models/batches.js';
 import {groupBy} from '../../rules/collections.js';
 import {assertOrderAction} from '../../rules/orderActions.js';
@@ -10,20 +11,24 @@ import {
   sortByFefo,
   subtractAllocations,
 } from '../../rules/saleableStock.js';
-import {matchIds, selectRecords} from '../common/records.js';
+import {matchKeys, prepareLookup} from '../common/records.js';
 import {formatOrder, loadOrder} from '../orders/orderQueries.js';
 import {proposeDelivery} from './proposeDelivery.js';
+
+const selectStockedBatches = prepareLookup(
+  batches,
+  sql`${matchKeys(batches.productId, 'productIds')} and qty_on_hand > 0`,
+);
 
 export async function proposeShipment(context) {
   const {user, today, params} = context;
   const order = await loadOrder(context, params.id);
   assertOrderAction(order, user, 'ship');
   const productIds = order.lines.map(line => line.productId);
-  const stockedBatches = await selectRecords(
-    context,
-    batches,
-    and(matchIds(batches.productId, productIds), gt(batches.qtyOnHand, 0)),
-  );
+  const [stockedBatches, delivery] = await waitForAll([
+    selectStockedBatches(context, {productIds}),
+    proposeDelivery(context, order),
+  ]);
 
   const batchesByProductId = groupBy(stockedBatches, batch => batch.productId);
   const lines = [];
@@ -43,7 +48,7 @@ export async function proposeShipment(context) {
   return {
     lines,
     order: formatOrder(order, user),
-    delivery: await proposeDelivery(context, order),
+    delivery,
     batches: sortByFefo(stockedBatches).map(batch => ({
       ...batch,
       saleableQty: getSaleableQty(batch, today),

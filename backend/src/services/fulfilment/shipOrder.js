@@ -39,18 +39,15 @@ export async function shipOrder(context) {
   const batchEntries = await attachLockedBatches(context, entries);
   assertShippable(batchEntries, context.today);
 
-  const moves = batchEntries.map(entry => ({...entry, delta: -entry.qty}));
+  const changes = getFulfilmentChanges(order, entries, context.today);
+  const shippedOrder = await saveOrder(context, order, changes, 'ship');
+  // Last, because its number's counter stays locked until the commit.
   await postStockDocument(context, {
     reason: 'ship',
-    moves,
+    moves: batchEntries.map(entry => ({...entry, delta: -entry.qty})),
     order,
     checks,
     delivery: completeDelivery(order, context.body.delivery),
   });
-  return saveOrder(
-    context,
-    order,
-    getFulfilmentChanges(order, entries, context.today),
-    'ship',
-  );
+  return shippedOrder;
 }

@@ -35,9 +35,8 @@ export function getCounterpartyProfile(counterparty) {
   return {name, type, region, address, phone, paymentTermDays};
 }
 
-/** `orderNo` is a string or the column. */
 export function buildOrderSearchKey(orderNo, counterparty) {
-  return sql`lower(${orderNo}) || ' ' || ${counterparty.searchKey}`;
+  return `${orderNo.toLowerCase()} ${counterparty.searchKey}`;
 }
 
 export async function copyProfileToOrders(
@@ -55,7 +54,7 @@ export async function copyProfileToOrders(
     .update(orders)
     .set({
       counterparty: profile,
-      searchKey: buildOrderSearchKey(orders.orderNo, counterparty),
+      searchKey: sql`lower(${orders.orderNo}) || ' ' || ${counterparty.searchKey}`,
     })
     .where(
       and(

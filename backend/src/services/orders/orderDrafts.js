@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {and, eq} from 'drizzle-orm';
 import {insertRows} from '../../database/insertRows.js';
+import {waitForAll} from '../../database/waitForAll.js';
 import {opportunities} from '../../models/opportunities.js';
 import {orderLines, orders} from '../../models/orders.js';
 import {products} from '../../models/products.js';
@@ -37,14 +38,14 @@ async function validateDraft(
   context,
   {kind, counterpartyId, opportunityId, lines},
 ) {
-  const counterparty = await loadCounterparty(context, kind, counterpartyId, {
-    lock: true,
-  });
-  const productById = await getRecords(
-    context,
-    products,
-    lines.map(line => line.productId),
-  );
+  const [counterparty, productById] = await waitForAll([
+    loadCounterparty(context, kind, counterpartyId, {lock: true}),
+    getRecords(
+      context,
+      products,
+      lines.map(line => line.productId),
+    ),
+  ]);
   [counterparty, ...productById.values()].forEach(assertNotArchived);
   if (opportunityId) {
     const scope = eq(opportunities.customerId, counterpartyId);
@@ -86,7 +87,12 @@ async function replaceLines(context, orderId, lines) {
 }
 
 export async function createOrder(context) {
-  const {counterpartyId, lines = [], ...fields} = context.body;
+  const {
+    id = randomUUID(),
+    counterpartyId,
+    lines = [],
+    ...fields
+  } = context.body;
   const {kind} = fields;
   assertPermission(context.user, getOrderWritePermission({kind}));
   const counterparty = await validateDraft(context, {...context.body, lines});
@@ -95,18 +101,19 @@ export async function createOrder(context) {
     context,
     NUMBER_PREFIX_BY_KIND[kind],
   );
-  const row = await insertRecord(context, orders, {
-    ...fields,
-    ...getCounterpartyValues({kind, orderNo}, counterparty),
-    orderNo,
-    lines,
-    totalFen: getTotalFen(lines),
-    createdBy: context.user.id,
-  });
-  return formatOrder(
-    {...row, lines: await insertLines(context, row.id, lines)},
-    context.user,
-  );
+  const [row, insertedLines] = await waitForAll([
+    insertRecord(context, orders, {
+      ...fields,
+      ...getCounterpartyValues({kind, orderNo}, counterparty),
+      id,
+      orderNo,
+      lines,
+      totalFen: getTotalFen(lines),
+      createdBy: context.user.id,
+    }),
+    insertLines(context, id, lines),
+  ]);
+  return formatOrder({...row, lines: insertedLines}, context.user);
 }
 
 export async function updateOrder(context) {

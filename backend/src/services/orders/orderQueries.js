@@ -9,6 +9,7 @@ import {
   or,
   sql,
 } from 'drizzle-orm';
+import {waitForAll} from '../../database/waitForAll.js';
 import {orderLines, orders} from '../../models/orders.js';
 import {groupBy} from '../../rules/collections.js';
 import {
@@ -16,13 +17,14 @@ import {
   getAllowedActions,
 } from '../../rules/orderActions.js';
 import {hidePaymentAmounts} from '../../rules/payments.js';
+import {useOneConnection} from '../common/context.js';
 import {listRecords, matchFields, matchFlag} from '../common/lists.js';
 import {
   assertVersion,
   getRecords,
   matchCompany,
-  matchIds,
-  selectRecords,
+  matchKeys,
+  prepareLookup,
 } from '../common/records.js';
 import {getCustomerChildScope} from '../customers/customerScope.js';
 
@@ -55,14 +57,13 @@ export function formatOrderLine({companyId, lineIndex, ...line}) {
   return line;
 }
 
-async function attachLines(context, rows) {
-  const orderIds = rows.map(row => row.id);
-  const lines = await selectRecords(
-    context,
-    orderLines,
-    matchIds(orderLines.orderId, orderIds),
-    sql`order by line_index`,
-  );
+const selectLines = prepareLookup(
+  orderLines,
+  matchKeys(orderLines.orderId, 'orderIds'),
+  sql`order by line_index`,
+);
+
+function attachLines(rows, lines) {
   const linesByOrderId = groupBy(
     lines.map(formatOrderLine),
     line => line.orderId,
@@ -70,12 +71,16 @@ async function attachLines(context, rows) {
   return rows.map(row => ({...row, lines: linesByOrderId.get(row.id) ?? []}));
 }
 
-export async function loadOrders(context, ids, {lock} = {}) {
-  const rowById = await getRecords(context, orders, ids, {
-    scope: getOrderScope(context),
-    lock,
-  });
-  return attachLines(context, [...rowById.values()]);
+export async function loadOrders(context, orderIds, {lock} = {}) {
+  const scope = getOrderScope(context);
+  // The lines are read second, so that they are never older than their order.
+  const [rowById, lines] = await useOneConnection(context, connectionContext =>
+    waitForAll([
+      getRecords(connectionContext, orders, orderIds, {scope, lock}),
+      selectLines(connectionContext, {orderIds}),
+    ]),
+  );
+  return attachLines([...rowById.values()], lines);
 }
 
 export async function loadOrder(context, id, options) {
@@ -122,8 +127,11 @@ export function listOrders(context) {
       activeSince && matchActiveOrders(activeSince),
     ],
     formatRows: async rows => {
-      const ordersWithLines = await attachLines(context, rows);
-      return ordersWithLines.map(order => formatOrder(order, context.user));
+      const orderIds = rows.map(row => row.id);
+      const lines = await selectLines(context, {orderIds});
+      return attachLines(rows, lines).map(order =>
+        formatOrder(order, context.user),
+      );
     },
   });
 }

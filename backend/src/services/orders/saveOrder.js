@@ -1,4 +1,5 @@
-import {incrementRows, updateRows} from '../../database/insertRows.js';
+import {incrementBy, updateRows} from '../../database/insertRows.js';
+import {waitForAll} from '../../database/waitForAll.js';
 import {orderLines, orders} from '../../models/orders.js';
 import {products} from '../../models/products.js';
 import {groupBy, indexById, sumBy} from '../../rules/collections.js';
@@ -19,28 +20,35 @@ function updateLineProgress({db, company}, lines) {
 
 function updateClaimedStock({db, company}, previousOrder, order) {
   const previousLineById = indexById(previousOrder.lines);
-  const changes = [...groupBy(order.lines, line => line.productId)]
+  const rows = [...groupBy(order.lines, line => line.productId)]
     .map(([id, lines]) => ({
       id,
-      claimedQty: sumBy(
+      deltaQty: sumBy(
         lines,
         line =>
           getClaimedQty(order, line) -
           getClaimedQty(previousOrder, previousLineById.get(line.id)),
       ),
     }))
-    .filter(change => change.claimedQty !== 0);
-  return incrementRows(db, products, company.id, changes);
+    .filter(change => change.deltaQty !== 0)
+    .map(({id, deltaQty}) => ({id, claimedQty: incrementBy(deltaQty)}));
+  return updateRows(db, products, company.id, rows);
 }
 
-async function updateCounterpartyBalance({db, company}, previousOrder, order) {
+async function updateCounterparty({db, company}, previousOrder, order) {
   const deltaFen =
     getAccountBalanceFen(order) - getAccountBalanceFen(previousOrder);
-  if (deltaFen === 0) {
+  const isNewSale =
+    order.kind === 'sales' && order.approvedAt && !previousOrder.approvedAt;
+  if (deltaFen === 0 && !isNewSale) {
     return;
   }
-  await incrementRows(db, getCounterpartyTable(order.kind), company.id, [
-    {id: order.counterpartyId, balanceFen: deltaFen},
+  await updateRows(db, getCounterpartyTable(order.kind), company.id, [
+    {
+      id: order.counterpartyId,
+      balanceFen: incrementBy(deltaFen),
+      lastOrderAt: isNewSale ? order.approvedAt : undefined,
+    },
   ]);
 }
 
@@ -51,14 +59,16 @@ async function updateCounterpartyBalance({db, company}, previousOrder, order) {
  */
 export async function saveOrder(context, order, changes, action) {
   const {lines, ...values} = changes;
-  if (lines) {
-    await updateLineProgress(context, lines);
-  }
-  const row = await updateRecord(context, orders, order, values, action);
+  const [row] = await waitForAll([
+    updateRecord(context, orders, order, values, action),
+    updateLineProgress(context, lines ?? []),
+  ]);
   const updatedOrder = {...row, lines: lines ?? order.lines};
-  await updateClaimedStock(context, order, updatedOrder);
-  await updateCounterpartyBalance(context, order, updatedOrder);
-  await postSalesEntry(context, order, updatedOrder, action);
+  await waitForAll([
+    updateClaimedStock(context, order, updatedOrder),
+    updateCounterparty(context, order, updatedOrder),
+    postSalesEntry(context, order, updatedOrder, action),
+  ]);
   return formatOrder(updatedOrder, context.user);
 }
 
@@ -67,5 +77,5 @@ export async function addPaidAmount(context, order, amountFen) {
   const updatedOrder = await updateDerivedValues(context, orders, order.id, {
     paidFen: order.paidFen + amountFen,
   });
-  await updateCounterpartyBalance(context, order, updatedOrder);
+  await updateCounterparty(context, order, updatedOrder);
 }

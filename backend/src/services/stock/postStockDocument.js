@@ -1,15 +1,17 @@
 import {randomUUID} from 'node:crypto';
-import {and, sql} from 'drizzle-orm';
-import {incrementRows, insertRows} from '../../database/insertRows.js';
-import {runPreparedStatement} from '../../database/statements.js';
+import {
+  incrementBy,
+  insertRows,
+  updateRows,
+} from '../../database/insertRows.js';
+import {waitForAll} from '../../database/waitForAll.js';
 import {batches} from '../../models/batches.js';
-import {products} from '../../models/products.js';
 import {stockDocuments, stockMoves} from '../../models/stockMoves.js';
 import {getUniqueValues, groupBy, sumBy} from '../../rules/collections.js';
 import {addAuditEntry} from '../common/audit.js';
 import {allocateDocumentNo} from '../common/documentNumbers.js';
-import {matchCompany, matchIds} from '../common/records.js';
 import {buildDocumentSnapshot} from './documentSnapshot.js';
+import {refreshProductStock} from './refreshProductStock.js';
 import {updateBatchCosts} from './updateBatchCosts.js';
 
 const NUMBER_PREFIX_BY_REASON = {
@@ -27,36 +29,13 @@ function updateBatchQuantities({db, company}, moves) {
   const changes = [...groupBy(moves, move => move.batch.id)].map(
     ([id, batchMoves]) => ({
       id,
-      qtyOnHand: sumBy(batchMoves, move => move.delta),
-      quarantinedQty: sumBy(batchMoves, move => move.quarantineDelta ?? 0),
+      qtyOnHand: incrementBy(sumBy(batchMoves, move => move.delta)),
+      quarantinedQty: incrementBy(
+        sumBy(batchMoves, move => move.quarantineDelta ?? 0),
+      ),
     }),
   );
-  return incrementRows(db, batches, company.id, changes);
-}
-
-/** Recomputes the stock values of locked products from their batches. */
-export async function refreshProductStock(context, productIds) {
-  const fromStockedBatches = sql`from batches
-    where (company_id, product_id) = (products.company_id, products.id)
-      and qty_on_hand > 0`;
-  const statement = context.db
-    .update(products)
-    .set({
-      qtyOnHand: sql`(select coalesce(sum(qty_on_hand), 0) ${fromStockedBatches})`,
-      saleableByExpiry: sql`(
-        select coalesce(jsonb_agg(entry), '[]')
-        from (
-          select expires_on as "expiresOn", sum(qty_on_hand - quarantined_qty) as qty
-          ${fromStockedBatches} and hold_status = 'none'
-          group by expires_on
-          order by expires_on
-        ) entry
-      )`,
-    })
-    .where(
-      and(matchCompany(context, products), matchIds(products.id, productIds)),
-    );
-  await runPreparedStatement(context.db, statement);
+  return updateRows(db, batches, company.id, changes);
 }
 
 /**
@@ -82,38 +61,33 @@ export async function postStockDocument(
     reason,
   };
 
-  await updateBatchCosts(context, reason, moves);
-  await updateBatchQuantities(context, moves);
-  await refreshProductStock(
-    context,
-    getUniqueValues(moves.map(move => move.product.id)),
-  );
-
-  const documentNo = await allocateDocumentNo(
-    context,
-    NUMBER_PREFIX_BY_REASON[reason],
-  );
   const snapshot = await buildDocumentSnapshot(context, {
     moves,
     order,
     ...details,
   });
-  await insertRows(db, stockDocuments, [
-    {...sharedValues, id, documentNo, postedOn: today, snapshot},
+  await updateBatchCosts(context, reason, moves);
+  const [, documentNo] = await waitForAll([
+    updateBatchQuantities(context, moves),
+    allocateDocumentNo(context, NUMBER_PREFIX_BY_REASON[reason]),
   ]);
-  await insertRows(
-    db,
-    stockMoves,
-    moves.map(move => ({
-      ...sharedValues,
-      documentId: id,
-      batchId: move.batch.id,
-      productId: move.product.id,
-      orderLineId: move.orderLine?.id,
-      delta: move.delta,
-      note: move.note,
-    })),
-  );
+
+  const document = {...sharedValues, id, documentNo, postedOn: today, snapshot};
+  const moveRows = moves.map(move => ({
+    ...sharedValues,
+    documentId: id,
+    batchId: move.batch.id,
+    productId: move.product.id,
+    orderLineId: move.orderLine?.id,
+    delta: move.delta,
+    note: move.note,
+  }));
+  const productIds = getUniqueValues(moves.map(move => move.product.id));
+  await waitForAll([
+    insertRows(db, stockDocuments, [document]),
+    insertRows(db, stockMoves, moveRows),
+    refreshProductStock(context, productIds),
+  ]);
   addAuditEntry(context, {
     table: stockDocuments,
     recordId: id,

@@ -1,7 +1,7 @@
 import {updateRows} from '../../database/insertRows.js';
 import {batches} from '../../models/batches.js';
 import {addAuditEntry} from '../common/audit.js';
-import {refreshProductStock} from './postStockDocument.js';
+import {refreshProductStock} from './refreshProductStock.js';
 
 /**
  * Applies `action` to `targetBatches`, which belong to one locked product.
