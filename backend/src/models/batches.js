@@ -15,6 +15,7 @@ import {
   defineRecordColumns,
   defineRecordKeys,
   defineReference,
+  defineRetainedIndex,
   fen,
   instant,
   optionalText,
@@ -23,6 +24,8 @@ import {
 import {products} from './products.js';
 
 export const holdStatus = pgEnum('hold_status', HOLD_STATUSES);
+
+export const isStockedOrHeld = sql`(qty_on_hand > 0 or hold_status <> 'none')`;
 
 export const batches = pgTable(
   'batches',
@@ -46,6 +49,7 @@ export const batches = pgTable(
   },
   table => [
     ...defineRecordKeys('batches', table),
+    defineRetainedIndex('batches', table, isStockedOrHeld),
     defineReference('batches_product', table, table.productId, products),
     unique('batches_identity_unique')
       .on(table.companyId, table.productId, table.batchNo, table.serialNo)

@@ -62,6 +62,13 @@ export function defineRecordKeys(tableName, table) {
   ];
 }
 
+/** The index of a device's first pull, which includes old rows only if they match `condition`. */
+export function defineRetainedIndex(tableName, table, condition) {
+  return index(`${tableName}_retained_index`)
+    .on(table.companyId, table.updatedAt, table.id)
+    .where(condition);
+}
+
 /** A foreign key that cannot point into another company. */
 export function defineReference(name, table, column, targetTable) {
   return foreignKey({

@@ -42,6 +42,18 @@ export const customers = pgTable(
     defineCompanyReference('customers', table),
     defineReference('customers_owner', table, table.ownerId, users),
     index('customers_owner_index').on(table.companyId, table.ownerId, table.id),
+    index('customers_owner_sync_index').on(
+      table.companyId,
+      table.ownerId,
+      table.updatedAt,
+      table.id,
+    ),
+    index('customers_owner_created_index').on(
+      table.companyId,
+      table.ownerId,
+      table.createdAt,
+      table.id,
+    ),
     index('customers_name_index').on(
       table.companyId,
       sql`lower(${table.name})`,

@@ -1,15 +1,19 @@
+import {sql} from 'drizzle-orm';
 import {date, index, pgEnum, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {OPPORTUNITY_STAGES} from '../rules/enums.js';
 import {
   defineRecordColumns,
   defineRecordKeys,
   defineReference,
+  defineRetainedIndex,
   fen,
 } from './columns.js';
 import {customers} from './customers.js';
 import {users} from './users.js';
 
 export const opportunityStage = pgEnum('opportunity_stage', OPPORTUNITY_STAGES);
+
+export const isOpenOpportunity = sql`stage not in ('won', 'lost')`;
 
 export const opportunities = pgTable(
   'opportunities',
@@ -27,6 +31,7 @@ export const opportunities = pgTable(
   },
   table => [
     ...defineRecordKeys('opportunities', table),
+    defineRetainedIndex('opportunities', table, isOpenOpportunity),
     defineReference(
       'opportunities_customer',
       table,

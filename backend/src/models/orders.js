@@ -19,6 +19,7 @@ import {
   defineRecordColumns,
   defineRecordKeys,
   defineReference,
+  defineRetainedIndex,
   fen,
   instant,
   optionalText,
@@ -31,6 +32,8 @@ import {users} from './users.js';
 
 export const orderKind = pgEnum('order_kind', ORDER_KINDS);
 export const orderStatus = pgEnum('order_status', ORDER_STATUSES);
+
+export const isUnfinishedOrder = sql`(status in ('draft', 'submitted', 'approved') and closed_at is null or balance_fen <> 0)`;
 
 export const orders = pgTable(
   'orders',
@@ -77,6 +80,7 @@ export const orders = pgTable(
   },
   table => [
     ...defineRecordKeys('orders', table),
+    defineRetainedIndex('orders', table, isUnfinishedOrder),
     defineReference('orders_customer', table, table.customerId, customers),
     defineReference('orders_partner', table, table.partnerId, partners),
     defineReference(

@@ -23,6 +23,8 @@ export const payments = pgTable(
   {
     ...defineRecordColumns(),
     orderId: uuid().notNull(),
+    // Copied from the order, whose key constrains it, for a sales user's scope.
+    customerId: uuid(),
     kind: paymentKind().notNull().default('payment'),
     // Signed: the amounts of an order's payments add up to its paidFen.
     amountFen: fen().notNull(),
@@ -49,6 +51,11 @@ export const payments = pgTable(
       table.reversedPaymentId,
     ),
     index('payments_order_index').on(table.companyId, table.orderId),
+    index('payments_customer_index').on(
+      table.companyId,
+      table.customerId,
+      table.createdAt,
+    ),
   ],
 );
 

@@ -29,6 +29,8 @@ export const stockDocuments = pgTable(
     reason: stockMoveReason().notNull(),
     postedOn: date().notNull(),
     orderId: uuid(),
+    // Copied from the order, whose key constrains it, for a sales user's scope.
+    customerId: uuid(),
     userId: uuid().notNull(),
     // Names, addresses and certificate numbers as they were on postedOn.
     snapshot: jsonb().notNull(),
@@ -38,6 +40,10 @@ export const stockDocuments = pgTable(
     defineReference('stock_documents_order', table, table.orderId, orders),
     defineReference('stock_documents_user', table, table.userId, users),
     index('stock_documents_order_index').on(table.companyId, table.orderId),
+    index('stock_documents_customer_index').on(
+      table.companyId,
+      table.customerId,
+    ),
     index('stock_documents_posted_index').on(table.companyId, table.postedOn),
   ],
 );

@@ -55,6 +55,7 @@ export const paymentListQuery = listQuery.extend({
 export const paymentResponse = recordResponse
   .extend({
     orderId: id,
+    customerId: id.nullable(),
     kind: z.enum(PAYMENT_KINDS),
     amountFen: z.int(),
     paidOn: calendarDate,

@@ -74,6 +74,7 @@ export const stockDocumentResponse = recordResponse
     reason: z.enum(STOCK_MOVE_REASONS),
     postedOn: calendarDate,
     orderId: id.nullable(),
+    customerId: id.nullable(),
     orderNo: z.string().nullable(),
     userId: id,
     userName: z.string(),

@@ -1,4 +1,5 @@
 import {beforeEach, expect, test} from 'vitest';
+import {readAllItems} from '../reports/reportActions.js';
 import {createManager} from '../support/accounts.js';
 import {setNow} from '../support/testServer.js';
 import {createDraftOrder, createLicensedCustomer} from '../support/trading.js';
@@ -62,4 +63,18 @@ test("q finds an order by its customer's new name", async () => {
   });
 
   expect(await listOrderNumbers({q: 'lakeside'})).toEqual(['SO-2027-0001']);
+});
+
+test('activeSince pages through the unfinished orders, then the recent ones', async () => {
+  const unfinishedOrder = await createDraftOrder(manager);
+  await createOrderInState(manager, 'cancelled');
+  const recentOrder = await createOrderInState(manager, 'cancelled');
+  const recentDraft = await createDraftOrder(manager);
+
+  const items = await readAllItems(manager, '/orders', {
+    kind: 'sales',
+    activeSince: recentOrder.updatedAt,
+  });
+
+  expect(items).toEqual([unfinishedOrder, recentOrder, recentDraft]);
 });

@@ -18,6 +18,11 @@ const SELECT_COMPANY_ROWS = [
   ),
 ].join(' union all ');
 
+/** Every row of the company, as its table's `name` and its `content`. */
+export function selectCompanyRows(companyId) {
+  return queryRows(SELECT_COMPANY_ROWS, [companyId]);
+}
+
 /** Every row of the company in every table, each as a line of text. */
 export async function dumpCompanyRows(companyId, pool = database.pool) {
   const {rows} = await pool.query(

@@ -58,7 +58,8 @@ export function listCertificates(context) {
       getCertificateScope(context),
       matchFields(certificates, {
         ownerType,
-        ownerId,
+        // Only ownerId has an index.
+        ownerId: ownerId ?? customerId ?? partnerId ?? productId,
         customerId,
         partnerId,
         productId,

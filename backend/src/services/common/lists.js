@@ -1,28 +1,23 @@
-import {and, desc, eq, gte, like, sql} from 'drizzle-orm';
-import {prepareQuery} from '../../database/prepareQuery.js';
-import {getColumnList, runStatement} from '../../database/statements.js';
+import {and, eq, gte, like, lt, sql} from 'drizzle-orm';
+import {
+  getColumnList,
+  prepareStatement,
+  runStatement,
+} from '../../database/statements.js';
+import {waitForAll} from '../../database/waitForAll.js';
 import {normalizeSearchText} from '../../rules/searchKey.js';
+import {useOneConnection} from './context.js';
 import {matchCompany} from './records.js';
 
 // A transaction that is still open can commit rows whose updated_at is older
 // than now(), so the next pull starts where the oldest open transaction began.
-const selectSyncedAt = prepareQuery('select_synced_at', db =>
-  db
-    .select({
-      syncedAt: sql`least(now(), min(xact_start))`.mapWith(
-        value => new Date(value),
-      ),
-    })
-    .from(sql`pg_stat_activity`)
-    .where(
-      sql`datname = current_database() and backend_type = 'client backend'`,
-    ),
-);
-
-async function getSyncedAt(db) {
-  const [{syncedAt}] = await selectSyncedAt(db);
-  return syncedAt;
-}
+// These functions take an eighth of the time of the view pg_stat_activity. A
+// process without a client port is PostgreSQL's own, such as autovacuum.
+const selectSyncedAt = prepareStatement(sql`
+  select least(now(), min(pg_stat_get_backend_xact_start(backend_id))) as "syncedAt"
+  from pg_stat_get_backend_idset() backend_id
+  where pg_stat_get_backend_dbid(backend_id) = (select oid from pg_database where datname = current_database())
+    and pg_stat_get_backend_client_port(backend_id) is not null`);
 
 /** Matches the rows whose `searchKey` contains every word of `searchText`. */
 export function matchSearch(table, searchText = '') {
@@ -53,44 +48,66 @@ export function matchFlag(flag, condition) {
 function getPageOrder(table, {sort, cursor}) {
   const isNewestFirst = sort === 'newest';
   const timeField = isNewestFirst ? 'createdAt' : 'updatedAt';
-  const columns = [table[timeField], table.id];
   const comparison = isNewestFirst ? sql`<` : sql`>`;
   return {
     timeField,
-    orderBy: isNewestFirst ? columns.map(desc) : columns,
-    afterCursor: cursor && sql`${columns} ${comparison} ${cursor}`,
+    orderBy: isNewestFirst
+      ? sql`"createdAt" desc, id desc`
+      : sql`"updatedAt", id`,
+    afterCursor:
+      cursor && sql`${[table[timeField], table.id]} ${comparison} ${cursor}`,
   };
 }
 
+/** Selects one row more than the page holds, which tells whether another page follows. */
+function buildPageStatement(context, table, {conditions, isRetained}) {
+  const {updatedSince, activeSince, q, limit} = context.query;
+  const {orderBy, afterCursor} = getPageOrder(table, context.query);
+  const filters = and(
+    matchCompany(context, table),
+    updatedSince && gte(table.updatedAt, updatedSince),
+    matchSearch(table, q),
+    afterCursor,
+    ...conditions,
+  );
+  const pageClauses = sql`order by ${orderBy} limit ${limit + 1}`;
+  const buildSelect = condition =>
+    sql`select ${getColumnList(table)} from ${table} where ${condition} ${pageClauses}`;
+  const isRecent = and(
+    filters,
+    activeSince && gte(table.updatedAt, activeSince),
+  );
+  if (!activeSince || !isRetained) {
+    return buildSelect(isRecent);
+  }
+  // Unlike `or`, a union reads each part from its own index.
+  const isOlder = and(filters, lt(table.updatedAt, activeSince), isRetained);
+  return sql`(${buildSelect(isOlder)}) union all (${buildSelect(isRecent)}) ${pageClauses}`;
+}
+
 /**
- * Returns the page of `table` that `context.query` describes. `formatRows`
+ * Returns the page of `table` that `context.query` describes. `isRetained` matches
+ * the rows that `query.activeSince` keeps whatever their age. `formatRows`
  * converts the page's rows to their API form.
  */
 export async function listRecords(
   context,
   table,
-  {conditions = [], formatRows = rows => rows} = {},
+  {conditions = [], isRetained, formatRows = rows => rows} = {},
 ) {
-  const {db, query, user} = context;
-  const {timeField, orderBy, afterCursor} = getPageOrder(table, query);
-
-  const condition = and(
-    matchCompany(context, table),
-    query.updatedSince && gte(table.updatedAt, query.updatedSince),
-    matchSearch(table, query.q),
-    afterCursor,
-    ...conditions,
-  );
-
-  const syncedAt = await getSyncedAt(db);
-  const rows = await runStatement(
-    db,
-    sql`select ${getColumnList(table)} from ${table} where ${condition}
-      order by ${sql.join(orderBy, sql`, `)} limit ${query.limit + 1}`,
+  const {query, user} = context;
+  const statement = buildPageStatement(context, table, {
+    conditions,
+    isRetained,
+  });
+  // The rows are read second, so that they include every change before syncedAt.
+  const [[{syncedAt}], rows] = await useOneConnection(context, ({db}) =>
+    waitForAll([selectSyncedAt(db), runStatement(db, statement)]),
   );
 
   const pageRows = rows.slice(0, query.limit);
   const lastRow = pageRows.at(-1);
+  const {timeField} = getPageOrder(table, query);
   const hasNextPage = rows.length > query.limit;
   return {
     items: await formatRows(pageRows),

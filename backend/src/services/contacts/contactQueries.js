@@ -1,7 +1,10 @@
 import {contacts} from '../../models/contacts.js';
 import {listRecords, matchFields} from '../common/lists.js';
 import {getRecord} from '../common/records.js';
-import {getCustomerChildScope} from '../customers/customerScope.js';
+import {
+  getCustomerChildScope,
+  getCustomerPageScope,
+} from '../customers/customerScope.js';
 
 export function getContact(context, {lock} = {}) {
   return getRecord(context, contacts, context.params.id, {
@@ -14,7 +17,7 @@ export function listContacts(context) {
   const {customerId} = context.query;
   return listRecords(context, contacts, {
     conditions: [
-      getCustomerChildScope(context, contacts.customerId),
+      getCustomerPageScope(context, contacts.customerId),
       matchFields(contacts, {customerId}),
     ],
   });

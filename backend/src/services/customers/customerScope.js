@@ -11,17 +11,29 @@ export function getCustomerScope({user}) {
     : undefined;
 }
 
-/** The same condition for a table that refers to customers by `customerIdColumn`. */
+/** Matches the rows whose `customerIdColumn` is a customer that the user owns. */
+export function matchOwnCustomers(context, customerIdColumn) {
+  return sql`${customerIdColumn} in (
+    select ${customers.id} from ${customers}
+    where ${matchCompany(context, customers)} and ${customers.ownerId} = ${context.user.id}
+  )`;
+}
+
+/** `getCustomerScope` for a table that refers to customers by `customerIdColumn`. */
 export function getCustomerChildScope(context, customerIdColumn) {
-  const scope = getCustomerScope(context);
-  if (!scope) {
-    return undefined;
-  }
-  const customerIds = context.db
-    .select({id: customers.id})
-    .from(customers)
-    .where(and(matchCompany(context, customers), scope));
-  return inArray(customerIdColumn, customerIds);
+  return isLimitedToOwnCustomers(context.user)
+    ? matchOwnCustomers(context, customerIdColumn)
+    : undefined;
+}
+
+/**
+ * `getCustomerChildScope` for a page, which may skip thousands of other reps' rows.
+ * PostgreSQL plans the scope as a join, with an index lookup for each row. With
+ * `is true`, it first tests each row against a hash table of the user's customers.
+ */
+export function getCustomerPageScope(context, customerIdColumn) {
+  const scope = getCustomerChildScope(context, customerIdColumn);
+  return scope && and(scope, sql`(${scope}) is true`);
 }
 
 /** Makes the devices of `userIds` replace their caches at the next pull. */

@@ -14,6 +14,7 @@ export async function postPayment(
   return insertRecord(context, payments, {
     ...fields,
     orderId: order.id,
+    customerId: order.customerId,
     paidOn,
     userId: context.user.id,
   });

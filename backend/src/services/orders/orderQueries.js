@@ -1,16 +1,6 @@
-import {
-  and,
-  gte,
-  inArray,
-  isNotNull,
-  isNull,
-  lt,
-  ne,
-  or,
-  sql,
-} from 'drizzle-orm';
+import {and, inArray, isNotNull, lt, sql} from 'drizzle-orm';
 import {waitForAll} from '../../database/waitForAll.js';
-import {orderLines, orders} from '../../models/orders.js';
+import {isUnfinishedOrder, orderLines, orders} from '../../models/orders.js';
 import {groupBy} from '../../rules/collections.js';
 import {
   assertOrderAction,
@@ -26,7 +16,10 @@ import {
   matchKeys,
   prepareLookup,
 } from '../common/records.js';
-import {getCustomerChildScope} from '../customers/customerScope.js';
+import {
+  getCustomerChildScope,
+  getCustomerPageScope,
+} from '../customers/customerScope.js';
 
 /** A sales user reaches no purchase order, because its `customerId` is null. */
 export function getOrderScope(context) {
@@ -97,35 +90,17 @@ export async function lockOrderForAction(context, action) {
   return order;
 }
 
-function matchActiveOrders(activeSince) {
-  return or(
-    and(
-      inArray(orders.status, ['draft', 'submitted', 'approved']),
-      isNull(orders.closedAt),
-    ),
-    ne(orders.balanceFen, 0),
-    gte(orders.updatedAt, activeSince),
-  );
-}
-
 export function listOrders(context) {
-  const {
-    kind,
-    status,
-    counterpartyId,
-    customerId,
-    isClosed,
-    createdBefore,
-    activeSince,
-  } = context.query;
+  const {kind, status, counterpartyId, customerId, isClosed, createdBefore} =
+    context.query;
   return listRecords(context, orders, {
     conditions: [
-      getOrderScope(context),
+      getCustomerPageScope(context, orders.customerId),
       matchFields(orders, {kind, status, counterpartyId, customerId}),
       matchFlag(isClosed, isNotNull(orders.closedAt)),
       createdBefore && lt(orders.createdAt, createdBefore),
-      activeSince && matchActiveOrders(activeSince),
     ],
+    isRetained: isUnfinishedOrder,
     formatRows: async rows => {
       const orderIds = rows.map(row => row.id);
       const lines = await selectLines(context, {orderIds});

@@ -72,7 +72,14 @@ export async function postStockDocument(
     allocateDocumentNo(context, NUMBER_PREFIX_BY_REASON[reason]),
   ]);
 
-  const document = {...sharedValues, id, documentNo, postedOn: today, snapshot};
+  const document = {
+    ...sharedValues,
+    id,
+    documentNo,
+    postedOn: today,
+    customerId: order?.customerId,
+    snapshot,
+  };
   const moveRows = moves.map(move => ({
     ...sharedValues,
     documentId: id,

@@ -1,7 +1,10 @@
 import {stockDocuments} from '../../models/stockMoves.js';
 import {listRecords, matchFields} from '../common/lists.js';
 import {getRecord} from '../common/records.js';
-import {getOrderChildScope} from '../orders/orderQueries.js';
+import {
+  getCustomerChildScope,
+  getCustomerPageScope,
+} from '../customers/customerScope.js';
 
 /** Prices are read from the order, under the order's permissions. */
 function formatDocumentLine({unitPriceFen, ...line}) {
@@ -20,7 +23,7 @@ export function listStockDocuments(context) {
   const {orderId, reason} = context.query;
   return listRecords(context, stockDocuments, {
     conditions: [
-      getOrderChildScope(context, stockDocuments.orderId),
+      getCustomerPageScope(context, stockDocuments.customerId),
       matchFields(stockDocuments, {orderId, reason}),
     ],
     formatRows: rows => rows.map(formatStockDocument),
@@ -28,7 +31,7 @@ export function listStockDocuments(context) {
 }
 
 export async function getStockDocument(context) {
-  const scope = getOrderChildScope(context, stockDocuments.orderId);
+  const scope = getCustomerChildScope(context, stockDocuments.customerId);
   return formatStockDocument(
     await getRecord(context, stockDocuments, context.params.id, {scope}),
   );

@@ -1,5 +1,5 @@
-import {and, eq, gt, gte, ne, or} from 'drizzle-orm';
-import {batches} from '../../models/batches.js';
+import {and, eq} from 'drizzle-orm';
+import {batches, isStockedOrHeld} from '../../models/batches.js';
 import {stockMoves} from '../../models/stockMoves.js';
 import {getAllowedBatchActions} from '../../rules/batchActions.js';
 import {hasPermission} from '../../rules/permissions.js';
@@ -41,21 +41,13 @@ export async function selectAffectedBatches(context, batch) {
     : [batch];
 }
 
-function matchActiveBatches(activeSince) {
-  return or(
-    gt(batches.qtyOnHand, 0),
-    ne(batches.holdStatus, 'none'),
-    gte(batches.updatedAt, activeSince),
-  );
-}
-
 export function listBatches(context) {
-  const {productId, batchNo, serialNo, holdStatus, activeSince} = context.query;
+  const {productId, batchNo, serialNo, holdStatus} = context.query;
   return listRecords(context, batches, {
     conditions: [
       matchFields(batches, {productId, batchNo, serialNo, holdStatus}),
-      activeSince && matchActiveBatches(activeSince),
     ],
+    isRetained: isStockedOrHeld,
     formatRows: rows => rows.map(row => formatBatch(row, context.user)),
   });
 }

@@ -8,7 +8,10 @@ import {indexById} from '../../rules/collections.js';
 import {getRolesWithPermission} from '../../rules/permissions.js';
 import {listRecords, matchFields} from '../common/lists.js';
 import {getRecord, matchCompany, matchRecord} from '../common/records.js';
-import {getCustomerChildScope} from '../customers/customerScope.js';
+import {
+  getCustomerChildScope,
+  getCustomerPageScope,
+} from '../customers/customerScope.js';
 
 const MAX_SHIPPED_BATCH_COUNT = 500;
 
@@ -64,7 +67,7 @@ export function listTickets(context) {
     context.query;
   return listRecords(context, serviceTickets, {
     conditions: [
-      getTicketScope(context),
+      getCustomerPageScope(context, serviceTickets.customerId),
       matchFields(serviceTickets, {
         customerId,
         productId,

@@ -1,25 +1,19 @@
-import {and, eq, gte, inArray, or} from 'drizzle-orm';
-import {customers} from '../../models/customers.js';
+import {sql} from 'drizzle-orm';
 import {touchpoints} from '../../models/touchpoints.js';
+import {isLimitedToOwnCustomers} from '../../rules/permissions.js';
 import {listRecords, matchFields} from '../common/lists.js';
-import {getRecord, matchCompany} from '../common/records.js';
-import {getCustomerChildScope} from '../customers/customerScope.js';
+import {getRecord} from '../common/records.js';
+import {
+  getCustomerChildScope,
+  getCustomerPageScope,
+  matchOwnCustomers,
+} from '../customers/customerScope.js';
 
-/** A device keeps the whole history of its user's own customers. */
-function matchActiveTouchpoints(context, activeSince) {
-  const ownCustomerIds = context.db
-    .select({id: customers.id})
-    .from(customers)
-    .where(
-      and(
-        matchCompany(context, customers),
-        eq(customers.ownerId, context.user.id),
-      ),
-    );
-  return or(
-    gte(touchpoints.updatedAt, activeSince),
-    inArray(touchpoints.customerId, ownCustomerIds),
-  );
+/** A device keeps the whole history of its user's own customers, which is a sales user's scope. */
+function matchRetainedTouchpoints(context) {
+  return isLimitedToOwnCustomers(context.user)
+    ? sql`true`
+    : matchOwnCustomers(context, touchpoints.customerId);
 }
 
 export function getTouchpoint(context, {lock} = {}) {
@@ -30,12 +24,12 @@ export function getTouchpoint(context, {lock} = {}) {
 }
 
 export function listTouchpoints(context) {
-  const {customerId, userId, type, activeSince} = context.query;
+  const {customerId, userId, type} = context.query;
   return listRecords(context, touchpoints, {
     conditions: [
-      getCustomerChildScope(context, touchpoints.customerId),
+      getCustomerPageScope(context, touchpoints.customerId),
       matchFields(touchpoints, {customerId, userId, type}),
-      activeSince && matchActiveTouchpoints(context, activeSince),
     ],
+    isRetained: matchRetainedTouchpoints(context),
   });
 }
