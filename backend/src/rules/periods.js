@@ -8,9 +8,13 @@ function listMonths(firstMonth, monthCount) {
   );
 }
 
+export function isWholeYear(period) {
+  return !period.includes('-');
+}
+
 export function getPeriodMonths(period) {
   const [year, part] = period.split('-');
-  if (!part) {
+  if (isWholeYear(period)) {
     return listMonths(`${year}-01`, 12);
   }
   if (part.startsWith('Q')) {

@@ -216,6 +216,20 @@ test('a rep sees the sales of their own customers only', async () => {
   ]);
 });
 
+test("a rep's year omits the sales of other customers", async () => {
+  expect(await readRanking(rep, 'products', '2024')).toEqual([
+    ['Plate', 50_005],
+    ['Glove', 0],
+  ]);
+});
+
+test('a year has the same products as its only quarter with sales', async () => {
+  const readProducts = period =>
+    manager.read('/reports/sales/products', {period});
+
+  expect(await readProducts('2024')).toEqual(await readProducts('2024-Q1'));
+});
+
 test('the warehouse cannot list the sales of a rep', async () => {
   const clerk = await createColleague(manager, 'warehouse');
 
