@@ -34,6 +34,12 @@ body,
   -webkit-font-smoothing: antialiased;
 }
 
+/* A covered screen keeps its layout, but is neither painted nor focusable. */
+[aria-hidden='true']:has([role='heading']) {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 /* No specificity, so that an input that draws its own frame can override it. */
 :where(:focus-visible) {
   outline: 2px solid var(--focus-color);
