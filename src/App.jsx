@@ -6,7 +6,9 @@ import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {ConfirmProvider, ToastHost} from './components';
 import {DeviceServicesContext} from './hooks/useDeviceServices';
+import {LayoutProvider} from './hooks/useLayout';
 import {RootStoreContext, useRootStore} from './hooks/useStores';
+import {LanguageContext} from './hooks/useTranslation';
 import {RootStore} from './models/RootStore';
 import {AppNavigation} from './navigation/AppNavigation';
 import {ErrorBoundary} from './screens/common/ErrorBoundary';
@@ -24,12 +26,14 @@ const ThemedApp = observer(() => {
       <StatusBar
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
-      <ErrorBoundary>
-        <ConfirmProvider>
-          {isReady ? <AppNavigation /> : <LaunchScreen />}
-        </ConfirmProvider>
-      </ErrorBoundary>
-      <ToastHost />
+      <LanguageContext value={settings.language}>
+        <ErrorBoundary>
+          <ConfirmProvider>
+            {isReady ? <AppNavigation /> : <LaunchScreen />}
+          </ConfirmProvider>
+        </ErrorBoundary>
+        <ToastHost />
+      </LanguageContext>
     </ThemeContext>
   );
 });
@@ -45,7 +49,9 @@ export function App({deviceServices}) {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <KeyboardProvider>
-              <ThemedApp />
+              <LayoutProvider>
+                <ThemedApp />
+              </LayoutProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -49,4 +49,5 @@ export * from './Stepper/Stepper';
 export * from './SummaryCard/SummaryCard';
 export * from './Table/Table';
 export * from './Toast/Toast';
-export * from './Touchable/Touchable';
+export * from './Touchable/SpringTouchable';
+export {Touchable} from './Touchable/Touchable';

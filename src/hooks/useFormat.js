@@ -1,14 +1,13 @@
 import {isThisYear} from 'date-fns/isThisYear';
 import {isToday} from 'date-fns/isToday';
 import {parseISO} from 'date-fns/parseISO';
-import {useTranslation} from 'react-i18next';
 import {formatDateValue} from '../utils/dates';
 import {formatCompactMoney, formatReportMoney} from '../utils/money';
+import {useTranslation} from './useTranslation';
 
 /** The formatters that depend on the language. */
 export function useFormat() {
-  const {t, i18n} = useTranslation();
-  const {language} = i18n;
+  const {t, language} = useTranslation();
 
   /** Omits the current year. */
   function formatShortDate(value) {

@@ -1,5 +1,4 @@
 import {createInstance} from 'i18next';
-import {initReactI18next} from 'react-i18next';
 import * as englishAreas from './en';
 import * as chineseAreas from './zh-CN';
 
@@ -16,7 +15,7 @@ function buildTranslation(areas) {
 
 export const i18n = createInstance();
 
-i18n.use(initReactI18next).init({
+i18n.init({
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,

@@ -1,11 +1,11 @@
 import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText, Column, Icon, Logo, Row} from '../components';
 import {useFormat} from '../hooks/useFormat';
 import {useStores} from '../hooks/useStores';
+import {useTranslation} from '../hooks/useTranslation';
 import {createStyleHook, radius, sizes, spacing} from '../theme';
 import {BUSINESS_MENU} from './businessMenu';
 import {isTopLevelRoute} from './topLevelRoutes';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, Icon, Touchable} from '../components';
+import {useTranslation} from '../hooks/useTranslation';
 import {createStyleHook, radius, spacing} from '../theme';
 import {TAB_SCREENS} from './tabScreens';
 

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Column, ScreenPlacementContext} from '../components';
-import {useIsWideLayout} from '../hooks/useIsWideLayout';
+import {useIsWideLayout} from '../hooks/useLayout';
 import {isTopLevelRoute, useIsSuperseded} from './topLevelRoutes';
 import {ROUTES} from './routeNames';
 import {Sidebar} from './Sidebar';

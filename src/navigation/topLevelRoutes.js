@@ -1,5 +1,5 @@
 import {useNavigationState} from '@react-navigation/native';
-import {useIsWideLayout} from '../hooks/useIsWideLayout';
+import {useIsWideLayout} from '../hooks/useLayout';
 import {BUSINESS_MENU} from './businessMenu';
 import {ROUTES} from './routeNames';
 

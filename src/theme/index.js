@@ -1,3 +1,4 @@
+export * from './getStyle';
 export * from './metrics';
 export * from './ThemeContext';
 export * from './typography';

@@ -1,8 +1,10 @@
+import {StyleSheet} from 'react-native';
+
 function defineFont(fontSize, lineHeight, fontWeight, letterSpacing = 0) {
   return {fontFamily: 'Inter', fontSize, lineHeight, fontWeight, letterSpacing};
 }
 
-export const typography = {
+export const typography = StyleSheet.create({
   display: defineFont(30, 38, '700', -0.6),
   title: defineFont(26, 32, '700', -0.5),
   figure: defineFont(20, 26, '700', -0.3),
@@ -15,4 +17,4 @@ export const typography = {
   badge: defineFont(12, 16, '600'),
   footnote: defineFont(12, 16, '400'),
   tab: defineFont(11, 14, '600', -0.1),
-};
+});

@@ -1,5 +1,5 @@
 import {StyleSheet, Text} from 'react-native';
-import {typography, useColors} from '../../theme';
+import {getStyle, typography, useColors} from '../../theme';
 
 export const MAX_FONT_SCALE = 1.6;
 
@@ -18,7 +18,8 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
-        {color: colors[color], textAlign: align},
+        getStyle('color', colors[color]),
+        getStyle('textAlign', align),
         isNumeric && styles.numeric,
         style,
       ]}

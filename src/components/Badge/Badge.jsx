@@ -1,12 +1,13 @@
 import {StyleSheet, View} from 'react-native';
-import {radius, spacing, useColors} from '../../theme';
+import {getStyle, radius, spacing, useColors} from '../../theme';
 import {AppText} from '../AppText/AppText';
 import {Icon} from '../Icon/Icon';
 
 export function Badge({label, tone = 'neutral', icon}) {
   const colors = useColors();
   return (
-    <View style={[styles.badge, {backgroundColor: colors.tints[tone]}]}>
+    <View
+      style={[styles.badge, getStyle('backgroundColor', colors.tints[tone])]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
       <AppText
         variant="badge"

@@ -2,7 +2,7 @@ import {ActivityIndicator, StyleSheet} from 'react-native';
 import {radius, sizes, spacing, useColors} from '../../theme';
 import {AppText} from '../AppText/AppText';
 import {Icon} from '../Icon/Icon';
-import {Touchable} from '../Touchable/Touchable';
+import {SpringTouchable} from '../Touchable/SpringTouchable';
 import {usePendingPress} from './usePendingPress';
 
 function getVariantColors(colors, variant) {
@@ -32,7 +32,7 @@ export function Button({
   const {backgroundColor, color} = getVariantColors(colors, variant);
   const isBusy = Boolean(isLoading || isPending);
   return (
-    <Touchable
+    <SpringTouchable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
@@ -57,7 +57,7 @@ export function Button({
         style={styles.label}>
         {label}
       </AppText>
-    </Touchable>
+    </SpringTouchable>
   );
 }
 

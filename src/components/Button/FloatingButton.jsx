@@ -1,6 +1,6 @@
 import {createStyleHook, spacing} from '../../theme';
 import {Icon} from '../Icon/Icon';
-import {Touchable} from '../Touchable/Touchable';
+import {SpringTouchable} from '../Touchable/SpringTouchable';
 
 const SIZE = 56;
 
@@ -10,12 +10,12 @@ export const FLOATING_BUTTON_INSET = SIZE + 2 * spacing.lg;
 export function FloatingButton({label, onPress}) {
   const styles = useStyles();
   return (
-    <Touchable
+    <SpringTouchable
       aria-label={label}
       onPress={() => onPress()}
       style={styles.button}>
       <Icon name="plus" size={28} color="onPrimary" />
-    </Touchable>
+    </SpringTouchable>
   );
 }
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useTranslation} from '../../hooks/useTranslation';
 import {OptionSheet} from '../Sheet/OptionSheet';
 import {Chip} from './Chip';
 

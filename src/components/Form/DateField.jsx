@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDeviceServices} from '../../hooks/useDeviceServices';
 import {useFormat} from '../../hooks/useFormat';
+import {useTranslation} from '../../hooks/useTranslation';
 import {spacing} from '../../theme';
 import {AppText} from '../AppText/AppText';
 import {IconButton} from '../Button/IconButton';

@@ -1,7 +1,7 @@
 import {Children, useContext, useImperativeHandle, useRef} from 'react';
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText/AppText';
 import {FieldScrollContext} from '../FieldScrollView/FieldScrollView';
 import {scrollInputIntoView} from '../FieldScrollView/scrollInputIntoView';

@@ -1,6 +1,6 @@
 import {createContext, useContext, useEffect, useRef, useState} from 'react';
 import {FormProvider, useFormState} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import {Banner} from '../Banner/Banner';
 
 const InputSequenceContext = createContext(null);

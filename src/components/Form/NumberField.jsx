@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatYuan, MAX_AMOUNT_FEN, parseMoney} from '../../utils/money';
 import {MAX_QTY, parseWholeNumber} from '../../utils/numbers';
 import {AppText} from '../AppText/AppText';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet} from 'react-native';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useTranslation} from '../../hooks/useTranslation';
 import {spacing} from '../../theme';
 import {AppText} from '../AppText/AppText';
 import {Icon} from '../Icon/Icon';

@@ -1,6 +1,6 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
 import {StyleSheet, View} from 'react-native';
-import {useColors} from '../../theme';
+import {getStyle, useColors} from '../../theme';
 
 export function Icon({name, size = 20, color = 'secondary'}) {
   const colors = useColors();
@@ -16,9 +16,15 @@ export function Icon({name, size = 20, color = 'secondary'}) {
 
 export function IconTile({icon, tone = 'info', size = 40}) {
   const colors = useColors();
-  const shape = {width: size, height: size, borderRadius: size * 0.3};
   return (
-    <View style={[styles.tile, shape, {backgroundColor: colors.tints[tone]}]}>
+    <View
+      style={[
+        styles.tile,
+        getStyle('width', size),
+        getStyle('height', size),
+        getStyle('borderRadius', size * 0.3),
+        getStyle('backgroundColor', colors.tints[tone]),
+      ]}>
       <Icon name={icon} size={Math.round(size * 0.55)} color={tone} />
     </View>
   );

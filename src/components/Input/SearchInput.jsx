@@ -1,5 +1,5 @@
 import {startTransition, useOptimistic} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import {IconButton} from '../Button/IconButton';
 import {Icon} from '../Icon/Icon';
 import {Input} from './Input';

@@ -1,12 +1,13 @@
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../theme';
+import {getStyle, spacing} from '../../theme';
 
 /** A vertical stack. `gap` names a spacing token; `fills` takes the free space. */
 export function Column({gap, align, fills, style, ...viewProps}) {
   return (
     <View
       style={[
-        {gap: spacing[gap], alignItems: align},
+        getStyle('gap', spacing[gap]),
+        getStyle('alignItems', align),
         fills && styles.fill,
         style,
       ]}
@@ -29,7 +30,7 @@ export function Row({
       align={align}
       style={[
         styles.row,
-        {justifyContent: justify},
+        getStyle('justifyContent', justify),
         wraps && styles.wrap,
         style,
       ]}

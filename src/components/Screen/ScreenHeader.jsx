@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {createContext, useContext, useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useIsWideLayout} from '../../hooks/useIsWideLayout';
+import {useIsWideLayout} from '../../hooks/useLayout';
+import {useTranslation} from '../../hooks/useTranslation';
 import {sizes, spacing} from '../../theme';
 import {AppText} from '../AppText/AppText';
 import {IconButton} from '../Button/IconButton';

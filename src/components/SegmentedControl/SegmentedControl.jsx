@@ -1,5 +1,5 @@
 import {Pressable, View} from 'react-native';
-import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
+import {useIsNarrowLayout} from '../../hooks/useLayout';
 import {createStyleHook, radius, sizes, spacing} from '../../theme';
 import {AppText} from '../AppText/AppText';
 

@@ -1,5 +1,5 @@
 import {createContext, useCallback, useContext, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText/AppText';
 import {Button} from '../Button/Button';
 import {Row} from '../Layout/Layout';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useTranslation} from '../../hooks/useTranslation';
 import {IconButton} from '../Button/IconButton';
 import {ListRow} from '../ListRow/ListRow';
 import {showErrorToast} from '../Toast/Toast';

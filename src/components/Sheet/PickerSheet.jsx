@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import {spacing} from '../../theme';
 import {searchRecords} from '../../utils/search';
 import {Button} from '../Button/Button';

@@ -1,5 +1,5 @@
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText/AppText';
 import {TextField} from '../Form/TextField';
 import {FormSheet} from './FormSheet';

@@ -1,5 +1,4 @@
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Modal, Pressable, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Animated, {
@@ -8,7 +7,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useIsWideLayout} from '../../hooks/useIsWideLayout';
+import {useIsWideLayout} from '../../hooks/useLayout';
+import {useTranslation} from '../../hooks/useTranslation';
 import {createStyleHook, radius, sizes, spacing} from '../../theme';
 import {AppText} from '../AppText/AppText';
 import {IconButton} from '../Button/IconButton';

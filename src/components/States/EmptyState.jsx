@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import {describeError} from '../../locales/describeError';
 import {createStyleHook, spacing, useColors} from '../../theme';
 import {AppText} from '../AppText/AppText';

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import {describeError} from '../../locales/describeError';
 import {EmptyCard} from './EmptyState';
 import {SkeletonRows} from './Skeleton';

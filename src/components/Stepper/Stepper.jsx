@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {TextInput, useWindowDimensions, View} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import {createStyleHook, radius, sizes, typography} from '../../theme';
 import {MAX_QTY, parseWholeNumber} from '../../utils/numbers';
 import {IconButton} from '../Button/IconButton';

@@ -1,4 +1,4 @@
-import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
+import {useIsNarrowLayout} from '../../hooks/useLayout';
 import {AppText} from '../AppText/AppText';
 import {Card, Divider} from '../Card/Card';
 import {IconTile} from '../Icon/Icon';

@@ -1,35 +1,23 @@
-import {useState} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-const PRESSED_SCALE = 0.96;
-const SPRING = {damping: 18, stiffness: 380, mass: 0.6};
+export const PRESSED_SCALE = 0.96;
 
-/** A button surface that springs when pressed. */
+/** A button surface that shrinks and fades while it is pressed. */
 export function Touchable({style, ...pressableProps}) {
-  const [isHovered, setIsHovered] = useState(false);
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{scale: scale.get()}],
-  }));
   return (
-    <AnimatedPressable
+    <Pressable
       role="button"
-      onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING))}
-      onPressOut={() => scale.set(withSpring(1, SPRING))}
-      onHoverIn={() => setIsHovered(true)}
-      onHoverOut={() => setIsHovered(false)}
-      style={[isHovered && styles.hovered, style, scaleStyle]}
+      style={({hovered, pressed}) => [
+        hovered && touchableStyles.hovered,
+        style,
+        pressed && touchableStyles.pressed,
+      ]}
       {...pressableProps}
     />
   );
 }
 
-const styles = StyleSheet.create({
+export const touchableStyles = StyleSheet.create({
   hovered: {filter: 'brightness(0.97)'},
+  pressed: {opacity: 0.75, transform: [{scale: PRESSED_SCALE}]},
 });

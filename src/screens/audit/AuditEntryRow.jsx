@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText, Column, ListRow} from '../../components';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {spacing} from '../../theme';
 import {joinParts} from '../../utils/text';
 import {AUDITED_TABLES} from './auditedTables';

@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react-lite';
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   Chip,
   ChipRow,
@@ -11,6 +10,7 @@ import {
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 
 function EndDateSheet({value = null, onChange, onClose}) {
   const {t} = useTranslation();

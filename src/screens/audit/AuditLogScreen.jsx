@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {EmptyState, NoMatchState, Screen} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {PagedList} from '../common/PagedList';
 import {useListFilters} from '../common/useListFilters';
 import {ExportButton} from '../exporting/ExportButton';

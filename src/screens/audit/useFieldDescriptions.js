@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {getSpecialtyLabel} from '../../constants/specialties';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatMoney} from '../../utils/money';
 import {formatNumber} from '../../utils/numbers';
 import {getEnumPrefix, getLabelKey} from './fieldTextKeys';
@@ -19,7 +19,7 @@ export function isEmptyValue(value) {
  * as `service_tickets`. Call the functions inside an `observer`.
  */
 export function useFieldDescriptions() {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useTranslation();
   const {formatDate, formatDateTime} = useFormat();
   const workspace = useStores();
 
@@ -66,7 +66,7 @@ export function useFieldDescriptions() {
       return formatDateTime(value);
     }
     return field === 'specialty'
-      ? getSpecialtyLabel(value, i18n.language)
+      ? getSpecialtyLabel(value, language)
       : String(value);
   }
 

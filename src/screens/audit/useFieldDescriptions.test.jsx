@@ -1,6 +1,5 @@
 import {renderHook} from '@testing-library/react-native';
 import {WorkspaceContext} from '../../hooks/useStores';
-import '../../locales/i18n';
 import {useFieldDescriptions} from './useFieldDescriptions';
 
 const PRODUCT_BY_ID = {plate: {name: 'Locking plate', spec: '8 holes'}};

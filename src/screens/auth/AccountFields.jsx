@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {PasswordField, TextField} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 const MIN_PASSWORD_LENGTH = 8;

@@ -1,7 +1,7 @@
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Card, Section, TextField} from '../../components';
 import {useRootStore} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {CreditCodeField} from '../common/CreditCodeField';
 import {FormScreen} from '../common/FormScreen';
 import {DisplayNameField, EmailField, NewPasswordField} from './AccountFields';

@@ -1,7 +1,7 @@
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Banner, Card} from '../../components';
 import {useRootStore} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {FormScreen} from '../common/FormScreen';
 import {CodeField, EmailField, NewPasswordField} from './AccountFields';
 

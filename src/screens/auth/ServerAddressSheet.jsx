@@ -1,7 +1,7 @@
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {FormSheet, TextField} from '../../components';
 import {useRootStore} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {parseServerUrl} from '../../utils/serverUrl';
 
 export function ServerAddressSheet({onClose}) {

@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react-lite';
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
   AppText,
@@ -22,6 +21,7 @@ import {useDeviceServices} from '../../hooks/useDeviceServices';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useRootStore} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {sizes, spacing} from '../../theme';
 import {EmailField} from './AccountFields';

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {
   Banner,
   Button,
@@ -12,6 +11,7 @@ import {
   SummaryCard,
 } from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {isExpiring} from '../../utils/certificates';
 import {useHistoryAction} from '../audit/useHistoryAction';

@@ -1,7 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
 import {useFormContext, useFormState, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   Card,
   ChipField,
@@ -13,6 +12,7 @@ import {
 } from '../../components';
 import {DEVICE_CLASSES} from '../../constants/enums';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {
   EXAMPLE_NUMBER_BY_TYPE,
   hasUnusualFormat,

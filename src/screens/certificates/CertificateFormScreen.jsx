@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Banner, Card} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {OWNER_TYPES} from '../../utils/certificates';
 import {RecordFormScreen} from '../common/RecordFormScreen';

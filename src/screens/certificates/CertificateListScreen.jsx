@@ -1,10 +1,10 @@
 import {computed} from 'mobx';
 import {observer} from 'mobx-react-lite';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FilterChip} from '../../components';
 import {getSpecialtyLabel} from '../../constants/specialties';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {CERTIFICATE_TYPES, OWNER_TYPES} from '../../utils/certificates';
 import {AllChip} from '../common/FilterChips';
@@ -34,7 +34,7 @@ function useFilteredCertificates({validity, ownerType, type, specialty}) {
 }
 
 const CertificateChips = observer(({filters}) => {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useTranslation();
   const {certificates, products} = useStores();
   const totalCount = useFilteredCertificates({}).length;
   const ownerTypes = OWNER_TYPES.filter(type => certificates.canRead(type));
@@ -72,7 +72,7 @@ const CertificateChips = observer(({filters}) => {
           label={t('certificates.specialty')}
           options={[...specialties].sort().map(value => ({
             value,
-            label: getSpecialtyLabel(value, i18n.language),
+            label: getSpecialtyLabel(value, language),
           }))}
           {...filters.getChipProps('specialty')}
         />

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {RecordPicker} from '../common/RecordPicker';
 import {CertificateRow} from './CertificateRow';
 

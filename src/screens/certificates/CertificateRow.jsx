@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText, ListRow, Row} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {spacing} from '../../theme';
 import {SyncBadge} from '../sync/SyncBadge';
 import {getCertificateIcon} from './certificateIcons';

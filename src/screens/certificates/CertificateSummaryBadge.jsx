@@ -1,9 +1,9 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../components';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {spacing} from '../../theme';
 import {TONE_BY_VALIDITY} from './certificateIcons';
 

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useFormContext, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Field, SelectButton, SelectField} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {OWNER_TYPES} from '../../utils/certificates';
 import {buildOptions} from '../common/buildOptions';
 import {RecordField} from '../common/RecordPicker';

@@ -1,8 +1,8 @@
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Banner, Button, FormSheet, TextField} from '../../components';
 import {useDeviceServices} from '../../hooks/useDeviceServices';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useTranslation} from '../../hooks/useTranslation';
 import {MAX_CERTIFICATE_TEXT_LENGTH} from '../../utils/parseCertificateText';
 import {ImagesField} from '../media/ImagesCard';
 

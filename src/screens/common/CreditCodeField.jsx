@@ -1,6 +1,6 @@
 import {useFormState, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {TextField} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {isValidCreditCode} from '../../utils/creditCode';
 
 /** A wrong check character gets a hint, not a refusal: older formats are still in use. */

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {Chip} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 
 export function AllChip({filters, count}) {
   const {t} = useTranslation();

@@ -15,8 +15,8 @@ import {
   TableHeader,
   TableRow,
 } from '../../components';
-import {useIsWideLayout} from '../../hooks/useIsWideLayout';
 import {useLatestCallback} from '../../hooks/useLatestCallback';
+import {useIsWideLayout} from '../../hooks/useLayout';
 import {useStores} from '../../hooks/useStores';
 import {sizes, spacing} from '../../theme';
 import {ExportButton} from '../exporting/ExportButton';

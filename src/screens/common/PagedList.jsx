@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {Button, CardList, Column, QueryContent} from '../../components';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {OfflineBanner} from '../sync/OfflineBanner';
 
 /** The body of a screen: `children`, then the items of a usePagedQuery `query`, or `empty`. */

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {
   FieldRow,
@@ -6,6 +5,7 @@ import {
   showErrorToast,
   TextField,
 } from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 
 // The parts that the screens of customers and partners share.
 

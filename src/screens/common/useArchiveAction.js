@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useConflictSheet} from '../sync/useConflictSheet';
 import {showSavedToast} from './showSavedToast';
 

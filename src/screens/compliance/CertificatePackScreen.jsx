@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Badge,
@@ -13,6 +12,7 @@ import {
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useShareFile} from '../../hooks/useShareFile';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {getCertificateIcon} from '../certificates/certificateIcons';
 import {DetailScreen} from '../common/DetailScreen';

@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {
   AppText,
   CardList,
@@ -11,6 +10,7 @@ import {
 import {useFormat} from '../../hooks/useFormat';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {sortBy} from '../../utils/collections';
 import {formatNumber} from '../../utils/numbers';

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
   AppText,
@@ -19,6 +18,7 @@ import {
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {spacing} from '../../theme';
 import {ListPlaceholder} from '../common/ListPlaceholder';

@@ -1,9 +1,9 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Input, ListRow} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getBatchLabel} from '../../utils/batches';
 import {formatNumber, MAX_QTY, parseWholeNumber} from '../../utils/numbers';
 import {joinParts} from '../../utils/text';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {AppText, Icon, ListRow} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getBatchLabel} from '../../utils/batches';
 import {formatNumber} from '../../utils/numbers';
 import {getDifference} from '../../utils/stockCounts';

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button, waitForSheetDismissal} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {filterBatchesByUdi, isCompleteUdi} from '../../utils/udiLabels';
 import {ScanSheet} from '../scanner/ScanSheet';
 import {CountedQtySheet} from './CountedQtySheet';

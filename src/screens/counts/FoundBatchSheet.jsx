@@ -1,7 +1,7 @@
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {FormSheet, showToast} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {
   getGoodsValues,
   GoodsFields,

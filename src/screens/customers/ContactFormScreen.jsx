@@ -1,7 +1,7 @@
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Card, SwitchField, TextField} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {EMPTY_CONTACT} from '../../models/ContactStore';
 import {pickFields} from '../../utils/collections';
 import {RecordFormScreen} from '../common/RecordFormScreen';

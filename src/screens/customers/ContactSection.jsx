@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
   AppText,
@@ -14,6 +13,7 @@ import {
   Section,
 } from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {spacing} from '../../theme';
 import {joinParts} from '../../utils/text';

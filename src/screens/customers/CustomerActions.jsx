@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, ListRow, Row, Sheet, SheetContent} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
-import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
+import {useIsNarrowLayout} from '../../hooks/useLayout';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {joinParts} from '../../utils/text';
 import {callPhone} from '../common/counterpartyProfile';

@@ -1,6 +1,5 @@
 import {useRoute} from '@react-navigation/native';
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   Card,
   ChipField,
@@ -12,6 +11,7 @@ import {
 } from '../../components';
 import {CUSTOMER_STAGES, CUSTOMER_TYPES} from '../../constants/enums';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {EMPTY_CUSTOMER} from '../../models/CustomerStore';
 import {ROUTES} from '../../navigation/routeNames';
 import {ApiError} from '../../services/api/ApiError';

@@ -1,9 +1,9 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {AppText, Chip, FilterChip} from '../../components';
 import {CUSTOMER_STAGES, CUSTOMER_TYPES} from '../../constants/enums';
-import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
+import {useIsNarrowLayout} from '../../hooks/useLayout';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {CertificateSummaryBadge} from '../certificates/CertificateSummaryBadge';
 import {buildOptions} from '../common/buildOptions';

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {
   MenuButton,
   showErrorToast,
@@ -10,6 +9,7 @@ import {
 } from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {OWNER_ROLES} from '../../models/CustomerStore';
 import {ROUTES} from '../../navigation/routeNames';
 import {useHistoryAction} from '../audit/useHistoryAction';

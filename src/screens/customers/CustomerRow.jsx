@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {AppText, ListRow} from '../../components';
 import {COUNTERPARTY_ICONS} from '../../constants/counterpartyIcons';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {joinParts} from '../../utils/text';
 import {CertificateSummaryBadge} from '../certificates/CertificateSummaryBadge';
 import {CustomerStageBadge} from './CustomerStageBadge';

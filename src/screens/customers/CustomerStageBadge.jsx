@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {SyncBadge} from '../sync/SyncBadge';
 
 const TONE_BY_STAGE = {

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {Badge, SummaryCard} from '../../components';
 import {COUNTERPARTY_ICONS} from '../../constants/counterpartyIcons';
 import {useFormat} from '../../hooks/useFormat';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {formatMoney} from '../../utils/money';
 import {joinParts} from '../../utils/text';

@@ -1,9 +1,9 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText, Button, RowGroup} from '../../components';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {TIMELINE_ROW_BY_KIND} from './TimelineRows';
 
 const PAGE_SIZE = 20;

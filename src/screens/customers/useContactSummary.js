@@ -1,7 +1,7 @@
 import {parseISO} from 'date-fns/parseISO';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {countDays, getCalendarDate} from '../../utils/dates';
 import {ATTENTION_DAYS, getFollowUpPeriod} from '../../utils/followUps';
 

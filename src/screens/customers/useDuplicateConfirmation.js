@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 
 /**
  * Returns `confirmNewCustomer({name, socialCreditCode})`. It resolves to false

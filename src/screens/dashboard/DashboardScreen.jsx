@@ -1,11 +1,10 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-
 import {Banner, Column, ErrorState, IconButton, Row} from '../../components';
-import {useIsWideLayout} from '../../hooks/useIsWideLayout';
+import {useIsWideLayout} from '../../hooks/useLayout';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {DetailScreen} from '../common/DetailScreen';
 import {StockAlertsCard} from '../stock/StockAlertsCard';

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
   AppText,
@@ -11,8 +10,9 @@ import {
   Touchable,
 } from '../../components';
 import {useFormat} from '../../hooks/useFormat';
-import {useIsWideLayout} from '../../hooks/useIsWideLayout';
+import {useIsWideLayout} from '../../hooks/useLayout';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {radius, spacing} from '../../theme';
 import {formatShortMoney} from '../../utils/money';

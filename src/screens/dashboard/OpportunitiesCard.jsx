@@ -1,7 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-
 import {
   AppText,
   Card,
@@ -12,6 +10,7 @@ import {
   Touchable,
 } from '../../components';
 import {useFormat} from '../../hooks/useFormat';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {radius} from '../../theme';
 import {formatNumber} from '../../utils/numbers';

@@ -1,7 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
-
 import {
   AppText,
   Badge,
@@ -13,6 +11,7 @@ import {
   RowGroup,
 } from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {getCompanyCertificateParams} from './companyCertificateParams';
 

@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-
-import {AppText, Gradient, Icon, Row, Touchable} from '../../components';
+import {AppText, Gradient, Icon, Row, SpringTouchable} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {radius, spacing} from '../../theme';
 import {getShortcuts} from './shortcuts';
 
@@ -18,7 +17,7 @@ export const ShortcutRow = observer(() => {
   return (
     <Row gap="xxs" align="flex-start" style={styles.row}>
       {getShortcuts(user.role).map(({name, icon, routeName, params}, index) => (
-        <Touchable
+        <SpringTouchable
           key={name}
           onPress={() => navigation.navigate(routeName, params)}
           style={styles.shortcut}>
@@ -32,7 +31,7 @@ export const ShortcutRow = observer(() => {
           <AppText variant="badge" align="center">
             {t(`dashboard.shortcuts.${name}`)}
           </AppText>
-        </Touchable>
+        </SpringTouchable>
       ))}
     </Row>
   );

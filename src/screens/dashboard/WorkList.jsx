@@ -1,9 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-
 import {
   AppText,
   EmptyCard,
@@ -14,6 +12,7 @@ import {
 } from '../../components';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {sizes, spacing} from '../../theme';
 import {getWorkItems} from './workItems';
 

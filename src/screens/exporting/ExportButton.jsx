@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {Button, IconButton} from '../../components';
-import {useIsWideLayout} from '../../hooks/useIsWideLayout';
+import {useIsWideLayout} from '../../hooks/useLayout';
 import {useShareFile} from '../../hooks/useShareFile';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {createSelectionBody} from '../../services/api/exportsApi';
 
 /**
@@ -18,7 +18,7 @@ export function ExportButton({
   fileName,
   accessibilityLabel,
 }) {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useTranslation();
   const workspace = useStores();
   const isWide = useIsWideLayout();
   const shareFile = useShareFile();
@@ -26,7 +26,7 @@ export function ExportButton({
   async function shareWorkbook() {
     await shareFile({
       url: path,
-      params: {...query, language: i18n.language},
+      params: {...query, language},
       body: records && createSelectionBody(records),
       fileName: fileName.endsWith('.xlsx')
         ? fileName

@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Banner,
@@ -12,6 +11,7 @@ import {
 } from '../../components';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {MAX_EXPORT_ROW_COUNT} from '../../services/api/exportsApi';
 import {getPeriod} from '../../utils/statementPeriods';
 import {DetailScreen} from '../common/DetailScreen';

@@ -1,7 +1,7 @@
 import {useFormContext, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Badge, MoneyField, Touchable} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {sizes, spacing} from '../../theme';
 import {formatMoney} from '../../utils/money';
 

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AllChip, ToggleChip} from '../common/FilterChips';
 
 /** Sets the filter `view`. A view without any of the unsettled `orders` has no chip. */

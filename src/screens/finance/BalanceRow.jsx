@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   AppText,
@@ -8,6 +7,7 @@ import {
   RowContainer,
   Touchable,
 } from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {sizes, spacing} from '../../theme';
 import {getSettlementAction} from '../../utils/balances';
 import {formatMoney} from '../../utils/money';

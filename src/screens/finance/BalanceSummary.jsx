@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   AppText,
@@ -11,6 +10,7 @@ import {
 } from '../../components';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {createStyleHook, radius, sizes, spacing, useColors} from '../../theme';
 import {AGEING_BUCKETS, getAgeingBuckets} from '../../utils/balances';
 import {sumBy} from '../../utils/collections';

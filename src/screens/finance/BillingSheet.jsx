@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {DateField, FormSheet, showToast, TextField} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getChangedFields, pickFields} from '../../utils/collections';
 import {joinParts} from '../../utils/text';
 

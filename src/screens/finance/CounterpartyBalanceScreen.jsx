@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {Button, CardList, ChipRow, Row, Screen} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {parseView} from '../../utils/balances';
 import {ListPlaceholder} from '../common/ListPlaceholder';

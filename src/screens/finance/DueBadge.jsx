@@ -1,9 +1,8 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
-
 import {Badge} from '../../components';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getBalanceType, getOverdueFen} from '../../utils/balances';
 import {countDays, isExpired} from '../../utils/dates';
 

@@ -1,6 +1,4 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
-
 import {
   AppText,
   Badge,
@@ -14,6 +12,7 @@ import {
 import {useFormat} from '../../hooks/useFormat';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getOverdueFen} from '../../utils/balances';
 import {sumBy} from '../../utils/collections';
 import {formatMoney} from '../../utils/money';

@@ -1,7 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-
 import {AppText, ProgressBar, Row} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatMoney} from '../../utils/money';
 
 export function PaidProgress({order}) {

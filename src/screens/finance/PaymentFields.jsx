@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {DateField, FieldRow, SegmentedField, TextField} from '../../components';
 import {PAYMENT_METHODS} from '../../constants/enums';
+import {useTranslation} from '../../hooks/useTranslation';
 import {buildOptions} from '../common/buildOptions';
 
 export function getPaymentDefaults(today) {

@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
   AppText,
@@ -14,6 +13,7 @@ import {
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatMoney} from '../../utils/money';
 import {joinParts} from '../../utils/text';
 import {EntryIcon} from './EntryIcon';

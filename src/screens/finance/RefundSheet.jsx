@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {AppText, FormSheet, showToast} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatMoney} from '../../utils/money';
 import {joinParts} from '../../utils/text';
 import {AmountField} from './AmountField';

@@ -1,9 +1,9 @@
 import {observer} from 'mobx-react-lite';
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow, DateField, FieldRow, FormSheet} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getPeriod, PERIOD_NAMES} from '../../utils/statementPeriods';
 
 function CustomPeriodSheet({period, submitLabel, onSubmit, onClose}) {

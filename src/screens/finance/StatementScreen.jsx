@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Button,
@@ -16,6 +15,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useShareFile} from '../../hooks/useShareFile';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {formatMoney} from '../../utils/money';
 import {getPeriod} from '../../utils/statementPeriods';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {AppText, Card, Column, Divider} from '../../components';
 import {useFormat} from '../../hooks/useFormat';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AmountLine} from './AmountLine';
 
 export function StatementSummary({statement}) {

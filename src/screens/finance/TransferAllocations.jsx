@@ -1,7 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
 import {useFieldArray, useFormContext, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Banner,
@@ -16,6 +15,7 @@ import {
 } from '../../components';
 import {useLatestCallback} from '../../hooks/useLatestCallback';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatMoney} from '../../utils/money';
 import {allocateAmount, MAX_ALLOCATION_COUNT} from '../../utils/transfers';
 import {DueBadge} from './DueBadge';

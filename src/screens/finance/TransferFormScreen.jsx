@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useForm, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {AppText, Card, showToast} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {sumBy} from '../../utils/collections';
 import {formatMoney} from '../../utils/money';
 import {allocateAmount, getAllocatedFen} from '../../utils/transfers';

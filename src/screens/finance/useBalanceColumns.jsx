@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatMoney} from '../../utils/money';
 import {DueBadge} from './DueBadge';
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Card, FieldRow, Section, TextField} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 
 /** The details of a shipment that its delivery note prints. */
 export function DeliveryCard() {

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components';
 import {useShareFile} from '../../hooks/useShareFile';
+import {useTranslation} from '../../hooks/useTranslation';
 
 export function DeliveryNoteButton({stockDocument: {id, documentNo}}) {
   const {t} = useTranslation();

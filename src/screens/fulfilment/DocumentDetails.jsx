@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   AppText,
   ListRow,
@@ -7,6 +6,7 @@ import {
   Section,
 } from '../../components';
 import {useFormat} from '../../hooks/useFormat';
+import {useTranslation} from '../../hooks/useTranslation';
 import {joinParts} from '../../utils/text';
 import {TEMPERATURE_FIELD_NAMES} from '../../utils/transport';
 import {Quantity} from '../stock/Quantity';

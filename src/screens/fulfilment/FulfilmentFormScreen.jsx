@@ -1,9 +1,9 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText, ListRow, RowGroup, showToast} from '../../components';
 import {COUNTERPARTY_ICONS} from '../../constants/counterpartyIcons';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatNumber} from '../../utils/numbers';
 import {FormScreen} from '../common/FormScreen';
 import {ComplianceProblems} from '../compliance/ComplianceProblems';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {AppText, Badge, Column, Row} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatNumber} from '../../utils/numbers';
 import {joinParts} from '../../utils/text';
 

@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react-lite';
 import {useFormContext, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   Banner,
   DateField,
@@ -9,6 +8,7 @@ import {
   TextField,
 } from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {
   listReceiptEntries,
   MAX_RECEIPT_ENTRY_COUNT,

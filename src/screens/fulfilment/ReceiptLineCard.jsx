@@ -1,7 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {Fragment} from 'react';
 import {useFieldArray, useFormContext, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Banner,
@@ -13,6 +12,7 @@ import {
 } from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatNumber} from '../../utils/numbers';
 import {getOpenQty} from '../../utils/orderLines';
 import {

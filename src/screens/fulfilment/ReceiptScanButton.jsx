@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useFormContext} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getBatchLabel} from '../../utils/batches';
 import {applyReceiptScan, hasUnscannedGoods} from '../../utils/receiptScans';
 import {joinParts} from '../../utils/text';

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getOpenQty} from '../../utils/orderLines';
 import {
   buildReceiptBatch,

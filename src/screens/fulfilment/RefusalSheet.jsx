@@ -1,5 +1,4 @@
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   ChipField,
   FieldRow,
@@ -7,6 +6,7 @@ import {
   NumberField,
   TextField,
 } from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {buildOptions} from '../common/buildOptions';
 
 const DISPOSITIONS = ['sent_back', 'awaiting_collection'];

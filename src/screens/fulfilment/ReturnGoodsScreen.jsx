@@ -1,7 +1,7 @@
 import {useForm, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Banner, Card, ChipField, TextField} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {groupBy, sumBy} from '../../utils/collections';
 import {formatMoney} from '../../utils/money';
 import {

@@ -1,7 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {Fragment} from 'react';
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Button,
@@ -14,6 +13,7 @@ import {
 } from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getBatchLabel} from '../../utils/batches';
 import {formatMoney} from '../../utils/money';
 import {formatNumber} from '../../utils/numbers';

@@ -1,5 +1,5 @@
 import {useFormContext} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getBatchLabel} from '../../utils/batches';
 import {formatNumber} from '../../utils/numbers';
 import {applyReturnScan} from '../../utils/returns';

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {IconButton, showToast, useConfirmDiscard} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {groupBy, sumBy} from '../../utils/collections';
 import {getOpenQty} from '../../utils/orderLines';

@@ -1,10 +1,10 @@
 import {observer} from 'mobx-react-lite';
 import {Fragment} from 'react';
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {AppText, Button, Card, Divider} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {sumBy} from '../../utils/collections';
 import {formatNumber} from '../../utils/numbers';
 import {getOpenQty} from '../../utils/orderLines';

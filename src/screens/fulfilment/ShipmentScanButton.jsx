@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useFormContext} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getBatchLabel} from '../../utils/batches';
 import {sumBy} from '../../utils/collections';
 import {formatNumber} from '../../utils/numbers';

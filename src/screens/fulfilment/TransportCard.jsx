@@ -1,5 +1,4 @@
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {
   Banner,
@@ -10,6 +9,7 @@ import {
   Section,
   TextField,
 } from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {joinParts} from '../../utils/text';
 import {
   getDepartureTime,

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {OptionSheet} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {joinParts} from '../../utils/text';
 
 export const ColumnMappingSheet = observer(({store, column, ...sheetProps}) => {

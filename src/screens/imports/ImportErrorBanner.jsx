@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {describeError} from '../../locales/describeError';
 import {isRefusal} from '../../services/api/ApiError';
 

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Button,
@@ -12,6 +11,7 @@ import {
 } from '../../components';
 import {useDeviceServices} from '../../hooks/useDeviceServices';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ImportStore} from '../../models/ImportStore';
 import {ImportInstructions} from './ImportInstructions';
 import {ImportReview} from './ImportReview';

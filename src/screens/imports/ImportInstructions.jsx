@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Button,
@@ -9,6 +8,7 @@ import {
   ScrollContent,
 } from '../../components';
 import {useShareFile} from '../../hooks/useShareFile';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getTemplateUrl} from '../../services/api/importsApi';
 import {OfflineBanner} from '../sync/OfflineBanner';
 import {ImportErrorBanner} from './ImportErrorBanner';
@@ -33,14 +33,14 @@ function Step({icon, title, text, children}) {
 }
 
 export function ImportInstructions({store}) {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useTranslation();
   const shareFile = useShareFile();
   const {resource} = store;
 
   function shareTemplate() {
     return shareFile({
       url: getTemplateUrl(resource),
-      params: {language: i18n.language},
+      params: {language},
       fileName: t('imports.templateFileName', {
         name: t(`imports.kinds.${resource}.name`),
       }),

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText, Banner, CardList, Chip, Row} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useTranslation} from '../../hooks/useTranslation';
 import {OfflineBanner} from '../sync/OfflineBanner';
 import {ColumnMappingSheet} from './ColumnMappingSheet';
 import {ImportErrorBanner} from './ImportErrorBanner';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {AppText, Badge, Icon, ListRow, Row} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {formatMoney} from '../../utils/money';
 import {joinParts} from '../../utils/text';

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {Banner, Button, SummaryCard} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {joinParts} from '../../utils/text';
 
 const MAX_NAMED_ITEM_COUNT = 5;

@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, Image, Modal, StyleSheet, View} from 'react-native';
 import {
   GestureDetector,
@@ -8,6 +7,7 @@ import {
 import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText, Banner, IconButton, Row} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {describeError} from '../../locales/describeError';
 import {createStyleHook, sizes, spacing, useColors} from '../../theme';
 import {useImageUri} from './useImageUri';

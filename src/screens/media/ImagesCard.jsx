@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
   AppText,
@@ -10,6 +9,7 @@ import {
   useField,
 } from '../../components';
 import {useDeviceServices} from '../../hooks/useDeviceServices';
+import {useTranslation} from '../../hooks/useTranslation';
 import {Thumbnails} from './Thumbnails';
 import {usePhotoCapture} from './usePhotoCapture';
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Section} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {showSavedToast} from '../common/showSavedToast';
 import {useConflictSheet} from '../sync/useConflictSheet';
 import {ImagesCard} from './ImagesCard';

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet} from 'react-native';
 import {Icon, Touchable} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {createStyleHook, radius} from '../../theme';
 import {ImageViewer} from './ImageViewer';
 import {useImageUri} from './useImageUri';

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import {AppText, Row} from '../../components';
 import {useRefreshControl} from '../../components/Screen/useRefreshControl';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {createStyleHook, radius, spacing} from '../../theme';
 import {formatShortMoney} from '../../utils/money';
 import {CLOSED_COLUMN_DAYS, isOpenStage} from '../../utils/opportunities';

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
-import {useIsWideLayout} from '../../hooks/useIsWideLayout';
+import {useIsWideLayout} from '../../hooks/useLayout';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {createStyleHook, radius} from '../../theme';
 import {OpportunityCard} from './OpportunityCard';

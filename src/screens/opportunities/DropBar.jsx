@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Row} from '../../components';
 import {OPPORTUNITY_STAGES} from '../../constants/enums';
+import {useTranslation} from '../../hooks/useTranslation';
 import {radius, sizes, useColors} from '../../theme';
 import {isOpenStage} from '../../utils/opportunities';
 import {TONE_BY_STAGE} from './stageTones';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {ReasonSheet} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useStageChange} from './useStageChange';
 
 export function LostReasonSheet({opportunity, onClose}) {

@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react-lite';
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   Button,
@@ -11,8 +10,9 @@ import {
   ScrollContent,
   showErrorToast,
 } from '../../components';
-import {useIsWideLayout} from '../../hooks/useIsWideLayout';
+import {useIsWideLayout} from '../../hooks/useLayout';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {spacing} from '../../theme';
 import {ListPlaceholder} from '../common/ListPlaceholder';

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   Button,
   Card,
@@ -14,6 +13,7 @@ import {
 } from '../../components';
 import {OPPORTUNITY_STAGES} from '../../constants/enums';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {EMPTY_OPPORTUNITY} from '../../models/OpportunityStore';
 import {ROUTES} from '../../navigation/routeNames';
 import {pickFields} from '../../utils/collections';

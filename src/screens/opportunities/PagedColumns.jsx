@@ -1,7 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Chip} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {spacing} from '../../theme';
 import {BoardColumn} from './BoardColumn';
 

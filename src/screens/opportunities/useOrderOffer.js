@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 
 /** The params of the order editor for a sales order linked to `opportunity`. */
 export function getOrderParams({id, customerId}) {

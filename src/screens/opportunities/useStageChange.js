@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {showSavedToast} from '../common/showSavedToast';
 import {useConflictSheet} from '../sync/useConflictSheet';
 

@@ -1,7 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   Button,
   Form,
@@ -15,6 +14,7 @@ import {
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatMoney} from '../../utils/money';
 import {joinParts} from '../../utils/text';
 import {CreditPosition} from './CreditPosition';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {RecordField} from '../common/RecordPicker';
 import {CustomerPicker} from '../customers/CustomerPicker';
 import {PartnerPicker} from '../partners/PartnerPicker';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {AppText, Badge, Column, ProgressBar, Row} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatMoney} from '../../utils/money';
 import {AmountLine} from '../finance/AmountLine';
 

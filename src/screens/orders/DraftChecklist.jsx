@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Banner, Section, SkeletonRows} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ComplianceChecklist} from '../compliance/ComplianceChecklist';
 import {ComplianceProblems} from '../compliance/ComplianceProblems';
 import {useDraftCompliance} from '../compliance/useDraftCompliance';

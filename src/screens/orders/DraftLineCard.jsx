@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react-lite';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Card,
@@ -10,6 +9,7 @@ import {
   Row,
 } from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatMoney} from '../../utils/money';
 import {getLineTotalFen} from '../../utils/orders';
 import {DraftPriceField} from './DraftPriceField';

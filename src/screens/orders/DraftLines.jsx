@@ -5,9 +5,9 @@ import {
   useFormState,
   useWatch,
 } from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Banner, Button, EmptyCard, Section, showToast} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatMoney, MAX_AMOUNT_FEN} from '../../utils/money';
 import {createLine, getTotalFen, MAX_LINE_COUNT} from '../../utils/orders';
 import {ProductPicker} from '../products/ProductPicker';

@@ -1,7 +1,7 @@
 import {useEffect, useRef} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {MoneyField} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatMoney} from '../../utils/money';
 import {getProposedPriceFen} from '../../utils/orders';
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {AppText, Column} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {joinParts} from '../../utils/text';
 
 /** `product` is undefined until the pull that brings it has finished. */

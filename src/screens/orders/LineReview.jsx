@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Badge, Row} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {sumBy} from '../../utils/collections';
 import {formatMoney} from '../../utils/money';
 import {StockNote} from './StockNote';

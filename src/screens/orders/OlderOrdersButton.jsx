@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText, Button} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 
 /** Pages through the server's orders that match `query`. Remount it when `query` changes. */
 export function OlderOrdersButton({query}) {

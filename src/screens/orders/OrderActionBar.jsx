@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {AppText, Button, Column, Row} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 
 function getVariant(action, primaryAction) {
   if (action.isDestructive) {

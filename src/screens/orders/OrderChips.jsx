@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {Chip} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {DISPLAY_STATUSES, OPEN_STATUSES} from '../../utils/orders';
 import {ToggleChip} from '../common/FilterChips';
 

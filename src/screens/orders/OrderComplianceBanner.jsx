@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getNextStep} from '../../utils/orders';
 import {ComplianceProblems} from '../compliance/ComplianceProblems';
 

@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react-lite';
 import {useForm, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   Card,
   Form,
@@ -10,6 +9,7 @@ import {
   TextField,
 } from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {parseWholeNumber} from '../../utils/numbers';
 import {
   createLine,

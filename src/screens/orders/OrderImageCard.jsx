@@ -1,9 +1,9 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, Column, Divider, Row} from '../../components';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {createStyleHook, spacing} from '../../theme';
 import {formatMoney} from '../../utils/money';
 import {formatQty} from '../../utils/numbers';

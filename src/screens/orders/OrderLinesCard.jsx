@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Column,
@@ -10,6 +9,7 @@ import {
   RowGroup,
 } from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {formatMoney} from '../../utils/money';
 import {formatNumber, formatQty} from '../../utils/numbers';

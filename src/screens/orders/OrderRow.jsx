@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {AppText, Column, ListRow} from '../../components';
 import {useFormat} from '../../hooks/useFormat';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatMoney} from '../../utils/money';
 import {joinParts} from '../../utils/text';
 import {OrderStatusBadge} from './OrderStatusBadge';

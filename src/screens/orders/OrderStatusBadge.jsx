@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getDisplayStatus} from '../../utils/orders';
 import {SyncBadge} from '../sync/SyncBadge';
 

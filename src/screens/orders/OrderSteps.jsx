@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, Column, Row} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {createStyleHook, radius} from '../../theme';
 import {ORDER_STEPS} from '../../utils/orders';
 

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText, Banner, Card, Column, ListRow, Row} from '../../components';
 import {COUNTERPARTY_ICONS} from '../../constants/counterpartyIcons';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {spacing} from '../../theme';
 import {getDisplayStatus, getNextStep, ORDER_STEPS} from '../../utils/orders';

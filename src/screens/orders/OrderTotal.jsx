@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {AppText, Row} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatMoney} from '../../utils/money';
 
 export function OrderTotal({totalFen}) {

@@ -1,9 +1,9 @@
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, Screen, ScrollContent} from '../../components';
 import {useDeviceServices} from '../../hooks/useDeviceServices';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {radius, sizes, ThemeContext} from '../../theme';
 import {RecordLoader} from '../common/RecordLoader';
 import {OrderImageCard} from './OrderImageCard';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {ReasonSheet, showToast} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatMoney} from '../../utils/money';
 import {joinParts} from '../../utils/text';
 

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useFormState} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {describeError} from '../../locales/describeError';
 import {ROUTES} from '../../navigation/routeNames';
 import {getDraftFields} from '../../utils/orders';

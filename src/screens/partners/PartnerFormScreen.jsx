@@ -1,8 +1,8 @@
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Card, ChipField, Section, TextField} from '../../components';
 import {PARTNER_KINDS} from '../../constants/enums';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {EMPTY_PARTNER} from '../../models/PartnerStore';
 import {ROUTES} from '../../navigation/routeNames';
 import {pickFields} from '../../utils/collections';

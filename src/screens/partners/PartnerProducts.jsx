@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {EmptyCard, RowGroup, Section} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {ProductPicker} from '../products/ProductPicker';
 import {ProductRow} from '../products/ProductRow';

@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react-lite';
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   Banner,
   IconButton,
@@ -11,6 +10,7 @@ import {
 } from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {joinParts} from '../../utils/text';
 import {getProductIcon} from '../products/getProductIcon';
 import {ProductCheckboxRow} from '../products/ProductCheckboxRow';

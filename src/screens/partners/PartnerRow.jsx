@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ListRow, Row} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {spacing} from '../../theme';
 import {joinParts} from '../../utils/text';
 import {PARTNER_ICONS} from './partnerIcons';

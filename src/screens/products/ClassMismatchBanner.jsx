@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {parseRegistrationNumber} from '../../utils/certificateNumbers';
 
 /** Shown when `registrationNumber` states another class than `deviceClass`. */

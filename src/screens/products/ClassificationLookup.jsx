@@ -1,17 +1,17 @@
 import {useState} from 'react';
 import {useFormContext} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Banner, Button, OptionSheet} from '../../components';
 import {getSpecialtyLabel} from '../../constants/specialties';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {joinParts} from '../../utils/text';
 
 const CLASSIFICATION_FIELDS = ['specialty', 'deviceClass', 'catalogCode'];
 
 /** Fills the form's classification from its `name`; asks when several kinds match. */
 export function ClassificationLookup() {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useTranslation();
   const {products} = useStores();
   const {getValues, setValue, trigger} = useFormContext();
   const [lookup, setLookup] = useState(null);
@@ -19,7 +19,7 @@ export function ClassificationLookup() {
   const sheet = useDisclosure();
   const candidates = lookup?.candidates ?? [];
   const getKindName = ({name, englishName}) =>
-    i18n.language === 'zh-CN' ? name : `${englishName} (${name})`;
+    language === 'zh-CN' ? name : `${englishName} (${name})`;
 
   function applyCandidate(candidate, index) {
     for (const name of CLASSIFICATION_FIELDS) {
@@ -83,7 +83,7 @@ export function ClassificationLookup() {
           description: joinParts([
             t(`common.deviceClasses.${candidate.deviceClass}`),
             candidate.catalogCode,
-            getSpecialtyLabel(candidate.specialty, i18n.language),
+            getSpecialtyLabel(candidate.specialty, language),
           ]),
         }))}
         value={chosenIndex}

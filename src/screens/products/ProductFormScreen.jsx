@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react-lite';
 import {useForm, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   Card,
   ChipField,
@@ -15,6 +14,7 @@ import {
 import {DEVICE_CLASSES} from '../../constants/enums';
 import {SPECIALTIES} from '../../constants/specialties';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {EMPTY_PRODUCT} from '../../models/ProductStore';
 import {ROUTES} from '../../navigation/routeNames';
 import {pickFields} from '../../utils/collections';
@@ -86,7 +86,7 @@ function IdentityFields() {
 }
 
 const ClassificationFields = observer(({productId}) => {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useTranslation();
   const {products} = useStores();
   const specialties = [...SPECIALTIES, ...products.specialties];
   return (
@@ -104,7 +104,7 @@ const ClassificationFields = observer(({productId}) => {
         label={t('products.specialty')}
         options={[
           {value: '', label: t('products.noSpecialty')},
-          ...getSpecialtyOptions(specialties, i18n.language),
+          ...getSpecialtyOptions(specialties, language),
         ]}
       />
       <TextField

@@ -1,9 +1,9 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {AppText, Column, FilterChip} from '../../components';
 import {DEVICE_CLASSES} from '../../constants/enums';
 import {getSpecialtyLabel} from '../../constants/specialties';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {formatMoney} from '../../utils/money';
 import {formatNumber} from '../../utils/numbers';
@@ -18,7 +18,7 @@ import {ProductRow} from './ProductRow';
 import {ProductStatusBadge} from './ProductStatusBadge';
 
 const ProductChips = observer(({filters}) => {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useTranslation();
   const {products, hasPermission} = useStores();
   return (
     <>
@@ -35,7 +35,7 @@ const ProductChips = observer(({filters}) => {
       )}
       <FilterChip
         label={t('products.specialty')}
-        options={getSpecialtyOptions(products.specialties, i18n.language)}
+        options={getSpecialtyOptions(products.specialties, language)}
         {...filters.getChipProps('specialty')}
       />
       <FilterChip
@@ -73,7 +73,7 @@ function getViewRecords(products, view) {
 }
 
 export const ProductListScreen = observer(({navigation, route}) => {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useTranslation();
   const {products, hasPermission} = useStores();
   const filters = useListFilters(['view', 'specialty', 'deviceClass']);
   const {view, ...fieldFilters} = filters.values;
@@ -89,8 +89,7 @@ export const ProductListScreen = observer(({navigation, route}) => {
     !hasDetailPane && {
       title: t('products.specialty'),
       flex: 1.6,
-      renderCell: product =>
-        getSpecialtyLabel(product.specialty, i18n.language),
+      renderCell: product => getSpecialtyLabel(product.specialty, language),
     },
     {
       title: t('products.deviceClass'),

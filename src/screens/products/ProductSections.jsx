@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Badge,
@@ -13,6 +12,7 @@ import {
 } from '../../components';
 import {getSpecialtyLabel} from '../../constants/specialties';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {formatMoney} from '../../utils/money';
 import {formatNumber, formatQty} from '../../utils/numbers';
@@ -77,7 +77,7 @@ export const ProductSummary = observer(({product}) => {
 });
 
 export function ProductProperties({product}) {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useTranslation();
   const formatFlag = flag => t(flag ? 'common.yes' : 'common.no');
   return (
     <Section title={t('products.detailsSection')}>
@@ -87,7 +87,7 @@ export function ProductProperties({product}) {
           {label: t('products.registrant'), value: product.registrant},
           {
             label: t('products.specialty'),
-            value: getSpecialtyLabel(product.specialty, i18n.language),
+            value: getSpecialtyLabel(product.specialty, language),
           },
           {label: t('products.catalogCode'), value: product.catalogCode},
           {label: t('products.udiDi'), value: product.udiDi},

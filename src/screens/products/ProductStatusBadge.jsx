@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {SyncBadge} from '../sync/SyncBadge';
 
 /** Renders nothing for a synced, active product with enough stock. */

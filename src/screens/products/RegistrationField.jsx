@@ -1,9 +1,9 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Button, Column} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {parseRegistrationNumber} from '../../utils/certificateNumbers';
 import {CertificatePicker} from '../certificates/CertificatePicker';
 import {RecordField} from '../common/RecordPicker';

@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Card,
@@ -9,6 +8,7 @@ import {
   Screen,
 } from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatMoney} from '../../utils/money';
 import {PagedList} from '../common/PagedList';
 

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {Chip, IconButton, Row} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {isSelectablePeriod, shiftPeriod} from '../../utils/periods';
 import {PeriodSheet} from './PeriodSheet';
 import {useFormatPeriod} from './useFormatPeriod';

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {
   Column,
   QueryContent,
@@ -11,6 +10,7 @@ import {
 import {useFormat} from '../../hooks/useFormat';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {useColors} from '../../theme';
 import {sumBy} from '../../utils/collections';

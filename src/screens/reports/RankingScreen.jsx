@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {isSelectablePeriod} from '../../utils/periods';
 import {joinParts} from '../../utils/text';
 import {AmountRow, FigureList} from './FigureList';

@@ -1,5 +1,5 @@
 import {Column, Row} from '../../components';
-import {useIsWideLayout} from '../../hooks/useIsWideLayout';
+import {useIsWideLayout} from '../../hooks/useLayout';
 
 /** `side` is beside `children` in the wide layout, and otherwise below them. */
 export function ReportColumns({side, children}) {

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {joinParts} from '../../utils/text';
 import {AmountRow, FigureList} from './FigureList';

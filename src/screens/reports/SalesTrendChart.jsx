@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {BarChart} from '../../components';
 import {useFormat} from '../../hooks/useFormat';
-import {useIsWideLayout} from '../../hooks/useIsWideLayout';
+import {useIsWideLayout} from '../../hooks/useLayout';
 import {useStores} from '../../hooks/useStores';
 import {formatShortMoney} from '../../utils/money';
 import {isSelectablePeriod, parsePeriod} from '../../utils/periods';

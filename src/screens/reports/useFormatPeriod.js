@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
+import {useTranslation} from '../../hooks/useTranslation';
 import {parsePeriod} from '../../utils/periods';
 
 export function useFormatPeriod() {

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ScanSheet} from './ScanSheet';
 
 /** A header action that opens a ScanSheet with `sheetProps`. */

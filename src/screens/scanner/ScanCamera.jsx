@@ -1,8 +1,8 @@
 import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppState, View} from 'react-native';
 import {Banner} from '../../components';
 import {useDeviceServices} from '../../hooks/useDeviceServices';
+import {useTranslation} from '../../hooks/useTranslation';
 import {createStyleHook, radius} from '../../theme';
 
 // A code counts again only after it has been out of view for this long.

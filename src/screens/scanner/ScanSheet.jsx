@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   Banner,
   Button,
@@ -12,6 +11,7 @@ import {
   SheetContent,
 } from '../../components';
 import {useDeviceServices} from '../../hooks/useDeviceServices';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getBatchLabel} from '../../utils/batches';
 import {ScanCamera} from './ScanCamera';
 import {UnknownCodeBanner} from './UnknownCodeBanner';

@@ -1,9 +1,9 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Banner, Button} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ProductPicker} from '../products/ProductPicker';
 
 /** Offers to save `udiDi` on a product, and asks before it replaces another code. */

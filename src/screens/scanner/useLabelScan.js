@@ -1,7 +1,7 @@
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {waitForSheetDismissal} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {describeError} from '../../locales/describeError';
 import {parseUdi, UdiError} from '../../utils/parseUdi';
 import {

@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
   Banner,
@@ -17,6 +16,7 @@ import {
   Section,
   SkeletonRows,
 } from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {spacing} from '../../theme';
 import {joinParts} from '../../utils/text';
 import {SearchResultRow} from './SearchResultRow';

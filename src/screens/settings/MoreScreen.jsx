@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {Button, ListRow, RowGroup, Section, useConfirm} from '../../components';
 import {useRootStore, useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {BUSINESS_MENU} from '../../navigation/businessMenu';
 import {DetailScreen} from '../common/DetailScreen';
 import {SyncStatusRow} from '../sync/SyncStatusRow';

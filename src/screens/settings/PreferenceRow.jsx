@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {ListRow, OptionSheet} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useRootStore} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 
 /** Shows and changes the choice `name` of the SettingsStore. */
 export const PreferenceRow = observer(({name, icon, values}) => {

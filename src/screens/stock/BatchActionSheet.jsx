@@ -1,5 +1,4 @@
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   AppText,
   FormSheet,
@@ -8,6 +7,7 @@ import {
   showToast,
 } from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getBatchLabel} from '../../utils/batches';
 import {formatNumber} from '../../utils/numbers';
 import {joinParts} from '../../utils/text';

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   MenuButton,
   PropertyList,
@@ -11,6 +10,7 @@ import {
 } from '../../components';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {getSaleableQty} from '../../utils/batches';
 import {formatNumber} from '../../utils/numbers';

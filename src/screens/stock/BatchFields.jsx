@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {DateField, FieldRow, NumberField, TextField} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {joinParts} from '../../utils/text';
 import {RecordField} from '../common/RecordPicker';
 import {ProductPicker} from '../products/ProductPicker';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {PickerSheet} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {BatchRow} from './BatchRow';
 
 export function BatchPicker({batches, ...sheetProps}) {

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {Column, ListRow} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getBatchLabel} from '../../utils/batches';
 import {formatNumber} from '../../utils/numbers';
 import {joinParts} from '../../utils/text';

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {AppText, Banner, SummaryCard} from '../../components';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatNumber} from '../../utils/numbers';
 import {joinParts} from '../../utils/text';
 import {getProductIcon} from '../products/getProductIcon';

@@ -1,7 +1,7 @@
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {AppText, FormSheet, ReasonField, showToast} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {RecordField} from '../common/RecordPicker';
 import {CustomerPicker} from '../customers/CustomerPicker';
 import {getGoodsValues, GoodsFields, parseGoodsValues} from './BatchFields';

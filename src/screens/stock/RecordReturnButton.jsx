@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {
   Button,
   ListRow,
@@ -11,6 +10,7 @@ import {COUNTERPARTY_ICONS} from '../../constants/counterpartyIcons';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {getUnreturnedQty, listReturnableOrders} from '../../utils/batchTrace';
 import {joinParts} from '../../utils/text';

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button, Column, IconButton, ListRow, showToast} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {getBatchLabel} from '../../utils/batches';
 import {joinParts} from '../../utils/text';

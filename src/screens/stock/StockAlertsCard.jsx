@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText, Card, Row, Touchable} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {radius, sizes, spacing, useColors} from '../../theme';
 import {formatNumber} from '../../utils/numbers';

@@ -1,7 +1,7 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Badge, ListRow, Row} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {spacing} from '../../theme';
 import {joinParts} from '../../utils/text';
 import {getProductIcon} from '../products/getProductIcon';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {isExpired} from '../../utils/dates';
 
 /** The wording of a batch's dates. */

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {Button, Row, showToast, useConfirm} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {showSavedToast} from '../common/showSavedToast';
 import {ConflictButtons} from './ConflictFields';
 import {useChangeDescription} from './useChangeDescription';

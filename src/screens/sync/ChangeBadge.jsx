@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 
 const BADGE_BY_STATUS = {
   waiting: {tone: 'warning', labelKey: 'sync.queued'},

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText, Button, Column, Row} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 import {radius, spacing, useColors} from '../../theme';
 import {useFieldDescriptions} from '../audit/useFieldDescriptions';
 import {getTableName} from './useChangeDescription';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 
 /** Marks a record with unsent changes. Shows `children` for any other record. */
 export function SyncBadge({record, children = null}) {

@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {
   Banner,
   Card,
@@ -11,6 +10,7 @@ import {
 } from '../../components';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {describeError} from '../../locales/describeError';
 import {joinParts} from '../../utils/text';
 import {ChangeActions} from './ChangeActions';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {
   AppText,
@@ -8,6 +7,7 @@ import {
   waitForSheetDismissal,
 } from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ConflictButtons, ConflictFields} from './ConflictFields';
 
 function ConflictSheet({change, serverRecord, onChoice}) {

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 
 /** The confirmation before signing out, which warns of unsent work. Call it inside an `observer`. */
 export function useSignOutQuestion() {

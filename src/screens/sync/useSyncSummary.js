@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 
 /** The most pressing state of the sync as `{icon, tone, title}`. Call it inside an `observer`. */
 export function useSyncSummary() {

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Button,
@@ -13,6 +12,7 @@ import {
 import {useDeviceServices} from '../../hooks/useDeviceServices';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {createStyleHook, radius, spacing} from '../../theme';
 
 /** Shows and shares a one-time code. `kind` is `invites` or `resets`. */

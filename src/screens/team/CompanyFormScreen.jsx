@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   Card,
   NumberField,
@@ -10,6 +9,7 @@ import {
   TextField,
 } from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getChangedFields, pickFields} from '../../utils/collections';
 import {CreditCodeField} from '../common/CreditCodeField';
 import {FormScreen} from '../common/FormScreen';

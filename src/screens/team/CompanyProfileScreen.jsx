@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {
   IconButton,
   MenuButton,
@@ -7,6 +6,7 @@ import {
   SummaryCard,
 } from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {useHistoryAction} from '../audit/useHistoryAction';
 import {CertificateSection} from '../certificates/CertificateSection';

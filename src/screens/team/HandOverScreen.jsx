@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Button,
@@ -13,6 +12,7 @@ import {
 } from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AllChip, ToggleChip} from '../common/FilterChips';
 import {ListPlaceholder} from '../common/ListPlaceholder';
 import {filterByFields, useListFilters} from '../common/useListFilters';

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {FormSheet, showToast} from '../../components';
 import {TICKET_ASSIGNEE_ROLES} from '../../constants/tickets';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {OWNER_ROLES} from '../../models/CustomerStore';
 import {groupBy} from '../../utils/collections';
 import {joinParts} from '../../utils/text';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Button, showToast} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {CodeSheet} from './CodeSheet';
 
 export function InviteSheet({invite, onClose}) {

@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   Banner,
   Button,
@@ -12,6 +11,7 @@ import {
 } from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {CodeSheet} from './CodeSheet';
 import {RoleSheet} from './RoleSheet';
 

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {AppText, Badge, SummaryCard} from '../../components';
 import {useFormat} from '../../hooks/useFormat';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROLE_ICONS} from './roleIcons';
 
 export function MemberSummaryCard({member, stats}) {

@@ -1,9 +1,9 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {ListRow, QueryContent, RowGroup, Section} from '../../components';
 import {useFormat} from '../../hooks/useFormat';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {joinParts} from '../../utils/text';
 
 function InviteRow({invite, onPress}) {

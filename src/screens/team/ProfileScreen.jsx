@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react-lite';
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   FormSheet,
   ListRow,
@@ -10,6 +9,7 @@ import {
 } from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {DisplayNameField, NewPasswordField} from '../auth/AccountFields';
 import {DetailScreen} from '../common/DetailScreen';
 import {MemberSummaryCard} from './MemberSummaryCard';

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {
   OptionSheet,
   showErrorToast,
   waitForSheetDismissal,
 } from '../../components';
 import {ROLES} from '../../constants/enums';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROLE_ICONS} from './roleIcons';
 
 /** Calls `onSelect(role)` after closing, and shows its rejection as a toast. */

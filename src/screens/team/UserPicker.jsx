@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {PickerSheet} from '../../components';
 import {ROLES} from '../../constants/enums';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {UserRow} from './UserRow';
 
 /** Chooses an active user who has one of `roles`: calls `onSelect(user)`. */

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {TextField} from '../../components';
+import {useTranslation} from '../../hooks/useTranslation';
 
 /** The outcome of a closed ticket; required for a complaint or an adverse event. */
 export function ResolutionField({category}) {

@@ -1,8 +1,8 @@
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Button, FormSheet, Row} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {showSavedToast} from '../common/showSavedToast';
 import {useConflictSheet} from '../sync/useConflictSheet';
 import {ResolutionField} from './ResolutionField';

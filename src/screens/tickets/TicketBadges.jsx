@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components';
 import {TICKET_ICONS} from '../../constants/tickets';
+import {useTranslation} from '../../hooks/useTranslation';
 import {SyncBadge} from '../sync/SyncBadge';
 
 const TONE_BY_STATUS = {

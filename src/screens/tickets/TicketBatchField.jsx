@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react-lite';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   Badge,
   Field,
@@ -13,6 +12,7 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {useFormat} from '../../hooks/useFormat';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {getBatchLabel} from '../../utils/batches';
 import {useBatchDates} from '../stock/useBatchDates';
 

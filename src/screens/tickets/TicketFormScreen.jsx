@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react-lite';
 import {useForm, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   Card,
   ChipField,
@@ -14,6 +13,7 @@ import {
   TICKET_STATUSES,
 } from '../../constants/tickets';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {EMPTY_TICKET} from '../../models/TicketStore';
 import {ROUTES} from '../../navigation/routeNames';
 import {pickFields} from '../../utils/collections';

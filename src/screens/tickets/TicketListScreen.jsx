@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {Chip, FilterChip} from '../../components';
 import {
   TICKET_ASSIGNEE_ROLES,
@@ -7,6 +6,7 @@ import {
   TICKET_STATUSES,
 } from '../../constants/tickets';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {buildOptions} from '../common/buildOptions';
 import {AllChip} from '../common/FilterChips';

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {EmptyCard, ListRow, RowGroup, Section} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {SyncedContent} from '../common/SyncedContent';
 import {TicketRow} from './TicketRow';

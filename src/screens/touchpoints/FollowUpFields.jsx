@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {Card, ChipField, DateField} from '../../components';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {addDays} from '../../utils/dates';
 
 const DAY_COUNT_BY_CHOICE = {

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Banner, Row, TextLink} from '../../components';
 import {useDeviceServices} from '../../hooks/useDeviceServices';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatPosition} from './touchpointFormValues';
 
 /** Takes the result of usePosition. */

@@ -1,7 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   Card,
   DateField,
@@ -12,6 +11,7 @@ import {
 } from '../../components';
 import {TOUCHPOINT_TYPES} from '../../constants/enums';
 import {useStores} from '../../hooks/useStores';
+import {useTranslation} from '../../hooks/useTranslation';
 import {pickFields} from '../../utils/collections';
 import {getLocalDate} from '../../utils/dates';
 import {buildOptions} from '../common/buildOptions';

@@ -4,10 +4,10 @@ import DateTimePicker, {
 import {format} from 'date-fns/format';
 import {parse} from 'date-fns/parse';
 import {useContext, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Keyboard, Platform, Pressable, StyleSheet} from 'react-native';
 import {Button, Sheet} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ThemeContext} from '../../theme';
 
 const PATTERN_BY_MODE = {date: 'yyyy-MM-dd', time: 'HH:mm'};
@@ -18,7 +18,7 @@ function parseValue(value, mode) {
 }
 
 function IosPickerSheet({mode, label, value, onSelect, onClose}) {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useTranslation();
   const colorScheme = useContext(ThemeContext);
   const [date, setDate] = useState(() => parseValue(value, mode));
 
@@ -37,7 +37,7 @@ function IosPickerSheet({mode, label, value, onSelect, onClose}) {
         mode={mode}
         display="spinner"
         value={date}
-        locale={i18n.language}
+        locale={language}
         themeVariant={colorScheme}
         style={styles.picker}
         onValueChange={(event, newDate) => setDate(newDate)}

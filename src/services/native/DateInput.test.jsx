@@ -1,7 +1,6 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
-import '../../locales/i18n';
 import {ThemeContext} from '../../theme';
 import {DateInput} from './DateInput';
 
