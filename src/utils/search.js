@@ -2,9 +2,10 @@ import Fuse from 'fuse.js';
 import {memoizeByObject, sumBy} from './collections';
 
 const MAX_FUZZY_CANDIDATE_COUNT = 100;
+const MAX_TYPOS_PER_CHARACTER = 0.3;
 const FUSE_OPTIONS = {
   keys: ['searchKey'],
-  threshold: 0.3,
+  threshold: MAX_TYPOS_PER_CHARACTER,
   ignoreLocation: true,
 };
 
@@ -18,11 +19,24 @@ function getBigrams(text) {
   );
 }
 
+/** One more segment than `query` may have typos, so a near match contains one unchanged. */
+function getSegments(query) {
+  const segmentCount = Math.floor(query.length * MAX_TYPOS_PER_CHARACTER) + 1;
+  const getOffset = index => Math.round((index * query.length) / segmentCount);
+  return Array.from({length: segmentCount}, (_, index) =>
+    query.slice(getOffset(index), getOffset(index + 1)),
+  );
+}
+
 /** The records that share the most character pairs with `query`. */
 function selectFuzzyCandidates(records, query) {
   const bigrams = getBigrams(query);
   const recordsByMissCount = bigrams.map(() => []);
-  for (const record of records) {
+  const segments = getSegments(query);
+  const possibleMatches = records.filter(({searchKey}) =>
+    segments.some(segment => searchKey.includes(segment)),
+  );
+  for (const record of possibleMatches) {
     const missCount = sumBy(bigrams, bigram =>
       record.searchKey.includes(bigram) ? 0 : 1,
     );
@@ -42,13 +56,26 @@ export const findFuzzyMatches = memoizeByObject((records, query) =>
     .map(result => result.item),
 );
 
+const lastSearchByRecords = new WeakMap();
+
 /** The records whose `searchKey` contains every word of a normalized `query`. */
-export const findExactMatches = memoizeByObject((records, query) => {
+export function findExactMatches(records, query) {
+  const lastSearch = lastSearchByRecords.get(records);
+  if (lastSearch?.query === query) {
+    return lastSearch.matches;
+  }
+  // Typing on can only narrow the last matches.
+  const candidates =
+    lastSearch && query.startsWith(lastSearch.query)
+      ? lastSearch.matches
+      : records;
   const words = query.split(/\s+/);
-  return records.filter(record =>
+  const matches = candidates.filter(record =>
     words.every(word => record.searchKey.includes(word)),
   );
-});
+  lastSearchByRecords.set(records, {query, matches});
+  return matches;
+}
 
 /** The exact matches, or else the near ones. The same arguments return the same array. */
 export function searchRecords(records, searchText) {

@@ -17,3 +17,17 @@ test.each([
 test('finds nothing for unrelated text', () => {
   expect(searchRecords([hospital, pharmacy], 'qwxz')).toEqual([]);
 });
+
+test('deleting a character finds the records that it excluded', () => {
+  const records = [hospital, pharmacy];
+  searchRecords(records, '民医');
+
+  expect(searchRecords(records, '民')).toEqual(records);
+});
+
+test('typing a character narrows the results', () => {
+  const records = [hospital, pharmacy];
+  searchRecords(records, '民');
+
+  expect(searchRecords(records, '民医')).toEqual([hospital]);
+});
