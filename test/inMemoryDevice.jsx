@@ -83,6 +83,7 @@ export function createDeviceServices(overrides) {
     getLocale: () => 'en-US',
     setColorScheme: jest.fn(),
     setLanguage: null,
+    setWindowTitle: null,
     storage: createStorage(),
     tokenStorage: createTokenStorage(),
     network: createNetwork(),

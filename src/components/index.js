@@ -12,6 +12,7 @@ export * from './Chart/DonutChart';
 export * from './Chart/StackedBar';
 export * from './Chip/Chip';
 export * from './Chip/FilterChip';
+export * from './Deferred/Deferred';
 export * from './Form/ChoiceFields';
 export * from './Form/DateField';
 export * from './Form/Field';

@@ -95,9 +95,10 @@ export class HandOverStore {
         .map(record =>
           createItem('opportunities', record, record.title, record.ownerId),
         ),
-      ...tickets.map(record =>
-        createItem('tickets', record, record.issue, record.assigneeId),
-      ),
+      ...tickets.map(record => ({
+        ...createItem('tickets', record, record.issue, record.assigneeId),
+        searchKey: this.workspace.tickets.buildSearchKey(record),
+      })),
     ];
   }
 

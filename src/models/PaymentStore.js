@@ -1,9 +1,10 @@
-import {computed, makeObservable} from 'mobx';
+import {makeObservable} from 'mobx';
 
 import {createPaymentsApi} from '../services/api/paymentsApi';
 import {fetchAllItems} from '../services/api/resourceApi';
 import {groupBy, sortBy} from '../utils/collections';
 import {RecordStore} from './RecordStore';
+import {retainedComputed} from './retainedLists';
 
 export class PaymentStore extends RecordStore {
   constructor(workspace) {
@@ -13,7 +14,7 @@ export class PaymentStore extends RecordStore {
       readPermission: 'payments.read',
       hasCacheWindow: true,
     });
-    makeObservable(this, {paymentsByOrderId: computed});
+    makeObservable(this, {paymentsByOrderId: retainedComputed});
   }
 
   get paymentsByOrderId() {

@@ -22,6 +22,7 @@ export class RecordStore {
     makeObservable(this, {
       unsentRecordById: computed,
       records: retainedComputed,
+      isRestored: computed,
       hasLoaded: computed,
     });
   }
@@ -34,6 +35,11 @@ export class RecordStore {
   /** Whether `records` is a complete list, from the device or the server. */
   get hasLoaded() {
     return this.cache.hasLoaded;
+  }
+
+  /** Whether the store is known to have no records. */
+  get isEmpty() {
+    return this.hasLoaded && this.records.length === 0;
   }
 
   /** Overridden to add the defaults and derived values that the server would. */

@@ -68,6 +68,7 @@ export class RootStore {
     try {
       await this.settings.restoreChoices();
       await this.session.restoreSession();
+      await this.workspace?.restoreFirstScreen();
     } finally {
       runInAction(() => {
         this.isReady = true;

@@ -16,6 +16,7 @@ export class StockStore {
     this.workspace = workspace;
     this.movesApi = createStockMovesApi(workspace.client);
     makeObservable(this, {
+      hasLoaded: computed,
       nearExpiryEndDate: computed,
       items: retainedComputed,
       itemsByView: retainedComputed,
@@ -63,8 +64,11 @@ export class StockStore {
     };
   }
 
-  /** An archived product stays listed while it has stock. */
+  /** Empty until `hasLoaded`. An archived product stays listed while it has stock. */
   get items() {
+    if (!this.hasLoaded) {
+      return [];
+    }
     const {workspace, nearExpiryEndDate} = this;
     const {products, batches, today} = workspace;
     const {batchesByProductId} = batches;

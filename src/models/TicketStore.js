@@ -32,7 +32,10 @@ export class TicketStore extends RecordStore {
       readPermission: 'tickets.read',
       chunkSize: TICKETS_PER_CHUNK,
     });
-    makeObservable(this, {sortedRecords: computed});
+    makeObservable(this, {
+      sortedRecords: computed,
+      searchableRecords: computed,
+    });
   }
 
   completeUnsentRecord(ticket) {
@@ -62,13 +65,20 @@ export class TicketStore extends RecordStore {
     return normalizeSearchText(terms.filter(Boolean).join(' '));
   }
 
-  /** Unresolved tickets first, then newest first. Each has a `searchKey`. */
+  /** Unresolved tickets first, then newest first. */
   get sortedRecords() {
     return sortBy(
       this.records,
       ticket => `${Number(isUnresolved(ticket))} ${ticket.createdAt}`,
       'descending',
-    ).map(ticket => ({...ticket, searchKey: this.buildSearchKey(ticket)}));
+    );
+  }
+
+  get searchableRecords() {
+    return this.sortedRecords.map(ticket => ({
+      ...ticket,
+      searchKey: this.buildSearchKey(ticket),
+    }));
   }
 
   isUnassigned(ticket) {
@@ -90,9 +100,9 @@ export class TicketStore extends RecordStore {
   }
 
   /** Besides field values, `status` may be `unresolved` and `assigneeId` `unassigned`. */
-  filterTickets(filters) {
+  filterTickets(filters, tickets = this.sortedRecords) {
     const entries = Object.entries(filters);
-    return this.sortedRecords.filter(ticket =>
+    return tickets.filter(ticket =>
       entries.every(([name, value]) => this.matchesFilter(ticket, name, value)),
     );
   }

@@ -1,4 +1,4 @@
-import {action, computed, makeObservable, observableRef} from 'mobx';
+import {action, computed, makeObservable, observableRef, when} from 'mobx';
 import {AppState} from 'react-native';
 import {createOperationsApi} from '../services/api/operationsApi';
 import {ImageUploader} from '../services/sync/ImageUploader';
@@ -64,11 +64,28 @@ export class Workspace {
   async handleScopeChange() {
     await this.session.refreshAccessToken();
     await this.queries.clearResults();
+    await this.listPreviews.clearRows();
+  }
+
+  /** Reads what the first screen shows, so that it renders once. Never rejects. */
+  restoreFirstScreen() {
+    return Promise.all([
+      this.queries.restoreResult(this.dashboard.getFiguresQuery().key),
+      this.listPreviews.restoreRows(),
+    ]);
+  }
+
+  async prepareLists() {
+    await when(() => this.sync.caches.isRestored);
+    await precomputeLists(this);
+    await when(() => !this.sync.isSyncing);
+    await this.listPreviews.saveRows();
   }
 
   refreshIfActive() {
     if (AppState.currentState === 'background') {
       this.sync.caches.persistCaches();
+      this.listPreviews.saveRows();
     } else {
       this.now = new Date();
       this.sync.syncNow();
@@ -77,10 +94,8 @@ export class Workspace {
 
   startSyncing() {
     // The first sync reports an unreadable queue as its `lastError`.
-    this.sync.restoreState().then(
-      () => precomputeLists(this),
-      () => {},
-    );
+    this.sync.restoreState().catch(() => {});
+    this.prepareLists();
     const unsubscribeNetwork = this.deviceServices.network.subscribe(
       this.settings.serverUrl,
       isOnline => this.sync.setOnline(isOnline),

@@ -6,6 +6,7 @@ import {CustomerStore} from './CustomerStore';
 import {DashboardStore} from './DashboardStore';
 import {FinanceStore} from './FinanceStore';
 import {FulfilmentStore} from './FulfilmentStore';
+import {ListPreviewStore} from './ListPreviewStore';
 import {MediaStore} from './MediaStore';
 import {OpportunityStore} from './OpportunityStore';
 import {OrderStore} from './OrderStore';
@@ -44,5 +45,6 @@ export function createAreaStores(workspace) {
     audit: new AuditStore(workspace),
     dashboard: new DashboardStore(workspace),
     reports: new ReportStore(workspace),
+    listPreviews: new ListPreviewStore(workspace),
   };
 }

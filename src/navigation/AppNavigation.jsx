@@ -4,9 +4,7 @@ import {observer} from 'mobx-react-lite';
 import {useMemo} from 'react';
 import {useDeviceServices} from '../hooks/useDeviceServices';
 import {useRootStore, useStores, WorkspaceContext} from '../hooks/useStores';
-import {useTranslation} from '../hooks/useTranslation';
 import {useColors} from '../theme';
-import {joinParts} from '../utils/text';
 import {createLinking} from './createLinking';
 import {HomeTabs} from './HomeTabs';
 import {ROUTES} from './routeNames';
@@ -15,12 +13,18 @@ import {STACK_SCREENS} from './stackScreens';
 import {WorkspaceLayout, WorkspaceScreenLayout} from './WorkspaceLayout';
 
 const Stack = createNativeStackNavigator();
+const HOME_SCREEN = {name: ROUTES.home, component: HomeTabs, storeNames: []};
 
 function ScreenStack({screens, ...navigatorProps}) {
   return (
     <Stack.Navigator screenOptions={{headerShown: false}} {...navigatorProps}>
-      {screens.map(({name, component}) => (
-        <Stack.Screen key={name} name={name} component={component} />
+      {screens.map(({name, component, storeNames}) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{storeNames}}
+        />
       ))}
     </Stack.Navigator>
   );
@@ -33,7 +37,7 @@ const WorkspaceStack = observer(() => {
   );
   return (
     <ScreenStack
-      screens={[{name: ROUTES.home, component: HomeTabs}, ...permittedScreens]}
+      screens={[HOME_SCREEN, ...permittedScreens]}
       layout={props => <WorkspaceLayout {...props} />}
       screenLayout={props => <WorkspaceScreenLayout {...props} />}
     />
@@ -41,7 +45,6 @@ const WorkspaceStack = observer(() => {
 });
 
 export const AppNavigation = observer(() => {
-  const {t} = useTranslation();
   const {workspace} = useRootStore();
   const {basePath} = useDeviceServices();
   const {background} = useColors();
@@ -60,10 +63,7 @@ export const AppNavigation = observer(() => {
       <NavigationContainer
         theme={theme}
         linking={linking}
-        documentTitle={{
-          formatter: options =>
-            joinParts([options?.title, t('common.appName')]),
-        }}>
+        documentTitle={{enabled: false}}>
         {isSignedIn ? (
           <WorkspaceStack />
         ) : (

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {Column, ScreenPlacementContext} from '../components';
 import {useIsWideLayout} from '../hooks/useLayout';
+import {CacheLoader} from './CacheLoader';
 import {isTopLevelRoute, useIsSuperseded} from './topLevelRoutes';
 import {ROUTES} from './routeNames';
 import {Sidebar} from './Sidebar';
@@ -18,7 +19,7 @@ export function WorkspaceLayout({state, navigation, children}) {
 }
 
 /** A screen that the sidebar opens looks like a tab. */
-export function WorkspaceScreenLayout({route, children}) {
+export function WorkspaceScreenLayout({route, options, children}) {
   const isInSidebar = useIsWideLayout() && isTopLevelRoute(route);
   const isSuperseded = useIsSuperseded(route);
   // HomeTabs unmounts its own screens: its navigator holds the selected tab.
@@ -27,7 +28,7 @@ export function WorkspaceScreenLayout({route, children}) {
   }
   return (
     <ScreenPlacementContext value={isInSidebar ? 'tab' : 'stack'}>
-      {children}
+      <CacheLoader storeNames={options.storeNames}>{children}</CacheLoader>
     </ScreenPlacementContext>
   );
 }

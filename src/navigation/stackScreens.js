@@ -15,7 +15,10 @@ import {syncScreens} from './screens/syncScreens';
 import {teamScreens} from './screens/teamScreens';
 import {ticketScreens} from './screens/ticketScreens';
 
-/** The screens that open above the tabs, for users with their `permission`. */
+/**
+ * The screens that open above the tabs, for users with their `permission`. After
+ * a launch, one with `storeNames` waits only for those caches; see CacheLoader.
+ */
 export const STACK_SCREENS = [
   ...certificateScreens,
   ...customerScreens,

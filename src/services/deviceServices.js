@@ -13,6 +13,7 @@
  *   Applies the user's choice to system views such as dialogs and the keyboard.
  * @property {((language: string) => void) | null} setLanguage Declares the
  *   language of the app's texts, on a device that needs it for fonts and speech.
+ * @property {((title: string) => void) | null} setWindowTitle
  * @property {KeyValueStorage} storage
  * @property {TokenStorage} tokenStorage
  * @property {Network} network

@@ -13,3 +13,7 @@ export function setColorScheme(scheme) {
 export function setLanguage(language) {
   document.documentElement.lang = language;
 }
+
+export function setWindowTitle(title) {
+  document.title = title;
+}

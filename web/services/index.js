@@ -1,4 +1,4 @@
-import {setColorScheme, setLanguage} from './appearance';
+import {setColorScheme, setLanguage, setWindowTitle} from './appearance';
 import {camera} from './camera';
 import {DateInput} from './DateInput';
 import {files} from './files';
@@ -17,6 +17,7 @@ export const browserServices = {
   getLocale: () => navigator.language,
   setColorScheme,
   setLanguage,
+  setWindowTitle,
   storage,
   network,
   DateInput,

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {createContext, useContext, useEffect} from 'react';
+import {createContext, useContext} from 'react';
 import {StyleSheet} from 'react-native';
 import {useIsWideLayout} from '../../hooks/useLayout';
 import {useTranslation} from '../../hooks/useTranslation';
@@ -7,6 +7,7 @@ import {sizes, spacing} from '../../theme';
 import {AppText} from '../AppText/AppText';
 import {IconButton} from '../Button/IconButton';
 import {Column, Row} from '../Layout/Layout';
+import {useWindowTitle} from './useWindowTitle';
 
 /** Where a screen is shown: on the `stack`, as a `tab`, or as a `pane` beside a list. */
 export const ScreenPlacementContext = createContext('stack');
@@ -17,12 +18,7 @@ export function ScreenHeader({title, overline, actions}) {
   const placement = useContext(ScreenPlacementContext);
   const wideStyle = useIsWideLayout() && styles.wideHeader;
 
-  // The navigator names a browser's tab after this option.
-  useEffect(() => {
-    if (placement !== 'pane') {
-      navigation.setOptions({title});
-    }
-  }, [navigation, placement, title]);
+  useWindowTitle(placement === 'pane' ? null : title);
 
   if (placement !== 'stack') {
     return (

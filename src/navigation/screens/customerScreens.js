@@ -28,6 +28,15 @@ export const customerScreens = [
     path: 'customers/:id',
     permission: 'customers.read',
     component: CustomerDetailScreen,
+    storeNames: [
+      'users',
+      'customers',
+      'contacts',
+      'touchpoints',
+      'opportunities',
+      'orders',
+      'payments',
+    ],
   },
   {
     name: ROUTES.contactForm,
@@ -46,5 +55,6 @@ export const customerScreens = [
     path: 'follow-ups',
     permission: 'pipeline.read',
     component: FollowUpsScreen,
+    storeNames: ['customers', 'touchpoints'],
   },
 ];

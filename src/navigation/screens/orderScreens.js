@@ -26,6 +26,7 @@ export const orderScreens = [
     path: 'orders/:id',
     permission: 'orders.read',
     component: OrderDetailScreen,
+    storeNames: ['users', 'orders', 'products', 'payments'],
   },
   {
     name: ROUTES.shareOrder,

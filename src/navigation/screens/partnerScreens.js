@@ -9,6 +9,7 @@ export const partnerScreens = [
     path: 'partners',
     permission: 'partners.read',
     component: PartnerListScreen,
+    storeNames: [],
   },
   {
     name: ROUTES.partnerForm,

@@ -9,6 +9,7 @@ export const productScreens = [
     path: 'products',
     permission: 'products.read',
     component: ProductListScreen,
+    storeNames: [],
   },
   {
     name: ROUTES.productForm,
@@ -21,5 +22,6 @@ export const productScreens = [
     path: 'products/:id',
     permission: 'products.read',
     component: ProductDetailScreen,
+    storeNames: ['products', 'certificates'],
   },
 ];

@@ -23,6 +23,7 @@ export const stockScreens = [
     path: 'stock/:id',
     permission: 'stock.read',
     component: ProductStockScreen,
+    storeNames: ['products'],
   },
   {
     name: ROUTES.batchDetail,

@@ -2,14 +2,15 @@ import {computed} from 'mobx';
 import {observer} from 'mobx-react-lite';
 import {useMemo} from 'react';
 import {FilterChip} from '../../components';
-import {getSpecialtyLabel} from '../../constants/specialties';
 import {useStores} from '../../hooks/useStores';
 import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {CERTIFICATE_TYPES, OWNER_TYPES} from '../../utils/certificates';
+import {buildOptions} from '../common/buildOptions';
 import {AllChip} from '../common/FilterChips';
 import {ListScreen} from '../common/ListScreen';
 import {useListFilters} from '../common/useListFilters';
+import {getSpecialtyOptions} from '../products/getSpecialtyOptions';
 import {SyncBadge} from '../sync/SyncBadge';
 import {CertificateDetailScreen} from './CertificateDetailScreen';
 import {CertificateRow} from './CertificateRow';
@@ -38,42 +39,35 @@ const CertificateChips = observer(({filters}) => {
   const {certificates, products} = useStores();
   const totalCount = useFilteredCertificates({}).length;
   const ownerTypes = OWNER_TYPES.filter(type => certificates.canRead(type));
-  const specialties = new Set(
-    products.activeRecords.map(product => product.specialty).filter(Boolean),
-  );
-  const getOptions = (values, section) =>
-    values.map(value => ({
-      value,
-      label: t(`certificates.${section}.${value}`),
-    }));
 
   return (
     <>
       <AllChip filters={filters} count={totalCount} />
       <FilterChip
         label={t('certificates.validity')}
-        options={getOptions(VALIDITY_FILTERS, 'validityFilters')}
+        options={buildOptions(
+          t,
+          'certificates.validityFilters',
+          VALIDITY_FILTERS,
+        )}
         {...filters.getChipProps('validity')}
       />
       {ownerTypes.length > 1 && (
         <FilterChip
           label={t('certificates.ownerType')}
-          options={getOptions(ownerTypes, 'ownerTypes')}
+          options={buildOptions(t, 'certificates.ownerTypes', ownerTypes)}
           {...filters.getChipProps('ownerType')}
         />
       )}
       <FilterChip
         label={t('certificates.type')}
-        options={getOptions(CERTIFICATE_TYPES, 'types')}
+        options={buildOptions(t, 'certificates.types', CERTIFICATE_TYPES)}
         {...filters.getChipProps('type')}
       />
-      {specialties.size > 0 && (
+      {products.specialties.length > 0 && (
         <FilterChip
           label={t('certificates.specialty')}
-          options={[...specialties].sort().map(value => ({
-            value,
-            label: getSpecialtyLabel(value, language),
-          }))}
+          options={getSpecialtyOptions(products.specialties, language)}
           {...filters.getChipProps('specialty')}
         />
       )}
@@ -129,11 +123,7 @@ export const CertificateListScreen = observer(({navigation}) => {
       title={t('certificates.title')}
       filters={filters}
       searchPlaceholder={t('certificates.searchPlaceholder')}
-      chips={
-        certificates.records.length > 0 && (
-          <CertificateChips filters={filters} />
-        )
-      }
+      chips={!certificates.isEmpty && <CertificateChips filters={filters} />}
       items={filters.searchRecords(records)}
       exportPath="/exports/certificates"
       hasLoaded={certificates.hasLoaded}

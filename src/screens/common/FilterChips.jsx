@@ -2,11 +2,12 @@ import {observer} from 'mobx-react-lite';
 import {Chip} from '../../components';
 import {useTranslation} from '../../hooks/useTranslation';
 
+/** A `count` of 0, as while the list loads, is left out. */
 export function AllChip({filters, count}) {
   const {t} = useTranslation();
   return (
     <Chip
-      label={t('common.allCount', {count})}
+      label={count > 0 ? t('common.allCount', {count}) : t('common.all')}
       isSelected={!filters.hasFilters}
       onPress={filters.clearFilters}
     />

@@ -49,6 +49,7 @@ function ListItem({item, isSelected, renderRow, onOpen}) {
  * - `detail`: `{routeName, Component, params?}` of the screen that takes the param `id`
  * - `emptyState`: `{icon, title, message}`
  * - `createAction`: `{label, onPress}`, or false if the user may not create
+ * - `previewName`: the list of ListPreviewStore that is shown until `hasLoaded`
  * - `exportPath`: the API path that exports `items`
  * - `toolbar` stays above the search input; `header` and `footer` scroll
  */
@@ -63,6 +64,7 @@ export const ListScreen = observer(
     chips,
     items,
     hasLoaded,
+    previewName,
     renderRow,
     columns,
     detail,
@@ -72,16 +74,18 @@ export const ListScreen = observer(
     createAction,
     exportPath,
   }) => {
-    const {sync} = useStores();
+    const {sync, listPreviews} = useStores();
     const navigation = useNavigation();
     const route = useRoute();
     const isWide = useIsWideLayout();
     const {width} = useWindowDimensions();
     const selectedId = isWide ? route.params?.selectedId : undefined;
+    const showsPreview = !hasLoaded && !filters.isNarrowed;
+    const rows = (showsPreview && listPreviews.getRows(previewName)) || items;
     const isTable =
       isWide &&
       columns &&
-      items.length > 0 &&
+      rows.length > 0 &&
       (!selectedId || width >= TABLE_WITH_PANE_WIDTH);
     const isBlank = hasLoaded && items.length === 0 && !filters.isNarrowed;
     const hasFloatingButton = Boolean(createAction) && !isWide && !isBlank;
@@ -111,7 +115,11 @@ export const ListScreen = observer(
       <>
         {actions}
         {exportPath && !isBlank ? (
-          <ExportButton path={exportPath} records={items} fileName={title} />
+          <ExportButton
+            path={exportPath}
+            records={hasLoaded ? items : []}
+            fileName={title}
+          />
         ) : null}
         {isWide && createAction && (
           <Button isCompact icon="plus" {...createAction} />
@@ -142,7 +150,7 @@ export const ListScreen = observer(
           <CardList
             // New results start at the top, and only their first rows render at once.
             key={filters.searchText}
-            items={items}
+            items={rows}
             renderRow={renderItem}
             header={header}
             headerRow={isTable && <TableHeader columns={columns} />}

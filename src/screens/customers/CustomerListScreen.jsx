@@ -126,12 +126,11 @@ export const CustomerListScreen = observer(({navigation, route}) => {
       }
       filters={filters}
       searchPlaceholder={t('customers.searchPlaceholder')}
-      chips={
-        customers.records.length > 0 && <CustomerChips filters={filters} />
-      }
+      chips={!customers.isEmpty && <CustomerChips filters={filters} />}
       items={filters.searchRecords(filterByFields(ownerRecords, fieldFilters))}
       exportPath="/exports/customers"
       hasLoaded={customers.hasLoaded}
+      previewName="customers"
       renderRow={(customer, rowProps) => (
         <CustomerRow customer={customer} {...rowProps} />
       )}

@@ -1,6 +1,13 @@
 import {observer} from 'mobx-react-lite';
 import {StyleSheet} from 'react-native';
-import {Banner, Column, ErrorState, IconButton, Row} from '../../components';
+import {
+  Banner,
+  Column,
+  Deferred,
+  ErrorState,
+  IconButton,
+  Row,
+} from '../../components';
 import {useIsWideLayout} from '../../hooks/useLayout';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
@@ -87,8 +94,10 @@ function DashboardContent({figures}) {
     <>
       {overview}
       {work}
-      {opportunities}
-      {reminders}
+      <Deferred>
+        {opportunities}
+        {reminders}
+      </Deferred>
       <RepActivitySection />
     </>
   );

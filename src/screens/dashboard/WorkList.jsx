@@ -42,15 +42,18 @@ export const WorkList = observer(({figures, collapsedRowCount}) => {
   const {t} = useTranslation();
   const {formatReportMoney} = useFormat();
   const navigation = useNavigation();
-  const {user, touchpoints, tickets} = useStores();
+  const {user, customers, touchpoints, tickets} = useStores();
   const [isExpanded, setIsExpanded] = useState(false);
   const items = getWorkItems(user.role, {
     ...figures,
     tickets,
     followUps: touchpoints.customersByFollowUpView,
   });
+  const isComplete = [customers, touchpoints, tickets].every(
+    store => store.isRestored,
+  );
 
-  if (items.length === 0) {
+  if (items.length === 0 && isComplete) {
     return (
       <EmptyCard
         icon="check-all"

@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {
   AppText,
   Card,
+  Deferred,
   IconButton,
   MenuButton,
   PropertyList,
@@ -150,17 +151,19 @@ const OrderDetail = observer(({order}) => {
             </Card>
           </Section>
         ) : null}
-        <OrderStockDocuments order={order} />
-        {!order.approvedAt && checklist}
-        {showsPayments && (
-          <OrderPayments
-            order={order}
-            onEditBilling={actionByName.editBilling.onPress}
-          />
-        )}
-        {order.approvedAt && checklist}
-        <CertificatePackRow order={order} />
-        <OrderProperties order={order} />
+        <Deferred>
+          <OrderStockDocuments order={order} />
+          {!order.approvedAt && checklist}
+          {showsPayments && (
+            <OrderPayments
+              order={order}
+              onEditBilling={actionByName.editBilling.onPress}
+            />
+          )}
+          {order.approvedAt && checklist}
+          <CertificatePackRow order={order} />
+          <OrderProperties order={order} />
+        </Deferred>
       </DetailScreen>
       {sheetAction === 'pay' && (
         <PaymentSheet order={order} onClose={closeSheet} />

@@ -7,6 +7,7 @@ import {
   Row,
   RowContainer,
   RowGroup,
+  useIsFirstRender,
 } from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {useTranslation} from '../../hooks/useTranslation';
@@ -17,6 +18,9 @@ import {getLineTotalFen} from '../../utils/orders';
 import {LineProduct} from './LineProduct';
 import {LineReview} from './LineReview';
 import {OrderTotal} from './OrderTotal';
+
+// The lines that fit on a phone below the order's summary.
+const FIRST_LINE_COUNT = 4;
 
 function LineProgress({kind, line}) {
   const {t} = useTranslation();
@@ -82,6 +86,9 @@ const OrderLineRow = observer(({order, line}) => {
 
 export function OrderLinesCard({order}) {
   const {t} = useTranslation();
+  const lines = useIsFirstRender()
+    ? order.lines.slice(0, FIRST_LINE_COUNT)
+    : order.lines;
   return (
     <RowGroup>
       {order.lines.length === 0 && (
@@ -95,7 +102,7 @@ export function OrderLinesCard({order}) {
           </Column>
         </RowContainer>
       )}
-      {order.lines.map(line => (
+      {lines.map(line => (
         <OrderLineRow key={line.id} order={order} line={line} />
       ))}
       <RowContainer>

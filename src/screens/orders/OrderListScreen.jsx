@@ -4,7 +4,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
 import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
-import {groupBy} from '../../utils/collections';
+import {groupBy, memoizeByObject} from '../../utils/collections';
 import {formatMoney} from '../../utils/money';
 import {
   getDisplayStatus,
@@ -18,6 +18,10 @@ import {OrderChips} from './OrderChips';
 import {OrderDetailScreen} from './OrderDetailScreen';
 import {OrderRow} from './OrderRow';
 import {OrderStatusBadge} from './OrderStatusBadge';
+
+const groupByStatus = memoizeByObject(orders =>
+  groupBy(orders, getDisplayStatus),
+);
 
 function useOrderColumns(kind) {
   const {t} = useTranslation();
@@ -66,7 +70,7 @@ export const OrderListScreen = observer(({navigation, route}) => {
   const allOrders = counterpartyId
     ? orders.getCounterpartyOrders(counterpartyId)
     : orders.getOrdersOfKind(kind);
-  const ordersByStatus = groupBy(allOrders, getDisplayStatus);
+  const ordersByStatus = groupByStatus(allOrders);
   const items = filters.searchRecords(
     status ? (ordersByStatus.get(status) ?? []) : allOrders,
   );
@@ -104,7 +108,7 @@ export const OrderListScreen = observer(({navigation, route}) => {
       filters={filters}
       searchPlaceholder={t(`orders.${kind}.searchPlaceholder`)}
       chips={
-        (allOrders.length > 0 || filters.hasFilters) && (
+        (!orders.hasLoaded || allOrders.length > 0 || filters.hasFilters) && (
           <OrderChips
             kind={kind}
             filters={filters}
@@ -115,6 +119,7 @@ export const OrderListScreen = observer(({navigation, route}) => {
       items={items}
       exportPath="/exports/orders"
       hasLoaded={orders.hasLoaded}
+      previewName={`${kind}Orders`}
       renderRow={(order, rowProps) => <OrderRow order={order} {...rowProps} />}
       columns={columns}
       detail={{routeName: ROUTES.orderDetail, Component: OrderDetailScreen}}

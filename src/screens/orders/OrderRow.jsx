@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {AppText, Column, ListRow} from '../../components';
 import {useFormat} from '../../hooks/useFormat';
 import {useTranslation} from '../../hooks/useTranslation';
@@ -6,7 +7,7 @@ import {joinParts} from '../../utils/text';
 import {OrderStatusBadge} from './OrderStatusBadge';
 
 /** A row that `omitsCounterparty` has the order's number as its title. */
-export function OrderRow({order, omitsCounterparty, ...rowProps}) {
+export const OrderRow = memo(({order, omitsCounterparty, ...rowProps}) => {
   const {t} = useTranslation();
   const {formatShortDate} = useFormat();
   const orderNo = order.orderNo ?? t('orders.unnumbered');
@@ -26,4 +27,4 @@ export function OrderRow({order, omitsCounterparty, ...rowProps}) {
       {...rowProps}
     />
   );
-}
+});

@@ -89,7 +89,7 @@ export const PartnerListScreen = observer(({navigation, route}) => {
       title={t('partners.title')}
       filters={filters}
       searchPlaceholder={t('partners.searchPlaceholder')}
-      chips={partners.records.length > 0 && <PartnerChips filters={filters} />}
+      chips={!partners.isEmpty && <PartnerChips filters={filters} />}
       items={filters.searchRecords(records)}
       exportPath="/exports/partners"
       hasLoaded={partners.hasLoaded}

@@ -1,6 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {Banner, Button, ListRow, MenuButton, RowGroup} from '../../components';
+import {
+  Banner,
+  Button,
+  Deferred,
+  ListRow,
+  MenuButton,
+  RowGroup,
+} from '../../components';
 import {useStores} from '../../hooks/useStores';
 import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
@@ -90,13 +97,15 @@ const ProductDetail = observer(({product}) => {
       )}
       <CertificateSection ownerType="product" owner={product} />
       <ProductProperties product={product} />
-      <RecordImages
-        kind="photo"
-        store={products}
-        record={product}
-        canAdd={canWrite && !product.archivedAt}
-      />
-      <ProductSuppliers product={product} />
+      <Deferred>
+        <RecordImages
+          kind="photo"
+          store={products}
+          record={product}
+          canAdd={canWrite && !product.archivedAt}
+        />
+        <ProductSuppliers product={product} />
+      </Deferred>
       {conflictSheet}
     </DetailScreen>
   );

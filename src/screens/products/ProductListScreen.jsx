@@ -28,9 +28,13 @@ const ProductChips = observer(({filters}) => {
           filters={filters}
           name="view"
           value="lowStock"
-          label={t('products.lowStockCount', {
-            count: products.lowStockRecords.length,
-          })}
+          label={
+            products.hasLoaded
+              ? t('products.lowStockCount', {
+                  count: products.lowStockRecords.length,
+                })
+              : t('products.lowStock')
+          }
         />
       )}
       <FilterChip
@@ -120,10 +124,11 @@ export const ProductListScreen = observer(({navigation, route}) => {
       title={t('products.title')}
       filters={filters}
       searchPlaceholder={t('products.searchPlaceholder')}
-      chips={products.records.length > 0 && <ProductChips filters={filters} />}
+      chips={!products.isEmpty && <ProductChips filters={filters} />}
       items={filters.searchRecords(records)}
       exportPath="/exports/products"
       hasLoaded={products.hasLoaded}
+      previewName="products"
       renderRow={(product, rowProps) => (
         <ProductRow product={product} {...rowProps} />
       )}

@@ -1,5 +1,12 @@
 import {observer} from 'mobx-react-lite';
-import {Button, ListRow, RowGroup, Section, useConfirm} from '../../components';
+import {
+  Button,
+  Deferred,
+  ListRow,
+  RowGroup,
+  Section,
+  useConfirm,
+} from '../../components';
 import {useRootStore, useStores} from '../../hooks/useStores';
 import {useTranslation} from '../../hooks/useTranslation';
 import {BUSINESS_MENU} from '../../navigation/businessMenu';
@@ -40,29 +47,31 @@ export const MoreScreen = observer(({navigation}) => {
           )}
         </RowGroup>
       </Section>
-      <Section title={t('settings.preferences')}>
+      <Deferred>
+        <Section title={t('settings.preferences')}>
+          <RowGroup>
+            <PreferenceRow
+              name="language"
+              icon="translate"
+              values={['system', 'zh-CN', 'en']}
+            />
+            <PreferenceRow
+              name="colorScheme"
+              icon="theme-light-dark"
+              values={['system', 'light', 'dark']}
+            />
+          </RowGroup>
+        </Section>
         <RowGroup>
-          <PreferenceRow
-            name="language"
-            icon="translate"
-            values={['system', 'zh-CN', 'en']}
-          />
-          <PreferenceRow
-            name="colorScheme"
-            icon="theme-light-dark"
-            values={['system', 'light', 'dark']}
-          />
+          <SyncStatusRow />
         </RowGroup>
-      </Section>
-      <RowGroup>
-        <SyncStatusRow />
-      </RowGroup>
-      <Button
-        variant="danger"
-        icon="logout"
-        label={t('settings.signOut')}
-        onPress={signOut}
-      />
+        <Button
+          variant="danger"
+          icon="logout"
+          label={t('settings.signOut')}
+          onPress={signOut}
+        />
+      </Deferred>
     </DetailScreen>
   );
 });

@@ -14,6 +14,8 @@ import {StockBadge, StockRow} from './StockRow';
 const StockChips = observer(({filters}) => {
   const {t} = useTranslation();
   const {stock} = useStores();
+  const getLabel = (name, items) =>
+    stock.hasLoaded ? `${name} ${items.length}` : name;
   return (
     <>
       <AllChip filters={filters} count={stock.items.length} />
@@ -23,7 +25,7 @@ const StockChips = observer(({filters}) => {
           filters={filters}
           name="view"
           value={view}
-          label={`${t(`stock.views.${view}`)} ${items.length}`}
+          label={getLabel(t(`stock.views.${view}`), items)}
         />
       ))}
     </>
@@ -83,12 +85,14 @@ export const StockListScreen = observer(({navigation}) => {
       }
       searchPlaceholder={t('stock.searchPlaceholder')}
       chips={
-        stock.hasLoaded &&
-        stock.items.length > 0 && <StockChips filters={filters} />
+        (!stock.hasLoaded || stock.items.length > 0) && (
+          <StockChips filters={filters} />
+        )
       }
       items={filters.searchRecords(stock.itemsByView[view] ?? stock.items)}
       exportPath="/exports/stock"
       hasLoaded={stock.hasLoaded}
+      previewName="stock"
       renderRow={(item, rowProps) => (
         <StockRow item={item} view={view} {...rowProps} />
       )}

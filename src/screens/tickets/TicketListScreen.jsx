@@ -101,8 +101,10 @@ export const TicketListScreen = observer(({navigation}) => {
       title={t('tickets.title')}
       filters={filters}
       searchPlaceholder={t('tickets.searchPlaceholder')}
-      chips={tickets.records.length > 0 && <TicketChips filters={filters} />}
-      items={filters.searchRecords(tickets.filterTickets(filters.values))}
+      chips={!tickets.isEmpty && <TicketChips filters={filters} />}
+      items={filters.searchRecords(
+        tickets.filterTickets(filters.values, tickets.searchableRecords),
+      )}
       exportPath="/exports/service-tickets"
       hasLoaded={tickets.hasLoaded}
       renderRow={(ticket, rowProps) => (

@@ -22,6 +22,7 @@ export const nativeServices = {
   setColorScheme: scheme =>
     Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
   setLanguage: null,
+  setWindowTitle: null,
   storage: createAsyncStorage('lotwise'),
   tokenStorage,
   network,

@@ -44,7 +44,7 @@ export class RecordCache {
   checkpoint = null;
   /** The time of the last full pull, or null if the next pull must be a full one. */
   replacedAt = null;
-  isRestored = false;
+  hasReadChunks = false;
   /** Incremented whenever the server's data changes. */
   revision = 0;
   /** Whether more than derived values changed since the records were stored. */
@@ -60,7 +60,6 @@ export class RecordCache {
     this.persistChanges = coalesceCalls(() => this.writeChunks());
     makeObservable(this, {
       checkpoint: observableRef,
-      isRestored: observable,
       revision: observable,
       putRecords: action,
       replaceRecords: action,
@@ -72,6 +71,11 @@ export class RecordCache {
   get recordById() {
     this.recordsAtom.reportObserved();
     return this.recordMap;
+  }
+
+  get isRestored() {
+    this.recordsAtom.reportObserved();
+    return this.hasReadChunks;
   }
 
   get hasLoaded() {
@@ -97,7 +101,7 @@ export class RecordCache {
         records.forEach(record => this.recordMap.set(record.id, record));
         this.checkpoint = state?.checkpoint ?? null;
         this.replacedAt = state?.replacedAt ?? null;
-        this.isRestored = true;
+        this.hasReadChunks = true;
         this.recordsAtom.reportChanged();
         this.putRecords(fetchedRecords);
       }),
