@@ -1,10 +1,10 @@
-import {computed, makeObservable} from 'mobx';
-
+import {makeObservable} from 'mobx';
 import {getBalanceType, getViewAmountFen} from '../utils/balances';
 import {groupBy, sortBy} from '../utils/collections';
 import {getDateSortKey} from '../utils/dates';
 import {normalizeSearchText} from '../utils/search';
 import {MAX_ALLOCATION_COUNT} from '../utils/transfers';
+import {retainedComputed} from './retainedLists';
 
 function addInvoiceToSearchKey(order) {
   return order.invoiceNo
@@ -23,9 +23,9 @@ export class FinanceStore {
   constructor(workspace) {
     this.workspace = workspace;
     makeObservable(this, {
-      unsettledOrders: computed,
-      ordersByKind: computed,
-      ordersByCounterpartyId: computed,
+      unsettledOrders: retainedComputed,
+      ordersByKind: retainedComputed,
+      ordersByCounterpartyId: retainedComputed,
     });
   }
 

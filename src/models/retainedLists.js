@@ -14,6 +14,7 @@ const LIST_READERS = [
   ({orders}) => orders.ordersByCounterpartyId,
   ({contacts}) => contacts.contactsByCustomerId,
   ({payments}) => payments.paymentsByOrderId,
+  ({finance}) => finance.ordersByKind,
   ({products}) => products.archivedRecords,
   ({products}) => products.lowStockRecords,
   ({products}) => products.specialties,

@@ -1,5 +1,5 @@
 import {addDays as addDaysToDate} from 'date-fns/addDays';
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {millisecondsInDay} from 'date-fns/constants';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 
@@ -53,9 +53,9 @@ export function addDays(date, dayCount) {
   return getLocalDate(addDaysToDate(parseISO(date), dayCount));
 }
 
-/** Negative when `endDate` is before `startDate`. */
+/** Negative when `endDate` is before `startDate`. Date.parse reads both as UTC midnight. */
 export function countDays(startDate, endDate) {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 /** `lastValidDate` is inclusive; null means no expiry. */

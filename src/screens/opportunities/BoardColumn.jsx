@@ -8,18 +8,47 @@ import {formatShortMoney} from '../../utils/money';
 import {CLOSED_COLUMN_DAYS, isOpenStage} from '../../utils/opportunities';
 import {DraggableCard} from './DraggableCard';
 
-/** Without a `width`, the column shares the board's width with the others. */
-export function BoardColumn({column, width, drag}) {
+function ColumnCards({column: {stage, opportunities}, drag}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {sync} = useStores();
-  const {stage, opportunities, totalFen} = column;
-  const name = t(`opportunities.stages.${stage}`);
   const openStageNote = t(
     opportunities.length > 0
       ? 'opportunities.dragHint'
       : 'opportunities.emptyColumn',
   );
+
+  return (
+    <FlatList
+      data={opportunities}
+      keyExtractor={opportunity => opportunity.id}
+      renderItem={({item}) => <DraggableCard opportunity={item} drag={drag} />}
+      initialNumToRender={7}
+      windowSize={5}
+      scrollEnabled={!drag.draggedCard}
+      refreshControl={useRefreshControl(sync.syncNow)}
+      contentContainerStyle={styles.cards}
+      ListFooterComponent={
+        <AppText
+          variant="footnote"
+          color="secondary"
+          align="center"
+          style={styles.note}>
+          {isOpenStage(stage)
+            ? openStageNote
+            : t('opportunities.closedPeriod', {dayCount: CLOSED_COLUMN_DAYS})}
+        </AppText>
+      }
+    />
+  );
+}
+
+/** Without a `width`, the column shares the board's width with the others. */
+export function BoardColumn({column, width, showsCards = true, drag}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {stage, opportunities, totalFen} = column;
+  const name = t(`opportunities.stages.${stage}`);
 
   return (
     <View
@@ -46,29 +75,7 @@ export function BoardColumn({column, width, drag}) {
           {formatShortMoney(totalFen)}
         </AppText>
       </Row>
-      <FlatList
-        data={opportunities}
-        keyExtractor={opportunity => opportunity.id}
-        renderItem={({item}) => (
-          <DraggableCard opportunity={item} drag={drag} />
-        )}
-        initialNumToRender={7}
-        windowSize={5}
-        scrollEnabled={!drag.draggedCard}
-        refreshControl={useRefreshControl(sync.syncNow)}
-        contentContainerStyle={styles.cards}
-        ListFooterComponent={
-          <AppText
-            variant="footnote"
-            color="secondary"
-            align="center"
-            style={styles.note}>
-            {isOpenStage(stage)
-              ? openStageNote
-              : t('opportunities.closedPeriod', {dayCount: CLOSED_COLUMN_DAYS})}
-          </AppText>
-        }
-      />
+      {showsCards && <ColumnCards column={column} drag={drag} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Chip} from '../../components';
+import {Chip, useIsFirstRender} from '../../components';
 import {useTranslation} from '../../hooks/useTranslation';
 import {spacing} from '../../theme';
 import {BoardColumn} from './BoardColumn';
@@ -51,6 +51,7 @@ function StageChips({columns, selectedIndex, onSelect}) {
 /** The board on a narrow window: one column at a time, under chips that scroll to each. */
 export function PagedColumns({columns, initialStage, drag}) {
   const {width} = useWindowDimensions();
+  const isFirstRender = useIsFirstRender();
   const scrollRef = useRef(null);
   const [visibleIndex, setVisibleIndex] = useState(() =>
     Math.max(
@@ -92,11 +93,12 @@ export function PagedColumns({columns, initialStage, drag}) {
           styles.columns,
           {paddingRight: width - columnWidth - spacing.lg},
         ]}>
-        {columns.map(column => (
+        {columns.map((column, index) => (
           <BoardColumn
             key={column.stage}
             column={column}
             width={columnWidth}
+            showsCards={!isFirstRender || index === visibleIndex}
             drag={drag}
           />
         ))}
