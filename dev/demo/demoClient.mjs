@@ -15,9 +15,9 @@ function matchRoute(method, path) {
 
 /** Calls the server's routes as `account`, in this process and without HTTP. */
 export function createDemoClient(dependencies, account) {
-  function callRoute(method, path, input) {
+  function callRoute(method, path, {query = {}, body, file}) {
     const {route, params} = matchRoute(method, path);
-    const request = {...input, params, account, ip: '127.0.0.1'};
+    const request = {query, body, file, params, account, ip: '127.0.0.1'};
     return executeRoute(route, request, dependencies);
   }
 
