@@ -3,6 +3,8 @@ import {Buffer} from 'buffer';
 import {ApiError} from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+// Covers building the largest export, and receiving it on a mobile network.
+const DOWNLOAD_TIMEOUT_MS = 120_000;
 // The codes of axios's XMLHttpRequest adapter and of its fetch adapter.
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 
@@ -122,6 +124,7 @@ export class ApiClient {
     const response = await this.sendAuthorizedRequest({
       method: data ? 'post' : 'get',
       url,
+      timeout: DOWNLOAD_TIMEOUT_MS,
       params,
       data,
       responseType: 'arraybuffer',
