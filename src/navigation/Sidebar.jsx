@@ -1,4 +1,3 @@
-import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {Pressable, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -7,48 +6,9 @@ import {useFormat} from '../hooks/useFormat';
 import {useStores} from '../hooks/useStores';
 import {useTranslation} from '../hooks/useTranslation';
 import {createStyleHook, radius, sizes, spacing} from '../theme';
-import {BUSINESS_MENU} from './businessMenu';
+import {findSelectedEntry, SIDEBAR_ENTRIES} from './sidebarEntries';
 import {isTopLevelRoute} from './topLevelRoutes';
 import {ROUTES} from './routeNames';
-import {STACK_SCREENS} from './stackScreens';
-import {TAB_SCREENS} from './tabScreens';
-
-const TAB_ENTRIES = TAB_SCREENS.map(tab => ({
-  ...tab,
-  routeName: tab.name,
-  isTab: true,
-}));
-const ENTRIES = [
-  ...TAB_ENTRIES.slice(0, -1),
-  ...BUSINESS_MENU,
-  ...TAB_ENTRIES.slice(-1),
-];
-
-/** The first segment of each screen's path, such as `orders` for an order's detail. */
-const SECTION_BY_ROUTE_NAME = Object.fromEntries(
-  [...TAB_SCREENS, ...STACK_SCREENS].map(({name, path}) => [
-    name,
-    path.split('/')[0],
-  ]),
-);
-
-/** The entry of the topmost screen in the stack that has one. */
-function findSelectedEntry(state) {
-  return state.routes
-    .map(route =>
-      route.name === ROUTES.home
-        ? (getFocusedRouteNameFromRoute(route) ?? ROUTES.dashboard)
-        : route.name,
-    )
-    .map(routeName =>
-      ENTRIES.find(
-        entry =>
-          SECTION_BY_ROUTE_NAME[entry.routeName] ===
-          SECTION_BY_ROUTE_NAME[routeName],
-      ),
-    )
-    .findLast(Boolean);
-}
 
 function SidebarLink({icon, label, variant = 'body', isSelected, onPress}) {
   const styles = useStyles();
@@ -98,7 +58,10 @@ export const Sidebar = observer(({state, navigation}) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {company, hasPermission} = useStores();
-  const selectedEntry = findSelectedEntry(state);
+  const entries = SIDEBAR_ENTRIES.filter(entry =>
+    hasPermission(entry.permission),
+  );
+  const selectedEntry = findSelectedEntry(entries, state);
 
   // Closes the details and forms on top, so an edited form asks first, and keeps
   // the earlier lists, so Back returns to them.
@@ -138,7 +101,7 @@ export const Sidebar = observer(({state, navigation}) => {
             </AppText>
           </Column>
         </Row>
-        {ENTRIES.filter(entry => hasPermission(entry.permission)).map(entry => (
+        {entries.map(entry => (
           <SidebarLink
             key={entry.routeName}
             icon={entry.icon}

@@ -41,18 +41,21 @@ export const customerScreens = [
   {
     name: ROUTES.contactForm,
     path: 'contacts/form',
+    section: 'customers',
     permission: 'customers.write',
     component: ContactFormScreen,
   },
   {
     name: ROUTES.touchpointForm,
     path: 'touchpoints/form',
+    section: 'customers',
     permission: 'pipeline.write',
     component: TouchpointFormScreen,
   },
   {
     name: ROUTES.followUps,
     path: 'follow-ups',
+    section: 'customers',
     permission: 'pipeline.read',
     component: FollowUpsScreen,
     storeNames: ['customers', 'touchpoints'],

@@ -14,12 +14,14 @@ export const financeScreens = [
   {
     name: ROUTES.counterpartyBalance,
     path: 'balances/:id',
+    section: 'finance',
     permission: 'payments.read',
     component: CounterpartyBalanceScreen,
   },
   {
     name: ROUTES.statement,
     path: 'statements/:id',
+    section: 'finance',
     permission: 'payments.read',
     component: StatementScreen,
   },

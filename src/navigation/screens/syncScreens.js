@@ -6,12 +6,14 @@ export const syncScreens = [
   {
     name: ROUTES.syncStatus,
     path: 'sync',
+    section: 'more',
     permission: 'company.read',
     component: SyncStatusScreen,
   },
   {
     name: ROUTES.unsentChange,
     path: 'sync/:id',
+    section: 'more',
     permission: 'company.read',
     component: UnsentChangeScreen,
   },
