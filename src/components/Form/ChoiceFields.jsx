@@ -6,14 +6,10 @@ import {Column, Row} from '../Layout/Layout';
 import {SegmentedControl} from '../SegmentedControl/SegmentedControl';
 import {Field, useField} from './Field';
 
-export function SegmentedField({name, label, hint, options, isRequired}) {
-  const {field, errorMessage} = useField({name, isRequired});
+export function SegmentedField({name, label, options}) {
+  const {field, errorMessage} = useField({name});
   return (
-    <Field
-      ref={field.ref}
-      label={label}
-      hint={hint}
-      errorMessage={errorMessage}>
+    <Field ref={field.ref} label={label} errorMessage={errorMessage}>
       <SegmentedControl
         label={label}
         options={options}

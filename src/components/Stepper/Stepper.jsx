@@ -10,10 +10,10 @@ const MAX_FONT_SCALE = 1.3;
 const MIN_DIGIT_COUNT = 3;
 
 /**
- * A whole number that is typed or stepped. The buttons stop at `min` and `max`;
+ * A whole number that is typed or stepped. The buttons stop at 0 and `max`;
  * a typed value is passed on as it is, for the caller to validate.
  */
-export function Stepper({label, value, min = 0, max = MAX_QTY, onChange}) {
+export function Stepper({label, value, max = MAX_QTY, onChange}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const [isCleared, setIsCleared] = useState(false);
@@ -43,13 +43,13 @@ export function Stepper({label, value, min = 0, max = MAX_QTY, onChange}) {
       style={[
         styles.stepper,
         isFocused && styles.focused,
-        (value < min || value > max) && styles.invalid,
+        value > max && styles.invalid,
       ]}>
       <IconButton
         icon="minus"
         size={18}
         label={t('common.decrease', {label})}
-        isDisabled={value <= min}
+        isDisabled={value <= 0}
         onPress={() => onChange(value - 1)}
       />
       <TextInput
