@@ -39,7 +39,11 @@ function createDemo(db, attemptLimiter) {
   return {
     random: createRandom(2027),
     dependencies: {
-      database: {db, runTransaction: callback => callback(db)},
+      database: {
+        db,
+        useConnection: callback => callback(db),
+        runTransaction: callback => callback(db),
+      },
       // Advances with each request, so that a day's history keeps its order.
       getNow: () => {
         now = new Date(now.getTime() + 1);
