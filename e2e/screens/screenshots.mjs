@@ -10,8 +10,10 @@ function scrollToNextPage() {
   const container = document.querySelector('[role=dialog]') ?? document;
   const scrollView = [...container.querySelectorAll('div')].findLast(
     element =>
+      element.checkVisibility() &&
       element.scrollHeight - element.scrollTop - element.clientHeight >
-        overlap && getComputedStyle(element).overflowY === 'auto',
+        overlap &&
+      getComputedStyle(element).overflowY === 'auto',
   );
   if (scrollView) {
     scrollView.scrollTop += scrollView.clientHeight - overlap;

@@ -102,7 +102,7 @@ export const fulfilment = {
     contactPhone: 'Phone',
     address: 'Delivery address',
     transportConditions: 'Transport conditions',
-    defaultConditions: 'Each product’s storage conditions',
+    defaultConditions: 'As each product is stored',
     share: 'Share or print delivery note',
   },
   return: {

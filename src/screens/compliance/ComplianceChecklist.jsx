@@ -1,44 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {StyleSheet} from 'react-native';
-import {AppText, Column, Icon, RowContainer, RowGroup} from '../../components';
+import {Column, RowGroup} from '../../components';
 import {useFormat} from '../../hooks/useFormat';
 import {useStores} from '../../hooks/useStores';
 import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
 import {joinParts} from '../../utils/text';
 import {getCheckFix, getCheckKey} from './checkFixes';
+import {ChecklistRow} from './ChecklistRow';
 import {VerificationCard} from './VerificationCard';
-
-const ICON_BY_TONE = {
-  success: 'check-circle',
-  warning: 'alert-circle',
-  danger: 'close-circle',
-};
-
-function ChecklistRow({tone, title, subtitle, statusText, onPress}) {
-  return (
-    <RowContainer onPress={onPress}>
-      <Icon name={ICON_BY_TONE[tone]} color={tone} size={22} />
-      <Column fills>
-        <AppText>{title}</AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="secondary" numberOfLines={2}>
-            {subtitle}
-          </AppText>
-        ) : null}
-      </Column>
-      <AppText
-        variant="caption"
-        align="right"
-        color={tone === 'success' ? 'secondary' : tone}
-        style={styles.status}>
-        {statusText}
-      </AppText>
-      {onPress && <Icon name="chevron-right" />}
-    </RowContainer>
-  );
-}
 
 function getDestination(check, workspace) {
   const fix = check.status !== 'valid' && getCheckFix(check, workspace);
@@ -143,5 +113,3 @@ export const ComplianceChecklist = observer(
     );
   },
 );
-
-const styles = StyleSheet.create({status: {maxWidth: '35%'}});

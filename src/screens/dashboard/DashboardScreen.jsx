@@ -1,13 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {StyleSheet} from 'react-native';
-import {
-  Banner,
-  Column,
-  Deferred,
-  ErrorState,
-  IconButton,
-  Row,
-} from '../../components';
+import {Banner, Column, ErrorState, IconButton, Row} from '../../components';
 import {useIsWideLayout} from '../../hooks/useLayout';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useStores} from '../../hooks/useStores';
@@ -22,6 +15,7 @@ import {DashboardSkeleton} from './DashboardSkeleton';
 import {FigureTiles} from './FigureTiles';
 import {MissingCertificateBanner} from './MissingCertificateBanner';
 import {OpportunitiesCard} from './OpportunitiesCard';
+import {ReceivablesCard} from './ReceivablesCard';
 import {RenewalBanner} from './RenewalBanner';
 import {SalesCard} from './SalesCard';
 import {SetupChecklist} from './SetupChecklist';
@@ -57,11 +51,16 @@ function DashboardContent({figures}) {
             : WORK_ROW_COUNT
         }
       />
-      <MyTicketsSection />
     </>
   );
-  const opportunities = opportunitiesByStage && (
-    <OpportunitiesCard stageTotals={opportunitiesByStage} />
+  const summaries = (
+    <>
+      <MyTicketsSection />
+      <ReceivablesCard />
+      {opportunitiesByStage && (
+        <OpportunitiesCard stageTotals={opportunitiesByStage} />
+      )}
+    </>
   );
   const reminders = (
     <>
@@ -82,7 +81,7 @@ function DashboardContent({figures}) {
     <Row gap="lg" align="flex-start">
       <Column gap="md" style={styles.mainColumn}>
         {overview}
-        {opportunities}
+        {summaries}
         <RepActivitySection />
       </Column>
       <Column gap="md" style={styles.sideColumn}>
@@ -94,10 +93,8 @@ function DashboardContent({figures}) {
     <>
       {overview}
       {work}
-      <Deferred>
-        {opportunities}
-        {reminders}
-      </Deferred>
+      {summaries}
+      {reminders}
       <RepActivitySection />
     </>
   );

@@ -5,6 +5,7 @@ import {
   AppText,
   Card,
   Column,
+  Icon,
   IconTile,
   Row,
   Touchable,
@@ -18,7 +19,15 @@ import {radius, spacing} from '../../theme';
 import {formatShortMoney} from '../../utils/money';
 import {formatNumber} from '../../utils/numbers';
 
-function FigureTile({icon, tone, value, label, routeName, params}) {
+function FigureTile({
+  icon,
+  tone,
+  value,
+  label,
+  routeName,
+  params,
+  isFullWidth,
+}) {
   const navigation = useNavigation();
 
   return (
@@ -26,9 +35,11 @@ function FigureTile({icon, tone, value, label, routeName, params}) {
       aria-label={`${label}: ${value}`}
       onPress={() => navigation.navigate(routeName, params)}
       style={styles.target}>
-      <Card gap="sm" style={styles.card}>
-        <IconTile icon={icon} tone={tone} size={30} />
-        <Column>
+      <Card
+        gap={isFullWidth ? 'md' : 'sm'}
+        style={isFullWidth ? styles.fullWidthCard : styles.card}>
+        <IconTile icon={icon} tone={tone} size={isFullWidth ? undefined : 30} />
+        <Column fills={isFullWidth}>
           <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </AppText>
@@ -36,6 +47,7 @@ function FigureTile({icon, tone, value, label, routeName, params}) {
             {label}
           </AppText>
         </Column>
+        {isFullWidth && <Icon name="chevron-right" />}
       </Card>
     </Touchable>
   );
@@ -49,10 +61,12 @@ export const FigureTiles = observer(({figures}) => {
     ? formatShortMoney
     : formatCompactMoney;
   const hasStockTab = hasPermission('stock.write');
+  const showsOverdue = figures.overdueReceivablesFen !== null;
+  const showsLowStock = figures.lowStockCount !== null;
 
   return (
     <Row align="stretch">
-      {figures.overdueReceivablesFen !== null && (
+      {showsOverdue && (
         <FigureTile
           icon="cash-clock"
           tone="danger"
@@ -69,8 +83,9 @@ export const FigureTiles = observer(({figures}) => {
         label={t('dashboard.expiringCertificates')}
         routeName={ROUTES.certificateList}
         params={{validity: 'expiring'}}
+        isFullWidth={!showsOverdue && !showsLowStock}
       />
-      {figures.lowStockCount !== null && (
+      {showsLowStock && (
         <FigureTile
           icon="package-down"
           tone="accent"
@@ -87,4 +102,9 @@ export const FigureTiles = observer(({figures}) => {
 const styles = StyleSheet.create({
   target: {flex: 1, minWidth: 0, borderRadius: radius.card},
   card: {flexGrow: 1, padding: spacing.md, paddingRight: spacing.sm},
+  fullWidthCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+  },
 });

@@ -90,17 +90,19 @@ export const FinanceScreen = observer(({navigation, route: {params = {}}}) => {
         filters={filters}
         searchPlaceholder={t('finance.searchPlaceholder')}
         chips={
-          <>
-            <Chip
-              icon="format-list-group"
-              label={t(`finance.byCounterparty.${kind}`)}
-              isSelected={isGrouped}
-              onPress={() =>
-                changeList({grouping: isGrouped ? undefined : 'counterparty'})
-              }
-            />
-            <BalanceChips filters={filters} orders={unsettledOrders} />
-          </>
+          (unsettledOrders.length > 0 || filters.isNarrowed) && (
+            <>
+              <Chip
+                icon="format-list-group"
+                label={t(`finance.byCounterparty.${kind}`)}
+                isSelected={isGrouped}
+                onPress={() =>
+                  changeList({grouping: isGrouped ? undefined : 'counterparty'})
+                }
+              />
+              <BalanceChips filters={filters} orders={unsettledOrders} />
+            </>
+          )
         }
         header={
           unsettledOrders.length > 0 && (

@@ -11,15 +11,25 @@ import {
 import {useStores} from '../../hooks/useStores';
 import {useTranslation} from '../../hooks/useTranslation';
 import {ROUTES} from '../../navigation/routeNames';
+import {groupByCounterparty} from '../../utils/balances';
 import {ExportButton} from '../exporting/ExportButton';
+import {CounterpartyBalanceRow} from '../finance/BalanceRow';
 import {BalanceSummary} from '../finance/BalanceSummary';
 import {ReportColumns} from './ReportColumns';
+
+const LARGEST_BALANCE_COUNT = 5;
 
 const AgeingSection = observer(({kind}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {finance, orders} = useStores();
+  const {finance, orders, today} = useStores();
   const title = t(`reports.ageing.${kind}`);
+  const unsettledOrders = finance.getUnsettledOrders(kind);
+  const balances = groupByCounterparty(
+    finance.filterOrders(unsettledOrders, 'owed'),
+    'owed',
+    today,
+  );
   const openFinance = params =>
     navigation.navigate(ROUTES.finance, {kind, ...params});
 
@@ -40,12 +50,23 @@ const AgeingSection = observer(({kind}) => {
         <BalanceSummary
           kind={kind}
           view="owed"
-          orders={finance.getUnsettledOrders(kind)}
+          orders={unsettledOrders}
           onSelectView={view => openFinance({view})}
         />
       ) : (
         <SkeletonRows rowCount={2} />
       )}
+      <RowGroup>
+        {balances.slice(0, LARGEST_BALANCE_COUNT).map(balance => (
+          <CounterpartyBalanceRow
+            key={balance.id}
+            balance={balance}
+            onPress={() =>
+              navigation.navigate(ROUTES.counterpartyBalance, {id: balance.id})
+            }
+          />
+        ))}
+      </RowGroup>
       <RowGroup>
         <ListRow
           title={t(`finance.byCounterparty.${kind}`)}
