@@ -16,7 +16,8 @@ export function ScreenHeader({title, overline, actions}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const placement = useContext(ScreenPlacementContext);
-  const wideStyle = useIsWideLayout() && styles.wideHeader;
+  const isWide = useIsWideLayout();
+  const wideStyle = isWide && styles.wideHeader;
 
   useWindowTitle(placement === 'pane' ? null : title);
 
@@ -65,7 +66,7 @@ export function ScreenHeader({title, overline, actions}) {
         {title}
       </AppText>
       <Row justify="flex-end" style={styles.side}>
-        <Row gap="xxs" style={styles.actions}>
+        <Row gap={isWide ? 'sm' : 'xxs'} style={styles.actions}>
           {actions}
         </Row>
       </Row>
