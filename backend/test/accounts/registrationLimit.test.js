@@ -13,10 +13,13 @@ const app = createApp({
   trustedProxyCount: 1,
 });
 
-function sendRegistration(body = buildRegistration()) {
+function sendRegistration(
+  body = buildRegistration(),
+  ipAddress = getClientAddress(),
+) {
   return supertest(app)
     .post('/auth/register')
-    .set('X-Forwarded-For', getClientAddress())
+    .set('X-Forwarded-For', ipAddress)
     .send(body);
 }
 
@@ -50,3 +53,24 @@ test('an address over the limit can still sign in', async () => {
 
   expect(response.status).toBe(200);
 });
+
+test.each([
+  ['one IPv6 network share a limit', '2001:db8:ffff:1::', 429],
+  ['IPv4 clients on an IPv6 socket have a limit each', '::ffff:192.0.2.', 201],
+])(
+  'the addresses of %s',
+  async (description, addressPrefix, expectedStatus) => {
+    await Promise.all(
+      Array.from({length: 10}, (_, index) =>
+        sendRegistration(buildRegistration(), `${addressPrefix}${index}`),
+      ),
+    );
+
+    const response = await sendRegistration(
+      buildRegistration(),
+      `${addressPrefix}10`,
+    );
+
+    expect(response.status).toBe(expectedStatus);
+  },
+);

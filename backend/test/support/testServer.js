@@ -19,10 +19,10 @@ export function setNow(isoTime) {
   now = new Date(isoTime);
 }
 
-/** An address in the range that is reserved for documentation. */
+/** An address of a random network in the range that is reserved for documentation. */
 function createClientAddress() {
-  const groups = randomBytes(8).toString('hex').match(/.{4}/g);
-  return `2001:db8::${groups.join(':')}`;
+  const groups = randomBytes(4).toString('hex').match(/.{4}/g);
+  return `2001:db8:${groups.join(':')}::1`;
 }
 
 let clientAddress = createClientAddress();

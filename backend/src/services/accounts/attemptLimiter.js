@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
 import {DEFAULT_REGISTRATION_LIMIT} from '../../config/environment.js';
 import {ApiError} from '../../errors/ApiError.js';
@@ -17,6 +18,17 @@ function createLimiter(pool, keyPrefix, points) {
     keyPrefix,
     points,
   });
+}
+
+/** An IPv6 client chooses the last 64 bits of its address, so only the first 64 count. */
+function getClientKey(ipAddress) {
+  if (!ipaddr.IPv6.isValid(ipAddress)) {
+    return ipAddress;
+  }
+  const address = ipaddr.IPv6.parse(ipAddress);
+  return address.isIPv4MappedAddress()
+    ? address.toIPv4Address().toString()
+    : address.parts.slice(0, 4).join(':');
 }
 
 async function consumePoint(limiter, key) {
@@ -62,8 +74,9 @@ export function createAttemptLimiter(
   // An attempt counts before it runs, so that parallel guesses cannot exceed
   // the limit. A successful attempt is then subtracted.
   async function runAttempt({subject, ipAddress}, attempt) {
-    const subjectKey = hashSecret(`${ipAddress} ${subject}`);
-    const addressKey = hashSecret(ipAddress);
+    const clientKey = getClientKey(ipAddress);
+    const subjectKey = hashSecret(`${clientKey} ${subject}`);
+    const addressKey = hashSecret(clientKey);
     await consumePoint(subjectLimiter, subjectKey);
     await consumePoint(addressLimiter, addressKey);
     const result = await attempt();
@@ -73,7 +86,10 @@ export function createAttemptLimiter(
   }
 
   function countRegistration(ipAddress) {
-    return consumePoint(registrationLimiter, hashSecret(ipAddress));
+    return consumePoint(
+      registrationLimiter,
+      hashSecret(getClientKey(ipAddress)),
+    );
   }
 
   return {runAttempt, countRegistration};
