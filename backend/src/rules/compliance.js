@@ -79,6 +79,15 @@ function selectPermit(permits, product, today) {
   return selectCertificate(scopePermits, today);
 }
 
+/** The permits that count for `ownerType`: an institution permit authorizes buying, not selling. */
+export function filterPermits(certificates, ownerType) {
+  return certificates.filter(
+    ({type}) =>
+      PERMIT_TYPES.includes(type) &&
+      (type !== 'institution_permit' || ownerType === 'customer'),
+  );
+}
+
 /** The permit type that `party` usually holds to trade `deviceClass`. */
 function getExpectedPermitType(party, deviceClass) {
   if (party.type === 'hospital' || party.type === 'clinic') {
@@ -154,12 +163,7 @@ function checkParty({ownerType, party, products, certificates, today}) {
   const licences = partyCertificates.filter(
     ({type}) => type === 'business_licence',
   );
-  // An institution permit authorizes buying, not selling.
-  const permits = partyCertificates.filter(
-    ({type}) =>
-      PERMIT_TYPES.includes(type) &&
-      (type !== 'institution_permit' || ownerType === 'customer'),
-  );
+  const permits = filterPermits(partyCertificates, ownerType);
   return [
     buildCheck({
       requirement: 'licence',

@@ -1,5 +1,4 @@
-import {selectCertificate} from '../../rules/compliance.js';
-import {PERMIT_TYPES} from '../../rules/enums.js';
+import {filterPermits, selectCertificate} from '../../rules/compliance.js';
 import {filingGroup, licenceGroup, permitGroup} from './rowGroups.js';
 
 const PERMIT_TYPE_PATTERNS = [
@@ -58,12 +57,7 @@ export function readCertificates(row, counterparty, report) {
 }
 
 function getPermitStatus(certificates, ownerType, today) {
-  // An institution permit authorizes buying, not selling.
-  const permits = certificates.filter(
-    ({type}) =>
-      PERMIT_TYPES.includes(type) &&
-      (type !== 'institution_permit' || ownerType === 'customer'),
-  );
+  const permits = filterPermits(certificates, ownerType);
   const coveringPermits = permits.filter(
     permit => permit.coveredClasses.length > 0,
   );

@@ -6,6 +6,7 @@ import {
   splitIntoChunks,
   updateRows,
 } from '../../database/insertRows.js';
+import {waitForAll} from '../../database/waitForAll.js';
 import {groupBy} from '../../rules/collections.js';
 import {iterateWithYield} from '../../spreadsheets/iterateWithYield.js';
 import {addAuditEntry, saveAuditEntries} from '../common/audit.js';
@@ -59,12 +60,6 @@ async function saveWrites(
     await updateRows(db, table, company.id, rows);
   }
   await saveAuditEntries({db, auditEntries});
-}
-
-// Promise.all alone would let a write continue after the transaction's rollback.
-async function waitForAll(promises) {
-  await Promise.allSettled(promises);
-  return Promise.all(promises);
 }
 
 /** Inserts and updates in bulk, with the versions and audit entries of a form's save. */
