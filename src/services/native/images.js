@@ -44,8 +44,9 @@ export const images = {
     const path = `${DIRECTORY_PATH}/${name}`;
     await mkdir(DIRECTORY_PATH);
     await moveFile(resizedImage.path, path);
-    // `photo` is the picker's full-size temporary copy, which it never deletes.
-    await unlink(photo.uri);
+    // `photo` is the picker's full-size temporary copy, which it never deletes. If
+    // that fails here too, the system removes it with the app's cache.
+    await unlink(photo.uri).catch(() => {});
     return {uri: `file://${path}`, name, mimeType: STORED_IMAGE.mimeType};
   },
 
