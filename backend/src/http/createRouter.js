@@ -6,6 +6,7 @@ import {
   readRefreshTokenCookie,
   writeRefreshTokenCookie,
 } from '../middleware/refreshTokenCookie.js';
+import {groupBy} from '../rules/collections.js';
 import {executeRoute} from './executeRoute.js';
 
 const MAX_JSON_SIZE = '1mb';
@@ -51,8 +52,7 @@ function sendResult(response, route, result) {
   }
 }
 
-/** @param {Route[]} routes */
-export function createRouter(routes, dependencies) {
+function createResourceRouter(routes, dependencies) {
   const router = express.Router();
   for (const route of routes) {
     const middleware = [];
@@ -77,4 +77,29 @@ export function createRouter(routes, dependencies) {
     });
   }
   return router;
+}
+
+function getResourceName(path) {
+  return path.split('/')[1];
+}
+
+/**
+ * Express tests a router's paths one by one, so each resource has its own.
+ *
+ * @param {Route[]} routes
+ */
+export function createRouter(routes, dependencies) {
+  const routerByResource = new Map();
+  for (const [name, resourceRoutes] of groupBy(routes, route =>
+    getResourceName(route.path),
+  )) {
+    routerByResource.set(
+      name,
+      createResourceRouter(resourceRoutes, dependencies),
+    );
+  }
+  return function routeRequest(request, response, next) {
+    const router = routerByResource.get(getResourceName(request.path));
+    return router ? router(request, response, next) : next();
+  };
 }
