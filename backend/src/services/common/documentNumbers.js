@@ -1,28 +1,14 @@
 import {sql} from 'drizzle-orm';
-import {prepareQuery} from '../../database/prepareQuery.js';
+import {prepareStatement} from '../../database/statements.js';
 import {documentCounters} from '../../models/documentCounters.js';
+import {COMPANY_ID} from './records.js';
 
-const incrementCounter = prepareQuery('increment_document_counter', db =>
-  db
-    .insert(documentCounters)
-    .values({
-      companyId: sql.placeholder('companyId'),
-      prefix: sql.placeholder('prefix'),
-      year: sql.placeholder('year'),
-      lastNumber: sql.placeholder('count'),
-    })
-    .onConflictDoUpdate({
-      target: [
-        documentCounters.companyId,
-        documentCounters.prefix,
-        documentCounters.year,
-      ],
-      set: {
-        lastNumber: sql`${documentCounters.lastNumber} + excluded.last_number`,
-      },
-    })
-    .returning({lastNumber: documentCounters.lastNumber}),
-);
+const incrementCounter = prepareStatement(sql`
+  insert into ${documentCounters} (company_id, prefix, year, last_number)
+  values (${COMPANY_ID}, ${sql.placeholder('prefix')}, ${sql.placeholder('year')}, ${sql.placeholder('count')})
+  on conflict (company_id, prefix, year)
+  do update set last_number = ${documentCounters.lastNumber} + excluded.last_number
+  returning last_number as "lastNumber"`);
 
 /** Returns the next `count` numbers without gaps, such as SO-2027-0142. */
 export async function allocateDocumentNos({db, company, today}, prefix, count) {

@@ -1,38 +1,25 @@
 import {createHash} from 'node:crypto';
-import {and, eq, sql} from 'drizzle-orm';
-import {prepareQuery} from '../../database/prepareQuery.js';
+import {eq, sql} from 'drizzle-orm';
+import {prepareStatement} from '../../database/statements.js';
 import {waitForAll} from '../../database/waitForAll.js';
 import {ApiError} from '../../errors/ApiError.js';
 import {operations} from '../../models/operations.js';
 import {saveAuditEntries} from './audit.js';
+import {COMPANY_ID, prepareLookup} from './records.js';
 
-const matchesKey = and(
-  eq(operations.companyId, sql.placeholder('companyId')),
-  eq(operations.opId, sql.placeholder('opId')),
-);
+const OP_ID = sql.placeholder('opId');
 
-const insertOperation = prepareQuery('insert_operation', db =>
-  db
-    .insert(operations)
-    .values({
-      companyId: sql.placeholder('companyId'),
-      opId: sql.placeholder('opId'),
-      requestHash: sql.placeholder('requestHash'),
-      createdAt: sql.placeholder('now'),
-    })
-    .onConflictDoNothing(),
-);
+const insertOperation = prepareStatement(sql`
+  insert into ${operations} (company_id, op_id, request_hash, created_at)
+  values (${COMPANY_ID}, ${OP_ID}, ${sql.placeholder('requestHash')}, ${sql.placeholder('now')})
+  on conflict do nothing
+  returning op_id`);
 
-const selectOperation = prepareQuery('select_operation', db =>
-  db.select().from(operations).where(matchesKey),
-);
+const selectOperation = prepareLookup(operations, eq(operations.opId, OP_ID));
 
-const storeResponse = prepareQuery('store_operation_response', db =>
-  db
-    .update(operations)
-    .set({response: sql.placeholder('response')})
-    .where(matchesKey),
-);
+const storeResponse = prepareStatement(sql`
+  update ${operations} set response = ${sql.placeholder('responseJson')}
+  where company_id = ${COMPANY_ID} and op_id = ${OP_ID}`);
 
 function hashRequest({user, params, query, body, file}, route) {
   return createHash('sha256')
@@ -52,9 +39,13 @@ export async function runOperationOnce(context, opId, route) {
   const key = {companyId: company.id, opId};
   const requestHash = hashRequest(context, route);
 
-  const {rowCount} = await insertOperation(db, {...key, requestHash, now});
-  if (rowCount === 0) {
-    const [operation] = await selectOperation(db, key);
+  const insertedRows = await insertOperation(db, {
+    ...key,
+    requestHash,
+    now: now.toISOString(),
+  });
+  if (insertedRows.length === 0) {
+    const [operation] = await selectOperation(context, {opId});
     if (operation.requestHash !== requestHash) {
       throw new ApiError(
         'op_id_reused',
@@ -67,7 +58,7 @@ export async function runOperationOnce(context, opId, route) {
 
   const response = await route.handler(context);
   await waitForAll([
-    storeResponse(db, {...key, response}),
+    storeResponse(db, {...key, responseJson: JSON.stringify(response)}),
     saveAuditEntries(context),
   ]);
   return response;

@@ -3,7 +3,7 @@ import {prepareStatement} from '../../database/statements.js';
 import {contacts} from '../../models/contacts.js';
 import {orders} from '../../models/orders.js';
 import {stockDocuments} from '../../models/stockMoves.js';
-import {COMPANY_ID, selectRecords} from '../common/records.js';
+import {COMPANY_ID, prepareLookup} from '../common/records.js';
 
 // Bounds the search for a customer with years of orders.
 const RECENT_SHIPMENT_COUNT = 20;
@@ -33,13 +33,17 @@ async function findLastDelivery({db, company}, customerId) {
   return shipment?.delivery;
 }
 
+const selectContacts = prepareLookup(
+  contacts,
+  and(
+    eq(contacts.customerId, sql.placeholder('customerId')),
+    isNull(contacts.archivedAt),
+  ),
+  sql`order by created_at`,
+);
+
 async function findFirstContact(context, customerId) {
-  const [contact] = await selectRecords(
-    context,
-    contacts,
-    and(eq(contacts.customerId, customerId), isNull(contacts.archivedAt)),
-    sql`order by created_at`,
-  );
+  const [contact] = await selectContacts(context, {customerId});
   return contact && {contactName: contact.name, contactPhone: contact.phone};
 }
 
