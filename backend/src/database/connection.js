@@ -9,6 +9,8 @@ const IDLE_TIMEOUT_MS = 600_000;
 const DEADLOCK_DETECTED = '40P01';
 
 const SESSION_SETTINGS = `
+  -- formatIsoTimestamp reads times in UTC.
+  set time zone 'UTC';
   -- Compiling a report's query takes longer than running it.
   set jit = off;
   -- The default is the cost on a spinning disk.

@@ -19,11 +19,23 @@ const columnListByTable = new Map();
 const queryByKey = new Map();
 const statementNameByText = new Map();
 
+function createTypeParsers(parseTimestamp) {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.DATE, text => text);
+  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseTimestamp);
+  return types;
+}
+
+/** `text` is PostgreSQL's form in UTC, such as `2027-01-10 02:00:00.5+00`. */
+function formatIsoTimestamp(text) {
+  const milliseconds = text.slice(20, -3).padEnd(3, '0');
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
+
 // The same values as the models' columns give.
-const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.INT8, Number);
-types.setTypeParser(pg.types.builtins.DATE, text => text);
-types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, text => new Date(text));
+const MODEL_TYPES = createTypeParsers(text => new Date(text));
+const RESPONSE_TYPES = createTypeParsers(formatIsoTimestamp);
 
 /** Every column of `table` under its model name, for `select` or `returning`. */
 export function getColumnList(table) {
@@ -56,7 +68,7 @@ function getCachedQuery(cacheKey, buildStatement) {
   return query;
 }
 
-async function sendQuery(db, {name, text}, params) {
+async function sendQuery(db, {name, text, types = MODEL_TYPES}, params) {
   try {
     const {rows} = await db.$client.query({name, text, types}, params);
     return rows;
@@ -69,6 +81,15 @@ async function sendQuery(db, {name, text}, params) {
 export function runStatement(db, statement) {
   const {sql: text, params} = dialect.sqlToQuery(statement.getSQL());
   return sendQuery(db, {text}, params);
+}
+
+/**
+ * `runStatement` for many rows of a response. Its times are ISO 8601 strings,
+ * because Dates would take most of the time of `JSON.stringify`.
+ */
+export function selectResponseRows(db, statement) {
+  const {sql: text, params} = dialect.sqlToQuery(statement.getSQL());
+  return sendQuery(db, {text, types: RESPONSE_TYPES}, params);
 }
 
 /** For a statement whose best plan does not depend on its values, such as a lookup by key. */

@@ -1,6 +1,9 @@
 import {sql} from 'drizzle-orm';
 import {expect, test} from 'vitest';
-import {runPreparedStatement} from '../../src/database/statements.js';
+import {
+  runPreparedStatement,
+  selectResponseRows,
+} from '../../src/database/statements.js';
 import {batches} from '../../src/models/batches.js';
 import {certificates} from '../../src/models/certificates.js';
 import {orders} from '../../src/models/orders.js';
@@ -37,6 +40,20 @@ test.for(Object.entries({batches, certificates, orders, products}))(
     );
   },
 );
+
+test.for([
+  '2027-01-10T02:00:00.000Z',
+  '2027-01-10T02:00:00.500Z',
+  '2027-01-10T23:59:59.012Z',
+  '1900-01-01T00:00:00.000Z',
+])('selectResponseRows gives the time %s as JSON does', async time => {
+  const rows = await selectResponseRows(
+    database.db,
+    sql`select ${time}::timestamptz as time`,
+  );
+
+  expect(rows).toEqual([{time}]);
+});
 
 test('a connection keeps at most 300 prepared statements', async () => {
   const statementCount = await database.runTransaction(async db => {

@@ -2,7 +2,7 @@ import {and, eq, gte, like, lt, sql} from 'drizzle-orm';
 import {
   getColumnList,
   prepareStatement,
-  runStatement,
+  selectResponseRows,
 } from '../../database/statements.js';
 import {waitForAll} from '../../database/waitForAll.js';
 import {normalizeSearchText} from '../../rules/searchKey.js';
@@ -88,7 +88,7 @@ function buildPageStatement(context, table, {conditions, isRetained}) {
 /**
  * Returns the page of `table` that `context.query` describes. `isRetained` matches
  * the rows that `query.activeSince` keeps whatever their age. `formatRows`
- * converts the page's rows to their API form.
+ * converts the page's rows, whose times are ISO 8601 strings, to their API form.
  */
 export async function listRecords(
   context,
@@ -102,7 +102,7 @@ export async function listRecords(
   });
   // The rows are read second, so that they include every change before syncedAt.
   const [[{syncedAt}], rows] = await useOneConnection(context, ({db}) =>
-    waitForAll([selectSyncedAt(db), runStatement(db, statement)]),
+    waitForAll([selectSyncedAt(db), selectResponseRows(db, statement)]),
   );
 
   const pageRows = rows.slice(0, query.limit);
@@ -111,9 +111,7 @@ export async function listRecords(
   const hasNextPage = rows.length > query.limit;
   return {
     items: await formatRows(pageRows),
-    nextCursor: hasNextPage
-      ? `${lastRow[timeField].toISOString()}_${lastRow.id}`
-      : null,
+    nextCursor: hasNextPage ? `${lastRow[timeField]}_${lastRow.id}` : null,
     syncedAt,
     scopeVersion: user.scopeVersion,
   };

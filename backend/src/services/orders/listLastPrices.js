@@ -1,5 +1,5 @@
 import {and, eq, gt, inArray, sql} from 'drizzle-orm';
-import {runStatement} from '../../database/statements.js';
+import {selectResponseRows} from '../../database/statements.js';
 import {orderLines, orders} from '../../models/orders.js';
 import {matchCompany} from '../common/records.js';
 import {getOrderScope} from './orderQueries.js';
@@ -13,7 +13,7 @@ export async function listLastPrices(context) {
     inArray(orders.status, ['approved', 'fulfilled']),
     gt(orderLines.unitPriceFen, 0),
   );
-  const items = await runStatement(
+  const items = await selectResponseRows(
     context.db,
     sql`select distinct on (product_id)
         product_id as "productId", unit_price_fen as "unitPriceFen", approved_at as "approvedAt"

@@ -21,7 +21,9 @@ export function matchPendingInvites(now) {
 function formatInvite(context, {codeHash, ...invite}) {
   const code = deriveCode(context, invite.id);
   const isPending =
-    !invite.usedBy && !invite.revokedAt && invite.expiresAt > context.now;
+    !invite.usedBy &&
+    !invite.revokedAt &&
+    new Date(invite.expiresAt) > context.now;
   // The hashes differ after a change of JWT_SECRET.
   const isUsable = isPending && hashCode(context, code) === codeHash;
   return {...invite, code: isUsable ? code : null};
