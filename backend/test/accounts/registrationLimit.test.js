@@ -56,7 +56,11 @@ test('an address over the limit can still sign in', async () => {
 
 test.each([
   ['one IPv6 network share a limit', '2001:db8:ffff:1::', 429],
-  ['IPv4 clients on an IPv6 socket have a limit each', '::ffff:192.0.2.', 201],
+  [
+    'IPv4 clients on an IPv6 socket have a limit each',
+    '::ffff:198.51.100.',
+    201,
+  ],
 ])(
   'the addresses of %s',
   async (description, addressPrefix, expectedStatus) => {
