@@ -15,6 +15,40 @@ test('the document title names the open screen', async ({page, manager}) => {
   await expect(page).toHaveTitle('Orders · Lotwise');
 });
 
+test('going back restores the document title', async ({page, manager}) => {
+  await signIn(page, manager, 'products');
+
+  await pressButton(page, 'Back');
+
+  await expect(page).toHaveTitle('Dashboard · Lotwise');
+});
+
+test('a covered tab cannot take the keyboard focus', async ({
+  page,
+  manager,
+}) => {
+  await signIn(page, manager, 'customers');
+  await openTab(page, 'More');
+  const searchInput = page.getByPlaceholder('Search by name or pinyin');
+
+  await searchInput.focus();
+
+  await expect(searchInput).not.toBeFocused();
+});
+
+test('the sidebar selects the area of a screen opened by its address', async ({
+  page,
+  manager,
+}) => {
+  await signIn(page, manager, 'stock-count');
+
+  await page.setViewportSize({width: 1360, height: 850});
+
+  await expect(page.locator('[aria-current=page]')).toHaveAccessibleName(
+    'Stock',
+  );
+});
+
 test('the document language follows the chosen language', async ({
   page,
   manager,

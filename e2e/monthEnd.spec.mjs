@@ -153,6 +153,28 @@ test('an ageing bucket lists only its orders', async ({page}) => {
   ).toHaveText([/¥2,002\.20/]);
 });
 
+test("an ageing bucket on the finance user's Dashboard opens its orders", async ({
+  page,
+}) => {
+  await signIn(page, financeUser);
+
+  await findChip(page, '31–60 days overdue').click();
+
+  await expect(
+    page.getByRole('button', {name: 'Binjiang Hospital'}),
+  ).toHaveText([/¥2,002\.20/]);
+});
+
+test("the ageing report opens a customer's unsettled orders", async ({
+  page,
+}) => {
+  await signIn(page, financeUser, 'reports?report=ageing');
+
+  await pressRow(page, 'Binjiang Hospital');
+
+  await expect(page.getByRole('button', {name: /^SO-/})).toHaveCount(3);
+});
+
 test("a customer's row keeps the selected ageing bucket", async ({page}) => {
   await signIn(
     page,
