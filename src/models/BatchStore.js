@@ -5,7 +5,7 @@ import {groupBy, sortBy} from '../utils/collections';
 import {getDateSortKey} from '../utils/dates';
 import {filterBatchesByUdi} from '../utils/udiLabels';
 import {RecordStore} from './RecordStore';
-import {retainedComputed} from './retainedLists';
+import {retainedComputed} from './retainedComputed';
 
 export class BatchStore extends RecordStore {
   constructor(workspace) {

@@ -4,7 +4,7 @@ import {getExpirySortKey, summarizeCertificates} from '../utils/certificates';
 import {groupBy, memoizeByObject, sortBy} from '../utils/collections';
 import {normalizeSearchText} from '../utils/search';
 import {RecordStore} from './RecordStore';
-import {retainedComputed} from './retainedLists';
+import {retainedComputed} from './retainedComputed';
 
 const addOwnerToSearchKey = memoizeByObject((certificate, owner) => {
   const ownerKey = owner?.searchKey ?? normalizeSearchText(owner?.name ?? '');
@@ -95,10 +95,15 @@ export class CertificateStore extends RecordStore {
     );
   }
 
-  /** Earliest expiry first. Each `searchKey` includes that of the owner. */
+  /** A copy whose `searchKey` includes that of the owner. */
+  getSearchableRecord(certificate) {
+    return addOwnerToSearchKey(certificate, this.getOwner(certificate));
+  }
+
+  /** Earliest expiry first. */
   get searchableRecords() {
     return this.recordsByExpiry.map(certificate =>
-      addOwnerToSearchKey(certificate, this.getOwner(certificate)),
+      this.getSearchableRecord(certificate),
     );
   }
 

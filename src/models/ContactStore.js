@@ -2,7 +2,7 @@ import {makeObservable} from 'mobx';
 import {createContactsApi} from '../services/api/contactsApi';
 import {groupBy} from '../utils/collections';
 import {MasterRecordStore} from './MasterRecordStore';
-import {retainedComputed} from './retainedLists';
+import {retainedComputed} from './retainedComputed';
 
 export const EMPTY_CONTACT = {name: '', title: '', phone: '', note: ''};
 

@@ -4,7 +4,7 @@ import {groupBy, sortBy} from '../utils/collections';
 import {getDateSortKey} from '../utils/dates';
 import {normalizeSearchText} from '../utils/search';
 import {MAX_ALLOCATION_COUNT} from '../utils/transfers';
-import {retainedComputed} from './retainedLists';
+import {retainedComputed} from './retainedComputed';
 
 function addInvoiceToSearchKey(order) {
   return order.invoiceNo

@@ -2,7 +2,7 @@ import {makeObservable} from 'mobx';
 import {createIncrementalSort} from '../utils/collections';
 import {normalizeSearchText} from '../utils/search';
 import {RecordStore} from './RecordStore';
-import {retainedComputed} from './retainedLists';
+import {retainedComputed} from './retainedComputed';
 
 const SEARCHED_FIELD_NAMES = ['name', 'sku', 'spec'];
 

@@ -5,7 +5,7 @@ import {CACHE_WINDOW_DAYS} from '../services/sync/pullResource';
 import {groupBy, sortBy} from '../utils/collections';
 import {getDraftFields, getTotalFen} from '../utils/orders';
 import {RecordStore} from './RecordStore';
-import {retainedComputed} from './retainedLists';
+import {retainedComputed} from './retainedComputed';
 
 // An order with 200 lines takes about 50 KB, and a stored value at most 2 MB.
 const ORDERS_PER_CHUNK = 30;

@@ -4,7 +4,7 @@ import {createPaymentsApi} from '../services/api/paymentsApi';
 import {fetchAllItems} from '../services/api/resourceApi';
 import {groupBy, sortBy} from '../utils/collections';
 import {RecordStore} from './RecordStore';
-import {retainedComputed} from './retainedLists';
+import {retainedComputed} from './retainedComputed';
 
 export class PaymentStore extends RecordStore {
   constructor(workspace) {

@@ -3,7 +3,7 @@ import {createProductsApi} from '../services/api/productsApi';
 import {sortBy, sumBy} from '../utils/collections';
 import {isExpired} from '../utils/dates';
 import {MasterRecordStore} from './MasterRecordStore';
-import {retainedComputed} from './retainedLists';
+import {retainedComputed} from './retainedComputed';
 
 export const EMPTY_PRODUCT = {
   sku: '',

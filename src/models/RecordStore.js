@@ -2,7 +2,7 @@ import {computed, makeObservable} from 'mobx';
 import {v4 as createUuid} from 'uuid';
 import {ApiError} from '../services/api/ApiError';
 import {getChangedFields} from '../utils/collections';
-import {retainedComputed} from './retainedLists';
+import {retainedComputed} from './retainedComputed';
 
 const NO_RECORDS = new Map();
 

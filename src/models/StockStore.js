@@ -3,7 +3,7 @@ import {createStockMovesApi} from '../services/api/stockApi';
 import {getExpiryStatus} from '../utils/batches';
 import {memoizeByObject, sortBy} from '../utils/collections';
 import {addDays} from '../utils/dates';
-import {retainedComputed} from './retainedLists';
+import {retainedComputed} from './retainedComputed';
 
 const MOVE_PAGE_SIZE = 30;
 
@@ -64,24 +64,24 @@ export class StockStore {
     };
   }
 
+  getItem(product) {
+    const {batches, today} = this.workspace;
+    return this.getMemoizedItem(
+      product,
+      today,
+      this.nearExpiryEndDate,
+      ...(batches.batchesByProductId.get(product.id) ?? []),
+    );
+  }
+
   /** Empty until `hasLoaded`. An archived product stays listed while it has stock. */
   get items() {
     if (!this.hasLoaded) {
       return [];
     }
-    const {workspace, nearExpiryEndDate} = this;
-    const {products, batches, today} = workspace;
-    const {batchesByProductId} = batches;
-    return products.sortedRecords
+    return this.workspace.products.sortedRecords
       .filter(product => !product.archivedAt || product.qtyOnHand > 0)
-      .map(product =>
-        this.getMemoizedItem(
-          product,
-          today,
-          nearExpiryEndDate,
-          ...(batchesByProductId.get(product.id) ?? []),
-        ),
-      );
+      .map(product => this.getItem(product));
   }
 
   get itemsByView() {

@@ -7,7 +7,7 @@ import {getLocalImages} from '../services/sync/queuedWrites';
 import {SyncEngine} from '../services/sync/SyncEngine';
 import {getCalendarDate} from '../utils/dates';
 import {createAreaStores} from './createAreaStores';
-import {precomputeLists} from './retainedLists';
+import {precomputeLists} from './precomputeLists';
 
 const SYNC_INTERVAL_MS = 60_000;
 
