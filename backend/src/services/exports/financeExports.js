@@ -8,8 +8,9 @@ import {
   paymentLayout,
   statementLayout,
 } from '../../spreadsheets/layouts/financeLayouts.js';
+import {getCustomerChildScope} from '../customers/customerScope.js';
 import {getStatement} from '../finance/getStatement.js';
-import {getOrderChildScope, getOrderScope} from '../orders/orderQueries.js';
+import {getOrderScope} from '../orders/orderQueries.js';
 import {createExportFile, createWorkbookFile} from './createExportFile.js';
 import {
   loadReferences,
@@ -45,7 +46,7 @@ export async function exportBalances(context) {
 export async function exportPayments(context) {
   const rows = await selectRows(context, payments, {
     conditions: [
-      getOrderChildScope(context, payments.orderId),
+      getCustomerChildScope(context, payments.customerId),
       matchDatePeriod(context, payments.paidOn),
     ],
     orderBy: [payments.paidOn, payments.createdAt],

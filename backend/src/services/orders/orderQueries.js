@@ -1,4 +1,4 @@
-import {and, inArray, isNotNull, lt, sql} from 'drizzle-orm';
+import {isNotNull, lt, sql} from 'drizzle-orm';
 import {waitForAll} from '../../database/waitForAll.js';
 import {isUnfinishedOrder, orderLines, orders} from '../../models/orders.js';
 import {groupBy} from '../../rules/collections.js';
@@ -12,7 +12,6 @@ import {listRecords, matchFields, matchFlag} from '../common/lists.js';
 import {
   assertVersion,
   getRecords,
-  matchCompany,
   matchKeys,
   prepareLookup,
 } from '../common/records.js';
@@ -24,19 +23,6 @@ import {
 /** A sales user reaches no purchase order, because its `customerId` is null. */
 export function getOrderScope(context) {
   return getCustomerChildScope(context, orders.customerId);
-}
-
-/** The same condition for a table that refers to orders by `orderIdColumn`. */
-export function getOrderChildScope(context, orderIdColumn) {
-  const scope = getOrderScope(context);
-  if (!scope) {
-    return undefined;
-  }
-  const orderIds = context.db
-    .select({id: orders.id})
-    .from(orders)
-    .where(and(matchCompany(context, orders), scope));
-  return inArray(orderIdColumn, orderIds);
 }
 
 export function formatOrder({customerId, partnerId, ...order}, reader) {
