@@ -37,6 +37,15 @@ function resizeIntoCache(uri) {
   );
 }
 
+/** `photo` is the picker's full-size copy, which the picker never deletes. */
+async function deleteTemporaryCopy(photo) {
+  try {
+    await unlink(photo.uri);
+  } catch {
+    // The image is stored, and the system removes the copy with the app's cache.
+  }
+}
+
 export const images = {
   async storeImage(photo) {
     const resizedImage = await resizeIntoCache(photo.uri);
@@ -44,9 +53,7 @@ export const images = {
     const path = `${DIRECTORY_PATH}/${name}`;
     await mkdir(DIRECTORY_PATH);
     await moveFile(resizedImage.path, path);
-    // `photo` is the picker's full-size temporary copy, which it never deletes. If
-    // that fails here too, the system removes it with the app's cache.
-    await unlink(photo.uri).catch(() => {});
+    await deleteTemporaryCopy(photo);
     return {uri: `file://${path}`, name, mimeType: STORED_IMAGE.mimeType};
   },
 
