@@ -19,6 +19,9 @@ import {seedTickets} from './seedTickets.mjs';
 import {seedTrade} from './seedTrade.mjs';
 import {seedWarehouse} from './seedWarehouse.mjs';
 
+// Other companies may just have registered from this address, as in the browser tests.
+const REGISTRATION_LIMIT = 10_000;
+
 // Each step adds what it creates to `demo`, for the later steps.
 const SEED_STEPS = [
   seedTeam,
@@ -73,7 +76,10 @@ export async function loadDemoCompany(databaseUrl) {
     ]);
     if (rowCount === 0) {
       await runTransaction(async db => {
-        const demo = createDemo(db, createAttemptLimiter(pool));
+        const demo = createDemo(
+          db,
+          createAttemptLimiter(pool, REGISTRATION_LIMIT),
+        );
         for (const seedStep of SEED_STEPS) {
           await seedStep(demo);
         }

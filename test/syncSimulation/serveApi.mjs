@@ -55,7 +55,12 @@ async function readAuditedValues(companyId) {
 
 const COMMANDS = {createSessions, readAuditedValues};
 
-const server = createApp({database, logger, jwtSecret}).listen(0, '127.0.0.1');
+const server = createApp({
+  database,
+  logger,
+  jwtSecret,
+  registrationLimit: 10_000,
+}).listen(0, '127.0.0.1');
 await once(server, 'listening');
 
 process.on('message', async ({commandName, argument}) =>
