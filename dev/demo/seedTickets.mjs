@@ -38,7 +38,7 @@ export async function seedTickets(demo) {
   for (const [index, {day, ...fields}] of TICKETS.entries()) {
     demo.setDay(day);
     const earlierShipments = shipments.filter(
-      ({createdAt}) => createdAt < demo.dependencies.getNow(),
+      ({createdAt}) => new Date(createdAt) < demo.dependencies.getNow(),
     );
     const {orderId, productId, batchId} = earlierShipments[index * 3];
     const order = await demo.manager.read(`/orders/${orderId}`);
