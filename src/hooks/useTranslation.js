@@ -8,7 +8,7 @@ function createTranslator(language) {
   const translateKey = i18n.getFixedT(language);
   const constantTextByKey = {};
 
-  function t(key, options) {
+  function getText(key, options) {
     if (options) {
       return translateKey(key, options);
     }
@@ -16,7 +16,7 @@ function createTranslator(language) {
     return constantTextByKey[key];
   }
 
-  return {t, language};
+  return {t: getText, language};
 }
 
 // Shared by all components: a translator for each would slow every list row.
